@@ -1,0 +1,93 @@
+import { firstBy } from 'remeda';
+
+import { isOpenStatus } from '../../domain/appointmentStatus';
+import { createFileCodeGenerator, getFileCodeKey } from '../../domain/fileCode';
+import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import type { DeskFile } from '../../domain/schemas/deskFile';
+import { matchesSearchTerms, parsePhoneQuery, parseSearchTerms } from '../../domain/search';
+import type { Records } from '../records/Records';
+
+/** Returns the matches in the natural order of their codes. A blank query matches every file. */
+export function searchDeskFiles(records: Records, query: string): DeskFile[] {
+  const terms = parseSearchTerms(query);
+  const queryDigits = parsePhoneQuery(query);
+  return records.indexes.deskFiles.search
+    .getSortedEntries()
+    .filter(
+      ({ searchText, phoneDigits }) =>
+        matchesSearchTerms(searchText, terms) ||
+        (queryDigits !== null && phoneDigits.includes(queryDigits)),
+    )
+    .map(({ deskFile }) => deskFile);
+}
+
+/** Compares case-insensitively. */
+export function findDeskFileByCode(records: Records, fileCode: string): DeskFile | undefined {
+  return records.indexes.deskFiles.byCodeKey.get(getFileCodeKey(fileCode))[0];
+}
+
+/** Returns the field error for `fileCode` if a file other than `deskFileId` has it. */
+export function getFileCodeConflictMessage(
+  records: Records,
+  deskFileId: string,
+  fileCode: string,
+): string | null {
+  const owner = findDeskFileByCode(records, fileCode);
+  if (!owner || owner.id === deskFileId) return null;
+  return `Desk file ${owner.fileCode} already uses this code`;
+}
+
+/** Returns the next unused code. The codes of sample files do not set the pattern. */
+export function suggestFileCode(records: Records): string {
+  const ownFiles = [...records.deskFiles.values()].filter(({ isSample }) => !isSample);
+  const generateCode = createFileCodeGenerator(ownFiles.map(({ fileCode }) => fileCode));
+  let fileCode = generateCode();
+  while (findDeskFileByCode(records, fileCode)) fileCode = generateCode();
+  return fileCode;
+}
+
+/** Returns the start of the latest Completed appointment. */
+export function getLastVisit(records: Records, deskFileId: string): LocalDateTime | null {
+  const completedAppointments = records.indexes.appointments.byDeskFile
+    .get(deskFileId)
+    .filter(({ status }) => status === 'Completed');
+  return firstBy(completedAppointments, [({ start }) => start, 'desc'])?.start ?? null;
+}
+
+/** Returns the recall date or, without one, the due date of the first open follow-up. */
+export function getNextFollowUpDate(records: Records, deskFile: DeskFile): LocalDate | null {
+  if (deskFile.nextFollowUp !== null) return deskFile.nextFollowUp;
+  const openFollowUps = records.indexes.followUps.byDeskFile
+    .get(deskFile.id)
+    .filter(({ done }) => !done);
+  return firstBy(openFollowUps, ({ dueDate }) => dueDate)?.dueDate ?? null;
+}
+
+/** True if the file has an open appointment on `today` or later. */
+export function hasBookedVisit(records: Records, deskFileId: string, today: LocalDate): boolean {
+  return records.indexes.appointments.byDeskFile
+    .get(deskFileId)
+    .some(({ status, start }) => isOpenStatus(status) && getDatePart(start) >= today);
+}
+
+export const DESK_FILE_FILTERS = ['All', 'Follow-up due', 'No visit booked'] as const;
+
+export type DeskFileFilter = (typeof DESK_FILE_FILTERS)[number];
+
+export function listDeskFiles(
+  records: Records,
+  { query, filter, today }: { query: string; filter: DeskFileFilter; today: LocalDate },
+): DeskFile[] {
+  const deskFiles = searchDeskFiles(records, query);
+  switch (filter) {
+    case 'All':
+      return deskFiles;
+    case 'Follow-up due':
+      return deskFiles.filter((deskFile) => {
+        const followUpDate = getNextFollowUpDate(records, deskFile);
+        return followUpDate !== null && followUpDate <= today;
+      });
+    case 'No visit booked':
+      return deskFiles.filter(({ id }) => !hasBookedVisit(records, id, today));
+  }
+}

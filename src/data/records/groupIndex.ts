@@ -1,0 +1,51 @@
+import type { RecordIndex } from './RecordIndex';
+
+export interface GroupIndex<Item, Key extends string = string> extends RecordIndex<Item> {
+  /** Returns the index's own unordered array, which later changes mutate. Copy it to keep it. */
+  get: (key: Key) => readonly Item[];
+  /** Returns the keys that have at least one item, ascending. */
+  getSortedKeys: () => readonly Key[];
+}
+
+const EMPTY_GROUP: readonly never[] = [];
+
+/** Groups records by `getKey`. A record whose key is null is not indexed. */
+export function createGroupIndex<Item, Key extends string = string>(
+  getKey: (item: Item) => Key | null,
+): GroupIndex<Item, Key> {
+  const groups = new Map<Key, Item[]>();
+  let sortedKeys: Key[] | null = null;
+
+  function addItem(item: Item): void {
+    const key = getKey(item);
+    if (key === null) return;
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+      sortedKeys = null;
+    }
+  }
+
+  function removeItem(item: Item): void {
+    const key = getKey(item);
+    if (key === null) return;
+    const group = groups.get(key) ?? [];
+    group.splice(group.lastIndexOf(item), 1);
+    if (group.length === 0) {
+      groups.delete(key);
+      sortedKeys = null;
+    }
+  }
+
+  return {
+    get: (key) => groups.get(key) ?? EMPTY_GROUP,
+    getSortedKeys: () => (sortedKeys ??= [...groups.keys()].sort()),
+    applyChanges: (removed, added) => {
+      // Adding first keeps sortedKeys valid when the only item of a group is replaced.
+      added.forEach(addItem);
+      removed.forEach(removeItem);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { isOpenStatus } from '../../domain/appointmentStatus';
+import { getFileCodeKey } from '../../domain/fileCode';
+import { getDatePart, type LocalDate } from '../../domain/localDate';
+import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
+import type { DeskFile } from '../../domain/schemas/deskFile';
+import type { FollowUp } from '../../domain/schemas/followUp';
+import type { PlanLine, QuoteLine } from '../../domain/schemas/lineItem';
+import type { Payment } from '../../domain/schemas/payment';
+import type { CarePlan, PlanStatus } from '../../domain/schemas/plan';
+import type { Quote, QuoteStatus } from '../../domain/schemas/quote';
+import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
+import { createGroupIndex, type GroupIndex } from './groupIndex';
+
+/** The in-memory indexes by table name. Each is updated per changed record. */
+export type Indexes = {
+  deskFiles: {
+    byCodeKey: GroupIndex<DeskFile>;
+    byRecallDate: GroupIndex<DeskFile, LocalDate>;
+    search: DeskFileSearchIndex;
+  };
+  appointments: {
+    byDate: GroupIndex<Appointment, LocalDate>;
+    byDeskFile: GroupIndex<Appointment>;
+    byPlan: GroupIndex<Appointment>;
+    /** Has groups for OPEN_STATUSES only. */
+    byOpenStatus: GroupIndex<Appointment, AppointmentStatus>;
+  };
+  plans: { byDeskFile: GroupIndex<CarePlan>; byStatus: GroupIndex<CarePlan, PlanStatus> };
+  planLines: { byPlan: GroupIndex<PlanLine> };
+  quotes: { byDeskFile: GroupIndex<Quote>; byStatus: GroupIndex<Quote, QuoteStatus> };
+  quoteLines: { byQuote: GroupIndex<QuoteLine> };
+  payments: {
+    byDate: GroupIndex<Payment, LocalDate>;
+    byDeskFile: GroupIndex<Payment>;
+    byQuote: GroupIndex<Payment>;
+  };
+  followUps: { byDeskFile: GroupIndex<FollowUp>; byState: GroupIndex<FollowUp, 'open' | 'done'> };
+};
+
+export function createIndexes(): Indexes {
+  return {
+    deskFiles: {
+      byCodeKey: createGroupIndex(({ fileCode }) => getFileCodeKey(fileCode)),
+      byRecallDate: createGroupIndex(({ nextFollowUp }) => nextFollowUp),
+      search: createDeskFileSearchIndex(),
+    },
+    appointments: {
+      byDate: createGroupIndex(({ start }) => getDatePart(start)),
+      byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
+      byPlan: createGroupIndex(({ planId }) => planId),
+      byOpenStatus: createGroupIndex(({ status }) => (isOpenStatus(status) ? status : null)),
+    },
+    plans: {
+      byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
+      byStatus: createGroupIndex(({ status }) => status),
+    },
+    planLines: { byPlan: createGroupIndex(({ planId }) => planId) },
+    quotes: {
+      byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
+      byStatus: createGroupIndex(({ status }) => status),
+    },
+    quoteLines: { byQuote: createGroupIndex(({ quoteId }) => quoteId) },
+    payments: {
+      byDate: createGroupIndex(({ date }) => date),
+      byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
+      byQuote: createGroupIndex(({ quoteId }) => quoteId),
+    },
+    followUps: {
+      byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
+      byState: createGroupIndex(({ done }) => (done ? 'done' : 'open')),
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { Money } from '../money';
+import type { Locale } from './locale';
+
+export interface NumberFormatters {
+  /** `$1,350.00`, `¥8,000` */
+  formatMoney: (amount: Money) => string;
+  /** `2,418` */
+  formatNumber: (value: number) => string;
+  /** `1 visit`, `2,418 visits`. The default `pluralNoun` appends "s". */
+  formatCount: (count: number, singularNoun: string, pluralNoun?: string) => string;
+}
+
+export function createNumberFormatters(locale: Locale, currencyCode: string): NumberFormatters {
+  const currencyOptions = { style: 'currency', currency: currencyCode } as const;
+  const wholeAmountFormat = new Intl.NumberFormat(locale.languageTag, currencyOptions);
+  // A currency with no minor unit would otherwise round a stored fraction away.
+  const fractionalAmountFormat = new Intl.NumberFormat(locale.languageTag, {
+    ...currencyOptions,
+    minimumFractionDigits: Math.max(
+      2,
+      wholeAmountFormat.resolvedOptions().minimumFractionDigits ?? 0,
+    ),
+    maximumFractionDigits: 4,
+  });
+  const numberFormat = new Intl.NumberFormat(locale.languageTag);
+
+  return {
+    formatMoney: (amount) =>
+      (amount.endsWith('.00') ? wholeAmountFormat : fractionalAmountFormat).format(Number(amount)),
+    formatNumber: (value) => numberFormat.format(value),
+    formatCount: (count, singularNoun, pluralNoun = `${singularNoun}s`) =>
+      `${numberFormat.format(count)} ${count === 1 ? singularNoun : pluralNoun}`,
+  };
+}
