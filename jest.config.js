@@ -10,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@gorhom',
   '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',

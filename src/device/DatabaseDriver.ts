@@ -22,4 +22,10 @@ export interface PersisterOptions {
 export interface DatabaseDriver {
   openConnection: () => Promise<SqlConnection>;
   createPersister: (options: PersisterOptions) => Persister<Persists.StoreOrMergeableStore>;
+  /**
+   * Renames the database file within its directory, so that the next connection creates an empty
+   * one. No connection may be open.
+   */
+  archiveDatabaseFile: () => Promise<void>;
+  deleteArchivedFiles: () => Promise<void>;
 }

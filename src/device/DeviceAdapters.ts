@@ -1,6 +1,11 @@
-import type { Locale } from '../domain/format/locale';
+import type { Authentication } from './Authentication';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { DatePicker } from './DatePicker';
+import type { Encryption } from './Encryption';
+import type { Files } from './Files';
+import type { Printer } from './Printer';
+import type { RecoveryKeyStore } from './RecoveryKeyStore';
+import type { Locale } from '../domain/format/locale';
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
@@ -8,6 +13,11 @@ export type HapticKind = 'selection' | 'success' | 'error';
 export interface DeviceAdapters {
   databaseDriver: DatabaseDriver;
   datePicker: DatePicker;
+  files: Files;
+  printer: Printer;
+  encryption: Encryption;
+  recoveryKeyStore: RecoveryKeyStore;
+  authentication: Authentication;
   getCurrentTime: () => Date;
   /** Returns a UUID. */
   createId: () => string;

@@ -9,6 +9,7 @@ type StatementHook = (sql: string) => void | Promise<void>;
 export interface TestDriver extends DatabaseDriver {
   /** The database file. */
   bytes: Uint8Array | undefined;
+  archivedFiles: Uint8Array[];
   /** While true, every statement that writes fails with SQLITE_FULL. */
   isDiskFull: boolean;
   /** Throw to fail a statement before it runs, or return a promise to delay it. */
@@ -25,6 +26,7 @@ const sqlJsPromise = initSqlJs();
 export function createTestDriver(): TestDriver {
   const driver: TestDriver = {
     bytes: undefined,
+    archivedFiles: [],
     isDiskFull: false,
     createPersister: createExpoPersister,
 
@@ -47,6 +49,15 @@ export function createTestDriver(): TestDriver {
           return rows;
         },
       };
+    },
+
+    async archiveDatabaseFile() {
+      if (driver.bytes) driver.archivedFiles.push(driver.bytes);
+      driver.bytes = undefined;
+    },
+
+    async deleteArchivedFiles() {
+      driver.archivedFiles = [];
     },
 
     async executeOnFile<Row>(sql: string, parameters: SqlValue[] = []) {

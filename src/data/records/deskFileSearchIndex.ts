@@ -1,9 +1,9 @@
 import { sortedIndexBy } from 'remeda';
 
+import type { RecordIndex } from './RecordIndex';
 import { getFileCodeSortKey } from '../../domain/fileCode';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { buildSearchText, extractDigits } from '../../domain/search';
-import type { RecordIndex } from './RecordIndex';
 
 interface SearchEntry {
   deskFile: DeskFile;

@@ -1,3 +1,5 @@
+import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
+import { createGroupIndex, type GroupIndex } from './groupIndex';
 import { isOpenStatus } from '../../domain/appointmentStatus';
 import { getFileCodeKey } from '../../domain/fileCode';
 import { getDatePart, type LocalDate } from '../../domain/localDate';
@@ -8,8 +10,6 @@ import type { PlanLine, QuoteLine } from '../../domain/schemas/lineItem';
 import type { Payment } from '../../domain/schemas/payment';
 import type { CarePlan, PlanStatus } from '../../domain/schemas/plan';
 import type { Quote, QuoteStatus } from '../../domain/schemas/quote';
-import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
-import { createGroupIndex, type GroupIndex } from './groupIndex';
 
 /** The in-memory indexes by table name. Each is updated per changed record. */
 export type Indexes = {

@@ -1,8 +1,8 @@
-import { getDatePart, toLocalTimestamp } from '../../domain/localDate';
 import { createCommitChanges, type CommitChanges, type StorageAdapters } from './commitChanges';
 import { createConnectionQueue } from './connectionQueue';
 import { createDatabaseState, type DatabaseState } from './databaseState';
 import { loadRecords } from './loadRecords';
+import { getDatePart, toLocalTimestamp } from '../../domain/localDate';
 
 export interface Database extends Pick<
   DatabaseState,

@@ -1,8 +1,5 @@
 import { pickBy, unique } from 'remeda';
 
-import { processInBatches, yieldToEventLoop } from '../../domain/batches';
-import type { LocalDate } from '../../domain/localDate';
-import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
 import type { ConnectionQueue } from './connectionQueue';
 import type { DatabaseState } from './databaseState';
 import {
@@ -13,6 +10,9 @@ import {
   readSettings,
 } from './readRows';
 import { isValidRow, isValidSetting, type RowWrite, type StoredRow } from './storedData';
+import { processInBatches, yieldToEventLoop } from '../../domain/batches';
+import type { LocalDate } from '../../domain/localDate';
+import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
 
 const SCHEDULE_TABLES: readonly TableName[] = ['chairs', 'services'];
 const HISTORY_TABLES = TABLE_NAMES.filter(

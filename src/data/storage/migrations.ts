@@ -1,5 +1,5 @@
-import type { SqlExecutor } from '../../device/DatabaseDriver';
 import { runTransaction } from './runTransaction';
+import type { SqlExecutor } from '../../device/DatabaseDriver';
 
 // A released migration is never edited, so it names its tables and columns literally.
 const VERSION_1_STATEMENTS = [

@@ -2,11 +2,11 @@ import { fromKeys } from 'remeda';
 import type { DatabasePersisterConfig } from 'tinybase/persisters';
 import type { Changes, Store } from 'tinybase/store';
 
+import { createSerialExecutor } from './serialExecutor';
+import type { WriteSet } from './storedData';
 import type { DatabaseDriver, SqlExecutor } from '../../device/DatabaseDriver';
 import type { ProgressListener } from '../../domain/batches';
 import { TABLE_NAMES } from '../../domain/schemas/tables';
-import { createSerialExecutor } from './serialExecutor';
-import type { WriteSet } from './storedData';
 
 const PERSISTER_CONFIG: DatabasePersisterConfig = {
   mode: 'tabular',

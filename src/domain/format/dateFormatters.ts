@@ -22,6 +22,9 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+// Within this distance, a month and a day identify the one date that is nearest to today.
+const MAX_DAYS_WITHOUT_YEAR = 182;
+
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
   [0, 'Today'],
@@ -30,9 +33,9 @@ const RELATIVE_DAY_NAMES = new Map([
 
 export interface DateFormatters {
   formatDate: (date: LocalDate, style: keyof typeof DATE_STYLES) => string;
-  /** `Jan 12`, with the year if it differs from that of `today`. */
+  /** `Jan 12`, with the year if `date` is more than half a year from `today`. */
   formatShortDate: (date: LocalDate, today: LocalDate) => string;
-  /** `Tue, Jan 12`, with the year if it differs from that of `today`. */
+  /** `Tue, Jan 12`, with the year if `date` is more than half a year from `today`. */
   formatWeekdayDate: (date: LocalDate, today: LocalDate) => string;
   /** `Yesterday`, `Today`, `Tomorrow` or the short date. */
   formatRelativeDate: (date: LocalDate, today: LocalDate) => string;
@@ -43,8 +46,8 @@ export function getRelativeDayName(date: LocalDate, today: LocalDate): string | 
   return RELATIVE_DAY_NAMES.get(getDaysBetween(today, date));
 }
 
-function isSameYear(date: LocalDate, other: LocalDate): boolean {
-  return date.slice(0, 4) === other.slice(0, 4);
+function isYearImplied(date: LocalDate, today: LocalDate): boolean {
+  return Math.abs(getDaysBetween(today, date)) <= MAX_DAYS_WITHOUT_YEAR;
 }
 
 export function createDateFormatters(locale: Locale): DateFormatters {
@@ -56,13 +59,13 @@ export function createDateFormatters(locale: Locale): DateFormatters {
   const formatDate: DateFormatters['formatDate'] = (date, style) =>
     formatGetters[style]().format(new Date(`${date}T12:00:00Z`));
   const formatShortDate: DateFormatters['formatShortDate'] = (date, today) =>
-    formatDate(date, isSameYear(date, today) ? 'monthDay' : 'monthDayYear');
+    formatDate(date, isYearImplied(date, today) ? 'monthDay' : 'monthDayYear');
 
   return {
     formatDate,
     formatShortDate,
     formatWeekdayDate: (date, today) =>
-      formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'weekdayMonthDayYear'),
+      formatDate(date, isYearImplied(date, today) ? 'weekdayMonthDay' : 'weekdayMonthDayYear'),
     formatRelativeDate: (date, today) =>
       getRelativeDayName(date, today) ?? formatShortDate(date, today),
   };

@@ -1,7 +1,10 @@
 import type { Money } from '../money';
+import { cleanText, normalizeDigits } from '../text';
 import type { Locale } from './locale';
 
 export interface NumberFormatters {
+  /** `$`, `CHF` */
+  currencySymbol: string;
   /** `$1,350.00`, `¥8,000` */
   formatMoney: (amount: Money) => string;
   /** `2,418` */
@@ -24,7 +27,11 @@ export function createNumberFormatters(locale: Locale, currencyCode: string): Nu
   });
   const numberFormat = new Intl.NumberFormat(locale.languageTag);
 
+  // Hermes on iOS has no formatToParts, so the symbol is a formatted zero without its digits.
+  const formattedZero = normalizeDigits(wholeAmountFormat.format(0));
+
   return {
+    currencySymbol: cleanText(formattedZero.replace(/0(\D0+)?/, '')),
     formatMoney: (amount) =>
       (amount.endsWith('.00') ? wholeAmountFormat : fractionalAmountFormat).format(Number(amount)),
     formatNumber: (value) => numberFormat.format(value),

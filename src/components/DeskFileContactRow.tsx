@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { CallButton } from './CallButton';
+import { DeskFileAvatar } from './DeskFileAvatar';
+import { getDeskFileTitle } from '../domain/deskFileLabels';
+import type { DeskFile } from '../domain/schemas/deskFile';
+import { joinDetails } from '../domain/text';
+import { ListRow } from '../ui/ListRow';
+
+interface DeskFileContactRowProps {
+  deskFile: DeskFile;
+  hasCallButton?: boolean;
+  onPress: (deskFileId: string) => void;
+}
+
+/** A desk file's name, code and phone. */
+export function DeskFileContactRow({
+  deskFile,
+  hasCallButton,
+  onPress,
+}: DeskFileContactRowProps): ReactNode {
+  return (
+    <ListRow
+      title={getDeskFileTitle(deskFile)}
+      subtitle={joinDetails(deskFile.name && deskFile.fileCode, deskFile.phone)}
+      isSample={deskFile.isSample}
+      leading={<DeskFileAvatar deskFile={deskFile} />}
+      trailingControls={hasCallButton && <CallButton deskFile={deskFile} />}
+      onPress={() => onPress(deskFile.id)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { DeskFileIdentityFields } from './DeskFileIdentityFields';
+import { useDeskFileForm } from './useDeskFileForm';
+import type { DeskFile, DeskFileFields } from '../domain/schemas/deskFile';
+import { parsePhoneQuery } from '../domain/search';
+import { FormSheet } from '../ui/form/FormSheet';
+
+interface NewDeskFileSheetProps {
+  /** The picker's search text, which prefills the phone, the code or the name. */
+  query: string;
+  onCreate: (deskFileId: string) => void;
+  onClose: () => void;
+}
+
+function getPrefilledFields(query: string): Partial<DeskFile> {
+  if (parsePhoneQuery(query) !== null) return { phone: query };
+  return /\d/.test(query) ? { fileCode: query } : { name: query };
+}
+
+export function NewDeskFileSheet({ query, onCreate, onClose }: NewDeskFileSheetProps): ReactNode {
+  const { deskFileId, form, saveFields } = useDeskFileForm(getPrefilledFields(query.trim()));
+
+  async function createDeskFile(fields: DeskFileFields): Promise<void> {
+    await saveFields(fields);
+    onCreate(deskFileId);
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title="New desk file"
+      saveLabel="Create desk file"
+      onSave={createDeskFile}
+      onClose={onClose}
+    >
+      <DeskFileIdentityFields control={form.control} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../ui/screen/Screen';
+import { StackHeader } from '../../ui/screen/StackHeader';
+
+export function AppointmentDetailScreen(): ReactNode {
+  return (
+    <Screen>
+      <StackHeader title="AppointmentDetail" />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { LastVisitRow } from './LastVisitRow';
+import { NextFollowUpField } from './NextFollowUpField';
+import { DeskFileIdentityFields } from '../../components/DeskFileIdentityFields';
+import { useDeskFileForm } from '../../components/useDeskFileForm';
+import { useRecord } from '../../data/hooks';
+import type { DeskFile } from '../../domain/schemas/deskFile';
+import type { ScreenProps, StackNavigation } from '../../navigation/routes';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { NotesField } from '../../ui/form/NotesField';
+import { TextField } from '../../ui/form/TextField';
+import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
+
+export function DeskFileEditorScreen({ route }: ScreenProps<'DeskFileEditor'>): ReactNode {
+  const deskFileId = route.params?.deskFileId;
+  const deskFile = useRecord('deskFiles', deskFileId);
+  if (deskFileId && !deskFile) return <DeletedRecordScreen recordKind="desk file" />;
+  return <DeskFileForm deskFile={deskFile} />;
+}
+
+function DeskFileForm({ deskFile }: { deskFile: DeskFile | undefined }): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const { deskFileId, form, saveFields } = useDeskFileForm(deskFile);
+  const { control } = form;
+
+  // The usual next step for a new file is to book it, which its detail screen offers.
+  const openNewDeskFile = (): void => navigation.replace('DeskFileDetail', { deskFileId });
+
+  return (
+    <FormScreen
+      form={form}
+      header={deskFile ? 'Edit desk file' : 'New desk file'}
+      savedMessage="Desk file saved"
+      onSave={saveFields}
+      onSaved={deskFile ? undefined : openNewDeskFile}
+    >
+      <DeskFileIdentityFields control={control} />
+      <TextField
+        control={control}
+        name="email"
+        label="Email (optional)"
+        placeholder="name@example.com"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <NextFollowUpField control={control} />
+      <NotesField control={control} name="notes" label="Notes" />
+      {deskFile && <LastVisitRow deskFileId={deskFile.id} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,121 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+
+import { DeskFileRow } from './DeskFileRow';
+import { NoDeskFilesState } from '../../components/NoDeskFilesState';
+import { useRecords } from '../../data/hooks';
+import {
+  DESK_FILE_FILTERS,
+  listDeskFiles,
+  type DeskFileFilter,
+} from '../../data/queries/deskFileQueries';
+import { hasLoaded } from '../../data/records/Records';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import type { DeskFile } from '../../domain/schemas/deskFile';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { CardSegment } from '../../ui/CardSegment';
+import { ChoiceChips } from '../../ui/ChoiceChips';
+import { FloatingAddButton } from '../../ui/FloatingAddButton';
+import { useFormatters } from '../../ui/FormattersContext';
+import { NoMatchState } from '../../ui/NoMatchState';
+import { Screen } from '../../ui/screen/Screen';
+import { ScrollContent } from '../../ui/screen/ScrollContent';
+import { TabHeader } from '../../ui/screen/TabHeader';
+import { Toolbar } from '../../ui/screen/Toolbar';
+import { SearchField } from '../../ui/SearchField';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { VirtualList } from '../../ui/VirtualList';
+
+export function DeskFilesScreen({ navigation }: ScreenProps<'DeskFiles'>): ReactNode {
+  const { formatCount } = useFormatters();
+  const deskFileCount = useRecords().deskFiles.size;
+
+  const openEditor = (): void => navigation.navigate('DeskFileEditor');
+  const openDeskFile = useCallback(
+    (deskFileId: string) => navigation.navigate('DeskFileDetail', { deskFileId }),
+    [navigation],
+  );
+
+  return (
+    <Screen>
+      <TabHeader title="Desk Files" overline={formatCount(deskFileCount, 'file')} />
+      {deskFileCount > 0 ? (
+        <DeskFileList onOpenDeskFile={openDeskFile} />
+      ) : (
+        <ScrollContent hasFloatingButton>
+          <NoDeskFilesState>
+            <Button label="Add desk file" icon={Plus} onPress={openEditor} />
+            <Button
+              label="Import from a spreadsheet"
+              variant="plain"
+              isCompact
+              onPress={() => navigation.navigate('Import')}
+            />
+          </NoDeskFilesState>
+        </ScrollContent>
+      )}
+      <FloatingAddButton label="New desk file" onPress={openEditor} />
+    </Screen>
+  );
+}
+
+function DeskFileList({ onOpenDeskFile }: { onOpenDeskFile: (id: string) => void }): ReactNode {
+  const records = useRecords();
+  const today = useCurrentDate();
+  const [typedQuery, setTypedQuery] = useState('');
+  const [filter, setFilter] = useState<DeskFileFilter>('All');
+  const listRef = useRef<FlashListRef<DeskFile>>(null);
+  useScrollToTop(listRef);
+
+  const query = useDeferredValue(typedQuery);
+  // The filters read appointments and follow-ups, which load after the desk files.
+  const isLoading = filter !== 'All' && !hasLoaded(records, 'history');
+  const deskFiles = useMemo(
+    () => (isLoading ? [] : listDeskFiles(records, { query, filter, today })),
+    [isLoading, records, query, filter, today],
+  );
+
+  function clearCriteria(): void {
+    setTypedQuery('');
+    setFilter('All');
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          accessibilityLabel="Search desk files"
+          placeholder="Code, name, phone, email or notes"
+          value={typedQuery}
+          onChangeText={setTypedQuery}
+        />
+        <ChoiceChips options={DESK_FILE_FILTERS} value={filter} onChange={setFilter} />
+      </Toolbar>
+      <VirtualList
+        ref={listRef}
+        data={deskFiles}
+        scrollResetKey={`${filter}/${query}`}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === deskFiles.length - 1}>
+            <DeskFileRow deskFile={item} onPress={onOpenDeskFile} />
+          </CardSegment>
+        )}
+        ListEmptyComponent={
+          isLoading ? (
+            <SkeletonRows rowCount={6} />
+          ) : (
+            <NoMatchState
+              query={query}
+              filterLabel={filter === 'All' ? undefined : filter}
+              onClear={clearCriteria}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export type CallListParams = {
+  CallList: undefined;
+};

@@ -1,0 +1,3 @@
+export type DataParams = {
+  Data: undefined;
+};

@@ -1,0 +1,5 @@
+export type DeskFileParams = {
+  DeskFiles: undefined;
+  DeskFileDetail: { deskFileId: string };
+  DeskFileEditor: { deskFileId?: string } | undefined;
+};

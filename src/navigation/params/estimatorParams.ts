@@ -1,0 +1,3 @@
+export type EstimatorParams = {
+  Estimator: undefined;
+};

@@ -1,0 +1,5 @@
+export type PaymentParams = {
+  Payments: { startDate?: string; deskFileId?: string } | undefined;
+  PaymentEditor: { paymentId?: string; deskFileId?: string; quoteId?: string } | undefined;
+  DaySheet: { date: string };
+};

@@ -1,0 +1,4 @@
+export type ServiceParams = {
+  Services: undefined;
+  ServiceEditor: { serviceId?: string } | undefined;
+};

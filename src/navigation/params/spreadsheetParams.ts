@@ -1,0 +1,4 @@
+export type SpreadsheetParams = {
+  Import: undefined;
+  Export: undefined;
+};

@@ -1,0 +1,5 @@
+export type TodayParams = {
+  Today: undefined;
+  Search: undefined;
+  AppointmentList: { deskFileId: string };
+};

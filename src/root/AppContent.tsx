@@ -1,0 +1,34 @@
+import { useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { LoadErrorScreen } from './LoadErrorScreen';
+import { RenderErrorScreen } from './RenderErrorScreen';
+import { TabNavigator } from './TabNavigator';
+import { useDatabase } from '../data/hooks';
+import { startDatabase } from '../data/startDatabase';
+import { useDevice } from '../device/DeviceContext';
+
+/** Loads the records, and shows the tabs or the reason why it cannot. */
+export function AppContent(): ReactNode {
+  const database = useDatabase();
+  const { getLocale, hideSplashScreen, files } = useDevice();
+  const loadError = useSyncExternalStore(database.subscribe, database.getLoadError);
+
+  const loadDatabase = useCallback(
+    () => startDatabase(database, getLocale().currencyCode),
+    [database, getLocale],
+  );
+
+  useEffect(() => {
+    void loadDatabase();
+    void files.deleteTemporaryFiles();
+    hideSplashScreen();
+  }, [loadDatabase, files, hideSplashScreen]);
+
+  if (loadError) return <LoadErrorScreen error={loadError} onRetry={loadDatabase} />;
+  return (
+    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+      <TabNavigator />
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,27 @@
+import DatabaseIcon from 'lucide-react-native/icons/database';
+import type { ReactNode } from 'react';
+
+import { ErrorLayout } from './ErrorLayout';
+import { UnsupportedVersionError } from '../data/storage/migrations';
+import { Button } from '../ui/Button';
+
+interface LoadErrorScreenProps {
+  error: Error;
+  onRetry: () => void;
+}
+
+export function LoadErrorScreen({ error, onRetry }: LoadErrorScreenProps): ReactNode {
+  const advice =
+    error instanceof UnsupportedVersionError
+      ? 'They were saved by a newer version of this app. Update the app, then try again.'
+      : 'Check that the phone has free storage, then try again.';
+  return (
+    <ErrorLayout
+      icon={DatabaseIcon}
+      title="Couldn't open your records"
+      message={`Nothing has been changed or erased. ${advice}`}
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </ErrorLayout>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Divider } from './Divider';
+import { RADII } from './theme/metrics';
+import { createStylesHook } from './theme/useTheme';
+
+interface CardSegmentProps extends PropsWithChildren {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Wraps one row of a VirtualList, so that consecutive rows look like one RowGroup. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  segment: { backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+}));

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+/** The base of every control: the button role, and the pressed and disabled states. */
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        props.disabled && !props['aria-busy'] && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { SPACING } from './theme/metrics';
+
+interface ValueRowProps {
+  label: string;
+  /** A string, or a control. */
+  children: ReactNode;
+}
+
+/** A label with its value at the end of the line, or below it if both do not fit. */
+export function ValueRow({ label, children }: ValueRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {typeof children === 'string' ? (
+        <>
+          <Text variant="secondary" color="textMuted">
+            {label}
+          </Text>
+          <Text selectable style={styles.shrinkable}>
+            {children}
+          </Text>
+        </>
+      ) : (
+        <>
+          <Text style={styles.shrinkable}>{label}</Text>
+          <View style={styles.controls}>{children}</View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+  },
+  shrinkable: { flexShrink: 1, maxWidth: '100%' },
+  controls: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+});
