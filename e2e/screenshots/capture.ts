@@ -28,7 +28,7 @@ function toLongestValue(value: unknown, fieldName: string) {
   if (['amount', 'unitFee', 'estimatedFee', 'feeMin', 'feeMax'].includes(fieldName))
     return LARGEST_AMOUNT;
   if (['notes', 'note'].includes(fieldName)) return value && padText(value, 2000);
-  if (fieldName === 'fileCode') return value.padEnd(20, 'W');
+  if (fieldName === 'fileCode') return value.padEnd(20, '-NORTH-2027-XL');
   return fieldName === 'email' ? `a.very.long.mailbox.name.for.${value}` : value;
 }
 

@@ -47,17 +47,17 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
-        <View style={styles.subtitleLine}>
-          {Boolean(subtitle) && (
-            <Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.subtitle}>
-              {subtitle}
-            </Text>
-          )}
+        <View style={styles.titleLine}>
+          <Text weight="semibold" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
           {isSample && <SampleTag />}
         </View>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
         {isNarrow && Boolean(summary) && <View style={styles.stackedSummary}>{summary}</View>}
       </View>
       {!isNarrow && summary}
@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
   afterControl: { paddingLeft: SPACING.xxs },
   beforeControls: { paddingRight: SPACING.sm },
   texts: { flex: 1 },
-  subtitleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  subtitle: { flexShrink: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  title: { flexShrink: 1 },
   stackedSummary: { alignItems: 'flex-start', paddingTop: SPACING.xs },
   leadingControl: { paddingLeft: 6 },
   trailingControls: {

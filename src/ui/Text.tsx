@@ -31,7 +31,7 @@ export function Text({
       {...props}
       style={[
         TEXT_STYLES[variant],
-        { color: tone ? tones[tone].text : colors[color] },
+        { minWidth: 0, color: tone ? tones[tone].text : colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
