@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
+  '@scure/base',
   '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',
