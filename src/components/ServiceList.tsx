@@ -1,0 +1,51 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+
+import { ServiceRow } from './ServiceRow';
+import { useRecords } from '../data/hooks';
+import { listActiveServices, listServices } from '../data/queries/serviceQueries';
+import type { Service } from '../domain/schemas/service';
+import { CardSegment } from '../ui/CardSegment';
+import { NoMatchState } from '../ui/NoMatchState';
+import { Toolbar } from '../ui/screen/Toolbar';
+import { SearchField } from '../ui/SearchField';
+import { VirtualList } from '../ui/VirtualList';
+
+interface ServiceListProps {
+  isActiveOnly?: boolean;
+  onSelect: (service: Service) => void;
+}
+
+/** A search field above the services that match it. */
+export function ServiceList({ isActiveOnly, onSelect }: ServiceListProps): ReactNode {
+  const records = useRecords();
+  const [typedQuery, setTypedQuery] = useState('');
+  const query = useDeferredValue(typedQuery);
+  const services = useMemo(
+    () => (isActiveOnly ? listActiveServices(records, query) : listServices(records, query)),
+    [isActiveOnly, records, query],
+  );
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          accessibilityLabel="Search services"
+          placeholder="Service name"
+          value={typedQuery}
+          onChangeText={setTypedQuery}
+        />
+      </Toolbar>
+      <VirtualList
+        data={services}
+        scrollResetKey={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === services.length - 1}>
+            <ServiceRow service={item} onPress={onSelect} />
+          </CardSegment>
+        )}
+        ListEmptyComponent={<NoMatchState query={query} onClear={() => setTypedQuery('')} />}
+      />
+    </>
+  );
+}

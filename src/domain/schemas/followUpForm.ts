@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+
+import { dateSchema, linkSchema } from './fields';
+import { notesInputSchema, titleInputSchema } from './inputs';
+
+export const followUpFormSchema = v.object({
+  title: titleInputSchema,
+  dueDate: dateSchema,
+  deskFileId: linkSchema,
+  note: notesInputSchema,
+});
+
+export type FollowUpFields = v.InferOutput<typeof followUpFormSchema>;
