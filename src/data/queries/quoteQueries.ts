@@ -1,0 +1,70 @@
+import { sortBy, sumBy } from 'remeda';
+
+import { createSearchTextGetter, getDeskFileIdentityText } from './searchTextCache';
+import { sumMoney, type Money } from '../../domain/money';
+import { calculateQuoteBalance, type QuoteBalance } from '../../domain/quoteBalance';
+import { QUOTE_STATUSES, type Quote, type QuoteStatus } from '../../domain/schemas/quote';
+import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
+import { findRecord, type Records } from '../records/Records';
+
+export const QUOTE_FILTERS = ['All', 'Open', ...QUOTE_STATUSES] as const;
+
+export type QuoteFilter = (typeof QUOTE_FILTERS)[number];
+
+interface QuoteCriteria {
+  filter?: QuoteFilter;
+  /** Matches the title, the notes, and the desk file's name and code. */
+  query?: string;
+  deskFileId?: string;
+}
+
+const OPEN_QUOTE_STATUSES: readonly QuoteStatus[] = ['Draft', 'Sent'];
+
+const getQuoteSearchText = createSearchTextGetter<Quote>(({ title, notes }) => [title, notes]);
+
+export function getQuoteBalance({ indexes }: Records, quoteId: string): QuoteBalance {
+  return calculateQuoteBalance(
+    indexes.quoteLines.byQuote.get(quoteId),
+    indexes.payments.byQuote.get(quoteId),
+  );
+}
+
+/** Sums the balances of the file's Accepted quotes. Negative if they are overpaid in total. */
+export function getDeskFileBalance(records: Records, deskFileId: string): Money {
+  return sumMoney(
+    records.indexes.quotes.byDeskFile
+      .get(deskFileId)
+      .filter(({ status }) => status === 'Accepted')
+      .map(({ id }) => getQuoteBalance(records, id).balance),
+  );
+}
+
+export function countOpenQuotes({ indexes }: Records): number {
+  return sumBy(OPEN_QUOTE_STATUSES, (status) => indexes.quotes.byStatus.get(status).length);
+}
+
+function matchesFilter({ status }: Quote, filter: QuoteFilter): boolean {
+  if (filter === 'Open') return OPEN_QUOTE_STATUSES.includes(status);
+  return filter === 'All' || filter === status;
+}
+
+function matchesTerms(records: Records, quote: Quote, terms: readonly string[]): boolean {
+  if (terms.length === 0) return true;
+  const deskFileText = getDeskFileIdentityText(findRecord(records, 'deskFiles', quote.deskFileId));
+  return matchesSearchTerms(`${getQuoteSearchText(quote)}\n${deskFileText}`, terms);
+}
+
+/** Returns the matching quotes, latest first. */
+export function listQuotes(
+  records: Records,
+  { filter = 'All', query = '', deskFileId }: QuoteCriteria = {},
+): Quote[] {
+  const terms = parseSearchTerms(query);
+  const quotes = deskFileId
+    ? records.indexes.quotes.byDeskFile.get(deskFileId)
+    : [...records.quotes.values()];
+  return sortBy(
+    quotes.filter((quote) => matchesFilter(quote, filter) && matchesTerms(records, quote, terms)),
+    [({ createdAt }) => createdAt, 'desc'],
+  );
+}

@@ -1,0 +1,27 @@
+import type { DeskFile } from '../../domain/schemas/deskFile';
+import { buildSearchText } from '../../domain/search';
+
+/**
+ * Returns a function that builds a record's search text once. Records are immutable, so an entry
+ * is never stale. The text of an undefined record is empty.
+ */
+export function createSearchTextGetter<Item extends object>(
+  getFields: (record: Item) => (string | null)[],
+): (record: Item | undefined) => string {
+  const textsByRecord = new WeakMap<Item, string>();
+  return (record) => {
+    if (!record) return '';
+    let text = textsByRecord.get(record);
+    if (text === undefined) {
+      text = buildSearchText(...getFields(record));
+      textsByRecord.set(record, text);
+    }
+    return text;
+  };
+}
+
+/** The text by which a search finds the records that are linked to a desk file. */
+export const getDeskFileIdentityText = createSearchTextGetter<DeskFile>(({ name, fileCode }) => [
+  name,
+  fileCode,
+]);
