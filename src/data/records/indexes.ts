@@ -1,8 +1,8 @@
 import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
 import { createGroupIndex, type GroupIndex } from './groupIndex';
-import { isOpenStatus } from '../../domain/appointmentStatus';
+import { isMissedStatus, isOpenStatus } from '../../domain/appointmentStatus';
 import { getFileCodeKey } from '../../domain/fileCode';
-import { getDatePart, type LocalDate } from '../../domain/localDate';
+import { getDatePart, type LocalDate, type LocalTimestamp } from '../../domain/localDate';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import type { FollowUp } from '../../domain/schemas/followUp';
@@ -24,17 +24,27 @@ export type Indexes = {
     byPlan: GroupIndex<Appointment>;
     /** Has groups for OPEN_STATUSES only. */
     byOpenStatus: GroupIndex<Appointment, AppointmentStatus>;
+    /** Has Cancelled and No Show appointments only. */
+    byMissedDate: GroupIndex<Appointment, LocalDate>;
   };
   plans: { byDeskFile: GroupIndex<CarePlan>; byStatus: GroupIndex<CarePlan, PlanStatus> };
   planLines: { byPlan: GroupIndex<PlanLine> };
-  quotes: { byDeskFile: GroupIndex<Quote>; byStatus: GroupIndex<Quote, QuoteStatus> };
+  quotes: {
+    byDeskFile: GroupIndex<Quote>;
+    byStatus: GroupIndex<Quote, QuoteStatus>;
+    byCreatedAt: GroupIndex<Quote, LocalTimestamp>;
+  };
   quoteLines: { byQuote: GroupIndex<QuoteLine> };
   payments: {
     byDate: GroupIndex<Payment, LocalDate>;
     byDeskFile: GroupIndex<Payment>;
     byQuote: GroupIndex<Payment>;
   };
-  followUps: { byDeskFile: GroupIndex<FollowUp>; byState: GroupIndex<FollowUp, 'open' | 'done'> };
+  followUps: {
+    byDeskFile: GroupIndex<FollowUp>;
+    byState: GroupIndex<FollowUp, 'open' | 'done'>;
+    byDoneDate: GroupIndex<FollowUp, LocalDate>;
+  };
 };
 
 export function createIndexes(): Indexes {
@@ -49,6 +59,9 @@ export function createIndexes(): Indexes {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byPlan: createGroupIndex(({ planId }) => planId),
       byOpenStatus: createGroupIndex(({ status }) => (isOpenStatus(status) ? status : null)),
+      byMissedDate: createGroupIndex(({ status, start }) =>
+        isMissedStatus(status) ? getDatePart(start) : null,
+      ),
     },
     plans: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
@@ -58,6 +71,7 @@ export function createIndexes(): Indexes {
     quotes: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byStatus: createGroupIndex(({ status }) => status),
+      byCreatedAt: createGroupIndex(({ createdAt }) => createdAt),
     },
     quoteLines: { byQuote: createGroupIndex(({ quoteId }) => quoteId) },
     payments: {
@@ -68,6 +82,9 @@ export function createIndexes(): Indexes {
     followUps: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byState: createGroupIndex(({ done }) => (done ? 'done' : 'open')),
+      byDoneDate: createGroupIndex(({ done, doneAt, dueDate }) =>
+        done ? getDatePart(doneAt ?? dueDate) : null,
+      ),
     },
   };
 }
