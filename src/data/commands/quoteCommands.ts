@@ -1,0 +1,37 @@
+import { replaceQuoteLines } from './lineItemChanges';
+import type { QuoteStatus } from '../../domain/schemas/quote';
+import type { QuoteFields } from '../../domain/schemas/quoteForm';
+import { putRecord, removeRecord } from '../changes';
+import { requireRecord } from '../records/Records';
+import type { Database } from '../storage/database';
+
+/** Creates or updates a quote, and replaces its lines. */
+export function saveQuote(
+  database: Database,
+  id: string,
+  { lines, ...fields }: QuoteFields,
+): Promise<void> {
+  return database.commitChanges((records, { now, createId }) => {
+    const createdAt = records.quotes.get(id)?.createdAt ?? now;
+    return [
+      putRecord('quotes', { ...fields, id, isSample: false, createdAt, updatedAt: now }),
+      ...replaceQuoteLines(records, id, lines, createId),
+    ];
+  });
+}
+
+/** A quote may move from any status to any other. */
+export function changeQuoteStatus(
+  database: Database,
+  id: string,
+  status: QuoteStatus,
+): Promise<void> {
+  return database.commitChanges((records, { now }) => [
+    putRecord('quotes', { ...requireRecord(records, 'quotes', id), status, updatedAt: now }),
+  ]);
+}
+
+/** Also removes the quote's lines and unlinks its payments. */
+export function deleteQuote(database: Database, id: string): Promise<void> {
+  return database.commitChanges(() => [removeRecord('quotes', id)]);
+}
