@@ -1,0 +1,9 @@
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { CheckOut } from '../../domain/checkOut';
+import type { CheckOutFields, CheckOutFormValues } from '../../domain/schemas/checkOutForm';
+
+export interface CheckOutFieldProps {
+  form: UseFormReturn<CheckOutFormValues, unknown, CheckOutFields>;
+  checkOut: CheckOut;
+}

@@ -1,0 +1,81 @@
+import { applyStatusMove, revertStatusMove } from '../../domain/appointmentStatus';
+import type { CheckOut } from '../../domain/checkOut';
+import { getDatePart } from '../../domain/localDate';
+import type { CheckOutFields } from '../../domain/schemas/checkOutForm';
+import { putRecord, removeRecord, type Change } from '../changes';
+import { findRecord, requireRecord } from '../records/Records';
+import type { Database } from '../storage/database';
+
+export interface CheckOutRequest {
+  /** The records as they were before the check-out. */
+  checkOut: Pick<CheckOut, 'appointment' | 'deskFile' | 'planVisit'>;
+  /** The same for every retry, so that at most one payment is stored. */
+  paymentId: string;
+  fields: CheckOutFields;
+}
+
+// A request refers only to records that have loaded, so its commit need not wait for the others.
+const COMMIT_OPTIONS = { requiredStage: 'schedule' } as const;
+
+/** Completes a Checked In visit, with its payment, recall date and plan status, in one commit. */
+export function checkOutAppointment(
+  database: Database,
+  { checkOut, paymentId, fields }: CheckOutRequest,
+): Promise<void> {
+  const { amount, method, quoteId, recallDate, isCompletingPlan } = fields;
+
+  return database.commitChanges((records, { now }) => {
+    const appointment = requireRecord(records, 'appointments', checkOut.appointment.id);
+    const deskFile = findRecord(records, 'deskFiles', appointment.deskFileId);
+    const plan = findRecord(records, 'plans', checkOut.planVisit?.plan.id);
+    const changes: Change[] = [];
+
+    if (appointment.status !== 'Completed') {
+      const completedAppointment = applyStatusMove(appointment, 'Completed');
+      changes.push(putRecord('appointments', { ...completedAppointment, updatedAt: now }));
+    }
+    if (amount !== null) {
+      const { deskFileId } = appointment;
+      const payment = { id: paymentId, amount, method, quoteId, deskFileId, note: '' };
+      changes.push(putRecord('payments', { ...payment, date: getDatePart(now), createdAt: now }));
+    }
+    if (deskFile && recallDate !== null) {
+      changes.push(
+        putRecord('deskFiles', { ...deskFile, nextFollowUp: recallDate, updatedAt: now }),
+      );
+    }
+    if (plan && isCompletingPlan) {
+      changes.push(putRecord('plans', { ...plan, status: 'Completed', updatedAt: now }));
+    }
+    return changes;
+  }, COMMIT_OPTIONS);
+}
+
+/** Reverts `checkOutAppointment` with the same request, in one commit. */
+export function undoCheckOut(
+  database: Database,
+  { checkOut, paymentId, fields }: CheckOutRequest,
+): Promise<void> {
+  const { deskFile: previousDeskFile, planVisit } = checkOut;
+
+  return database.commitChanges((records, { now }) => {
+    const appointment = requireRecord(records, 'appointments', checkOut.appointment.id);
+    const changes: Change[] = [];
+
+    if (appointment.status === 'Completed') {
+      changes.push(putRecord('appointments', { ...revertStatusMove(appointment), updatedAt: now }));
+    }
+    if (fields.amount !== null) changes.push(removeRecord('payments', paymentId));
+    if (previousDeskFile && fields.recallDate !== null) {
+      const { id, nextFollowUp } = previousDeskFile;
+      const deskFile = requireRecord(records, 'deskFiles', id);
+      changes.push(putRecord('deskFiles', { ...deskFile, nextFollowUp, updatedAt: now }));
+    }
+    if (planVisit && fields.isCompletingPlan) {
+      const { id, status } = planVisit.plan;
+      const plan = requireRecord(records, 'plans', id);
+      changes.push(putRecord('plans', { ...plan, status, updatedAt: now }));
+    }
+    return changes;
+  }, COMMIT_OPTIONS);
+}

@@ -1,0 +1,113 @@
+import { uniqueBy } from 'remeda';
+import * as v from 'valibot';
+
+import { addDays, DAYS_PER_WEEK, type LocalDate } from './localDate';
+import { isGreaterAmount, type Money } from './money';
+import type { Appointment } from './schemas/appointment';
+import type { CheckOutFormValues } from './schemas/checkOutForm';
+import type { DeskFile } from './schemas/deskFile';
+import { paymentAmountSchema } from './schemas/fields';
+import type { CarePlan } from './schemas/plan';
+import type { Service } from './schemas/service';
+
+/** An Accepted quote with a positive balance. */
+export interface PayableQuote {
+  id: string;
+  title: string;
+  balance: Money;
+}
+
+export interface PlanVisit {
+  plan: CarePlan;
+  /** 1 for the plan's first completed visit. */
+  visitNumber: number;
+  toBookCount: number;
+  /** True if no other visit of the plan is booked or left to book. */
+  isLastVisit: boolean;
+}
+
+/** The records that one check-out reads. */
+export interface CheckOut {
+  appointment: Appointment;
+  deskFile: DeskFile | undefined;
+  service: Service | undefined;
+  /** Undefined without a plan, and if the plan is Completed or Cancelled. */
+  planVisit: PlanVisit | undefined;
+  /** Oldest first. */
+  payableQuotes: PayableQuote[];
+  /** The desk file's first open appointment after this one. */
+  nextAppointment: Appointment | undefined;
+}
+
+/** The route parameters of the appointment editor. */
+export interface NextVisitParams {
+  deskFileId?: string;
+  planId?: string;
+  serviceId?: string;
+  title: string;
+  date: LocalDate;
+}
+
+interface SuggestedAmount {
+  label: string;
+  amount: Money;
+}
+
+/** The defaults complete the visit and store nothing else. */
+export function getCheckOutDefaults({ planVisit, payableQuotes }: CheckOut): CheckOutFormValues {
+  // A quote has no link to a plan, but one that was created from a plan has its title.
+  const planQuote = payableQuotes.find(({ title }) => title === planVisit?.plan.title);
+  return {
+    amount: '',
+    method: 'Card terminal',
+    quoteId: (planQuote ?? payableQuotes[0])?.id ?? null,
+    recallDate: null,
+    isBookingNextVisit: planVisit?.plan.status === 'Active' && planVisit.toBookCount > 0,
+    isCompletingPlan: false,
+  };
+}
+
+function listServiceFees({ feeMin, feeMax }: Service): SuggestedAmount[] {
+  if (feeMin === feeMax) return [{ label: 'Fee', amount: feeMin }];
+  return [
+    { label: 'Min fee', amount: feeMin },
+    { label: 'Max fee', amount: feeMax },
+  ];
+}
+
+/** Returns distinct, valid payment amounts, none of which overpays `quote`. */
+export function listSuggestedAmounts(
+  service: Service | undefined,
+  quote: PayableQuote | undefined,
+): SuggestedAmount[] {
+  const fees = service ? listServiceFees(service) : [];
+  const candidates = quote
+    ? [
+        { label: 'Balance', amount: quote.balance },
+        ...fees.filter(({ amount }) => !isGreaterAmount(amount, quote.balance)),
+      ]
+    : fees;
+  return uniqueBy(candidates, ({ amount }) => amount).filter(({ amount }) =>
+    v.is(paymentAmountSchema, amount),
+  );
+}
+
+/** Continues a plan that has visits to book. Otherwise repeats the visit, from `recallDate` if set. */
+export function getNextVisitParams(
+  { appointment, deskFile, service, planVisit }: CheckOut,
+  recallDate: LocalDate | null,
+  today: LocalDate,
+): NextVisitParams {
+  const deskFileId = deskFile?.id;
+  const nextWeekDate = addDays(today, DAYS_PER_WEEK);
+  if (planVisit && planVisit.toBookCount > 0) {
+    const { id: planId, title } = planVisit.plan;
+    return { deskFileId, planId, title, date: nextWeekDate };
+  }
+  return {
+    deskFileId,
+    serviceId: service?.active ? service.id : undefined,
+    title: appointment.title,
+    date: recallDate ?? nextWeekDate,
+  };
+}

@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+
+import { dateSchema, linkSchema, paymentAmountSchema } from './fields';
+import { createAmountInputSchema, createOptionalInputSchema } from './inputs';
+import { PAYMENT_METHODS, type PaymentMethod } from './payment';
+import type { LocalDate } from '../localDate';
+import type { DecimalSeparator, Money } from '../money';
+
+export interface CheckOutFields {
+  /** Null records no payment. */
+  amount: Money | null;
+  method: PaymentMethod;
+  quoteId: string | null;
+  /** Null leaves the desk file's recall date unchanged. */
+  recallDate: LocalDate | null;
+  isBookingNextVisit: boolean;
+  isCompletingPlan: boolean;
+}
+
+export type CheckOutFormValues = Omit<CheckOutFields, 'amount'> & { amount: string };
+
+export function createCheckOutFormSchema(
+  decimalSeparator: DecimalSeparator,
+): v.GenericSchema<CheckOutFormValues, CheckOutFields> {
+  return v.object({
+    amount: createOptionalInputSchema(
+      createAmountInputSchema(decimalSeparator, paymentAmountSchema),
+    ),
+    method: v.picklist(PAYMENT_METHODS),
+    quoteId: linkSchema,
+    recallDate: v.nullable(dateSchema),
+    isBookingNextVisit: v.boolean(),
+    isCompletingPlan: v.boolean(),
+  });
+}
