@@ -26,8 +26,14 @@ export type Indexes = {
     byOpenStatus: GroupIndex<Appointment, AppointmentStatus>;
     /** Has Cancelled and No Show appointments only. */
     byMissedDate: GroupIndex<Appointment, LocalDate>;
+    /** Has only the appointments that end on a later date than they start. */
+    overnightByEndDate: GroupIndex<Appointment, LocalDate>;
   };
-  plans: { byDeskFile: GroupIndex<CarePlan>; byStatus: GroupIndex<CarePlan, PlanStatus> };
+  plans: {
+    byDeskFile: GroupIndex<CarePlan>;
+    byStatus: GroupIndex<CarePlan, PlanStatus>;
+    byCreatedAt: GroupIndex<CarePlan, LocalTimestamp>;
+  };
   planLines: { byPlan: GroupIndex<PlanLine> };
   quotes: {
     byDeskFile: GroupIndex<Quote>;
@@ -59,6 +65,9 @@ export function createIndexes(): Indexes {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byPlan: createGroupIndex(({ planId }) => planId),
       byOpenStatus: createGroupIndex(({ status }) => (isOpenStatus(status) ? status : null)),
+      overnightByEndDate: createGroupIndex(({ start, end }) =>
+        end.startsWith(getDatePart(start)) ? null : getDatePart(end),
+      ),
       byMissedDate: createGroupIndex(({ status, start }) =>
         isMissedStatus(status) ? getDatePart(start) : null,
       ),
@@ -66,6 +75,7 @@ export function createIndexes(): Indexes {
     plans: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byStatus: createGroupIndex(({ status }) => status),
+      byCreatedAt: createGroupIndex(({ createdAt }) => createdAt),
     },
     planLines: { byPlan: createGroupIndex(({ planId }) => planId) },
     quotes: {

@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import type { RefCallBack } from 'react-hook-form';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { ValueRow } from '../ValueRow';
 import { FieldErrorText } from './FieldErrorText';
-import { ScrollToFieldContext } from './FormScrollView';
+import { useFieldFocus } from './useFieldFocus';
 
 interface FieldFrameProps {
   label: string;
@@ -29,18 +29,7 @@ export function FieldFrame({
   inputRef,
   children,
 }: FieldFrameProps): ReactNode {
-  const scrollToField = use(ScrollToFieldContext);
-  const viewRef = useRef<View>(null);
-
-  useEffect(() => {
-    fieldRef?.({
-      focus: () => {
-        if (viewRef.current) scrollToField(viewRef.current);
-        inputRef?.current?.focus();
-      },
-    });
-  }, [fieldRef, inputRef, scrollToField]);
-
+  const viewRef = useFieldFocus(fieldRef, inputRef);
   const error = errorMessage !== undefined && <FieldErrorText message={errorMessage} />;
 
   if (layout === 'row') {

@@ -22,6 +22,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   /** Stays above the Save button. */
   footer?: ReactNode;
   saveLabel?: string;
+  isSaveDisabled?: boolean;
   /** The text of the toast after a successful save. */
   savedMessage?: string;
   onSave: (values: Output) => Promise<void>;
@@ -36,6 +37,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   children,
   footer,
   saveLabel = 'Save',
+  isSaveDisabled,
   savedMessage,
   onSave,
   onSaved,
@@ -65,7 +67,12 @@ export function FormScreen<Input extends FieldValues, Output>({
       <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
         {footer}
         {hasFailed && <Banner kind="error" message={SAVE_ERROR_MESSAGE} />}
-        <Button label={saveLabel} isBusy={isSubmitting || isSaved} onPress={submitForm} />
+        <Button
+          label={saveLabel}
+          isDisabled={isSaveDisabled}
+          isBusy={isSubmitting || isSaved}
+          onPress={submitForm}
+        />
       </ScreenFooter>
       <UnsavedChangesGuard control={form.control} isEnabled={!isSaved} />
     </Screen>
