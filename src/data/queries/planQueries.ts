@@ -1,11 +1,10 @@
 import { sortBy } from 'remeda';
 
-import { createSearchTextGetter, getDeskFileIdentityText } from './searchTextCache';
+import { filterByTitleOrDeskFile } from './filterByTitleOrDeskFile';
 import { calculatePlanProgress, type PlanProgress } from '../../domain/planProgress';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { CarePlan, PlanStatus } from '../../domain/schemas/plan';
-import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
-import { findRecord, type Records } from '../records/Records';
+import type { Records } from '../records/Records';
 
 export const PLAN_STATUS_ORDER: readonly PlanStatus[] = [
   'Active',
@@ -17,11 +16,8 @@ export const PLAN_STATUS_ORDER: readonly PlanStatus[] = [
 
 interface PlanCriteria {
   status?: PlanStatus;
-  /** Matches the title, the notes, and the desk file's name and code. */
   query?: string;
 }
-
-const getPlanSearchText = createSearchTextGetter<CarePlan>(({ title, notes }) => [title, notes]);
 
 export function getPlanProgress(records: Records, plan: CarePlan): PlanProgress {
   const appointments = records.indexes.appointments.byPlan.get(plan.id);
@@ -33,17 +29,11 @@ export function listPlanAppointments(records: Records, planId: string): Appointm
   return sortBy(records.indexes.appointments.byPlan.get(planId), ({ start }) => start);
 }
 
-function matchesTerms(records: Records, plan: CarePlan, terms: readonly string[]): boolean {
-  const deskFileText = getDeskFileIdentityText(findRecord(records, 'deskFiles', plan.deskFileId));
-  return matchesSearchTerms(`${getPlanSearchText(plan)}\n${deskFileText}`, terms);
-}
-
 /** Returns the matches in PLAN_STATUS_ORDER, and within a status the latest first. */
 export function listPlans(records: Records, { status, query = '' }: PlanCriteria = {}): CarePlan[] {
   const { byStatus } = records.indexes.plans;
   const plans = (status ? [status] : PLAN_STATUS_ORDER).flatMap((listedStatus) =>
     sortBy(byStatus.get(listedStatus), [({ createdAt }) => createdAt, 'desc']),
   );
-  const terms = parseSearchTerms(query);
-  return terms.length === 0 ? plans : plans.filter((plan) => matchesTerms(records, plan, terms));
+  return filterByTitleOrDeskFile(records, plans, query);
 }

@@ -1,0 +1,25 @@
+import { createSearchTextGetter, getDeskFileIdentityText } from './searchTextCache';
+import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
+import { findRecord, type Records } from '../records/Records';
+
+interface TitledRecord {
+  title: string;
+  notes: string;
+  deskFileId: string | null;
+}
+
+const getOwnText = createSearchTextGetter<TitledRecord>(({ title, notes }) => [title, notes]);
+
+/** Matches each word of `query` against the title, the notes, and the desk file's name and code. */
+export function filterByTitleOrDeskFile<Item extends TitledRecord>(
+  records: Records,
+  items: readonly Item[],
+  query: string,
+): Item[] {
+  const terms = parseSearchTerms(query);
+  if (terms.length === 0) return [...items];
+  return items.filter((item) => {
+    const deskFileText = getDeskFileIdentityText(findRecord(records, 'deskFiles', item.deskFileId));
+    return matchesSearchTerms(`${getOwnText(item)}\n${deskFileText}`, terms);
+  });
+}
