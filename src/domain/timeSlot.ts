@@ -18,3 +18,8 @@ export function createTimeRange(start: LocalDateTime, durationMinutes: number): 
 export function getDurationMinutes({ start, end }: TimeRange): number {
   return getMinutesBetween(start, end);
 }
+
+/** Drops every other property. */
+export function pickTimeSlot({ start, end, chairId }: TimeSlot): TimeSlot {
+  return { start, end, chairId };
+}

@@ -1,24 +1,29 @@
 import { listChairs } from './chairQueries';
+import { listAppointmentsDuring } from './overlapQueries';
 import { findFreeTimes, type FreeTime, type FreeTimeRequest } from '../../domain/findFreeTimes';
-import { getStartOfDay, type LocalDate } from '../../domain/localDate';
-import type { Appointment } from '../../domain/schemas/appointment';
 import type { Records } from '../records/Records';
 
-/** Returns the appointments that start before `date` and end after its midnight. */
-function listContinuingAppointments(records: Records, date: LocalDate): Appointment[] {
-  const midnight = getStartOfDay(date);
-  return [...records.appointments.values()].filter(
-    ({ start, end }) => start < midnight && midnight < end,
+const DEFAULT_SEARCH_DAY_COUNT = 366;
+
+/** Reads only rows of the `schedule` load stage. */
+export function listFreeTimes(records: Records, request: FreeTimeRequest): FreeTime[] {
+  return findFreeTimes(
+    {
+      hours: records.settings,
+      chairs: listChairs(records),
+      listAppointments: (date) => listAppointmentsDuring(records, date, date),
+    },
+    request,
   );
 }
 
-export function listFreeTimes(records: Records, request: FreeTimeRequest): FreeTime[] {
-  const listAppointments = (date: LocalDate): Appointment[] => [
-    ...listContinuingAppointments(records, date),
-    ...records.indexes.appointments.byDate.get(date),
-  ];
-  return findFreeTimes(
-    { hours: records.settings, chairs: listChairs(records), listAppointments },
-    request,
-  );
+/** Searches one year, unless `dayCount` is given. */
+export function findFirstFreeTime(
+  records: Records,
+  {
+    dayCount = DEFAULT_SEARCH_DAY_COUNT,
+    ...request
+  }: Omit<FreeTimeRequest, 'dayCount' | 'limit'> & { dayCount?: number },
+): FreeTime | undefined {
+  return listFreeTimes(records, { ...request, dayCount, limit: 1 })[0];
 }

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { FreeTimeSheet } from './FreeTimeSheet';
+import { useAppointmentReschedule } from './useAppointmentReschedule';
+import type { Appointment } from '../domain/schemas/appointment';
+import { getDurationMinutes, type TimeSlot } from '../domain/timeSlot';
+
+interface RescheduleSheetProps {
+  appointment: Appointment;
+  onClose: () => void;
+}
+
+export function RescheduleSheet({ appointment, onClose }: RescheduleSheetProps): ReactNode {
+  const moveAppointment = useAppointmentReschedule();
+
+  async function moveAndClose(slot: TimeSlot): Promise<void> {
+    if (await moveAppointment(appointment, slot)) onClose();
+  }
+
+  return (
+    <FreeTimeSheet
+      title={`Move ${appointment.title}`}
+      criteria={{
+        durationMinutes: getDurationMinutes(appointment),
+        deskFileId: appointment.deskFileId,
+        preferredChairId: appointment.chairId,
+        excludedAppointmentId: appointment.id,
+      }}
+      currentStart={appointment.start}
+      onSelect={moveAndClose}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { rescheduleAppointment, undoReschedule } from '../data/commands/rescheduleCommands';
+import { useDatabase } from '../data/hooks';
+import { useCurrentDate } from '../device/CurrentTimeProvider';
+import { applyTimeSlot } from '../domain/rescheduling';
+import type { Appointment } from '../domain/schemas/appointment';
+import type { TimeSlot } from '../domain/timeSlot';
+import { formatVisitTime } from '../domain/visitTimeLabels';
+import { useFormatters } from '../ui/FormattersContext';
+import { useRunCommand } from '../ui/useRunCommand';
+
+/** Resolves to whether the move was stored. Never rejects. */
+type MoveAppointment = (appointment: Appointment, slot: TimeSlot) => Promise<boolean>;
+
+/** Commits a move to another time, and shows a toast with Undo. */
+export function useAppointmentReschedule(): MoveAppointment {
+  const database = useDatabase();
+  const today = useCurrentDate();
+  const formatters = useFormatters();
+  const runCommand = useRunCommand();
+
+  return (appointment, slot) => {
+    const message = `Moved to ${formatVisitTime(slot.start, today, formatters)}`;
+    const isUnconfirmed = applyTimeSlot(appointment, slot).status !== appointment.status;
+    return runCommand(() => rescheduleAppointment(database, appointment.id, slot), {
+      message: isUnconfirmed ? `${message}. It needs confirming again.` : message,
+      undoCommand: () => undoReschedule(database, appointment, slot),
+    });
+  };
+}
