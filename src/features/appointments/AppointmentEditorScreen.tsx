@@ -1,12 +1,80 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../ui/screen/Screen';
-import { StackHeader } from '../../ui/screen/StackHeader';
+import { FreeTimesField } from './FreeTimesField';
+import { MissingAppointment } from './MissingAppointment';
+import { PlanField } from './PlanField';
+import { ServiceField } from './ServiceField';
+import { StatusFields } from './StatusFields';
+import { TimeSlotFields } from './TimeSlotFields';
+import { useAppointmentForm } from './useAppointmentForm';
+import { DeskFileField } from '../../components/DeskFileField';
+import { addAppointment, editAppointment } from '../../data/commands/appointmentCommands';
+import { useDatabase, useRecord } from '../../data/hooks';
+import type { AppointmentPrefill } from '../../data/queries/appointmentFormQueries';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { useRecordId } from '../../device/useRecordId';
+import type { Appointment } from '../../domain/schemas/appointment';
+import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
+import { formatVisitTime } from '../../domain/visitTimeLabels';
+import type { ScreenProps } from '../../navigation/routes';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { NotesField } from '../../ui/form/NotesField';
+import { TextField } from '../../ui/form/TextField';
+import { useFormatters } from '../../ui/FormattersContext';
+import { useShowToast } from '../../ui/toast/ToastProvider';
 
-export function AppointmentEditorScreen(): ReactNode {
+export function AppointmentEditorScreen({ route }: ScreenProps<'AppointmentEditor'>): ReactNode {
+  const { appointmentId, ...prefill } = route.params ?? {};
+  const appointment = useRecord('appointments', appointmentId);
+  if (appointmentId && !appointment) return <MissingAppointment />;
+  return <AppointmentEditor appointment={appointment} prefill={prefill} />;
+}
+
+interface AppointmentEditorProps {
+  appointment: Appointment | undefined;
+  prefill: AppointmentPrefill;
+}
+
+function AppointmentEditor({ appointment, prefill }: AppointmentEditorProps): ReactNode {
+  const database = useDatabase();
+  const today = useCurrentDate();
+  const formatters = useFormatters();
+  const showToast = useShowToast();
+  const appointmentId = useRecordId(appointment?.id);
+  const { form, timeSelection, selectService, applyDeskFileChange, recordTypedTitle } =
+    useAppointmentForm(appointment, prefill);
+  const { control } = form;
+
+  async function saveValues(values: AppointmentFormValues): Promise<void> {
+    const saveAppointment = appointment ? editAppointment : addAppointment;
+    await saveAppointment(database, appointmentId, values);
+    showToast({ message: `Saved for ${formatVisitTime(values.start, today, formatters)}` });
+  }
+
   return (
-    <Screen>
-      <StackHeader title="AppointmentEditor" />
-    </Screen>
+    <FormScreen
+      form={form}
+      header={appointment ? 'Edit appointment' : 'New appointment'}
+      onSave={saveValues}
+    >
+      <DeskFileField control={control} name="deskFileId" onChange={applyDeskFileChange} />
+      <ServiceField control={control} onSelect={selectService} />
+      <TextField
+        control={control}
+        name="title"
+        label="Visit title"
+        returnKeyType="done"
+        onChangeText={recordTypedTitle}
+      />
+      <FreeTimesField
+        control={control}
+        appointmentId={appointmentId}
+        timeSelection={timeSelection}
+      />
+      <TimeSlotFields control={control} appointment={appointment} timeSelection={timeSelection} />
+      <PlanField control={control} />
+      <StatusFields control={control} appointment={appointment} />
+      <NotesField control={control} name="notes" label="Desk notes" />
+    </FormScreen>
   );
 }

@@ -8,6 +8,8 @@ export type AppointmentParams = {
         serviceId?: string;
         chairId?: string;
         title?: string;
+        /** Overrides the service's duration. */
+        durationMinutes?: number;
         /** A LocalDateTime that counts as set by the user. */
         start?: string;
         /** The LocalDate from which to search for the first free time. */

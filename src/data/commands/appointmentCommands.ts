@@ -1,0 +1,36 @@
+import { updateAppointment } from './updateAppointment';
+import { applyAppointmentEdit } from '../../domain/appointmentEdit';
+import { createAppointment } from '../../domain/createAppointment';
+import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
+import { putRecord, removeRecord } from '../changes';
+import type { Database } from '../storage/database';
+
+/** A repeated call with the same `id` replaces the record, so a retry adds no duplicate. */
+export function addAppointment(
+  database: Database,
+  id: string,
+  { status, isWaitlisted, ...values }: AppointmentFormValues,
+): Promise<void> {
+  const fields = { ...values, status: status ?? 'Scheduled', isWaitlisted: isWaitlisted ?? false };
+  return database.commitChanges(
+    (_records, { now }) => [putRecord('appointments', createAppointment(id, fields, now))],
+    // A commit drops a new link whose parent has not loaded, and plans load with the history.
+    { requiredStage: values.planId === null ? 'schedule' : 'history' },
+  );
+}
+
+export function editAppointment(
+  database: Database,
+  id: string,
+  values: AppointmentFormValues,
+): Promise<void> {
+  return updateAppointment(database, id, (appointment) =>
+    applyAppointmentEdit(appointment, values),
+  );
+}
+
+export function deleteAppointment(database: Database, id: string): Promise<void> {
+  return database.commitChanges(() => [removeRecord('appointments', id)], {
+    requiredStage: 'schedule',
+  });
+}

@@ -1,0 +1,131 @@
+import { countBy, sortBy } from 'remeda';
+
+import { findFirstFreeTime } from './freeTimeQueries';
+import { listAppointmentsDuring } from './overlapQueries';
+import { listActiveServices } from './serviceQueries';
+import { DEFAULT_DURATION_MINUTES } from '../../domain/appointmentEdit';
+import { roundUpToGrid } from '../../domain/findFreeTimes';
+import {
+  addDays,
+  addMinutes,
+  getDatePart,
+  getMinuteOfDay,
+  getStartOfDay,
+  getTimePart,
+  type LocalDate,
+  type LocalDateTime,
+} from '../../domain/localDate';
+import type { Appointment } from '../../domain/schemas/appointment';
+import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
+import type { CarePlan } from '../../domain/schemas/plan';
+import type { Service } from '../../domain/schemas/service';
+import {
+  createTimeRange,
+  getDurationMinutes,
+  pickTimeSlot,
+  type TimeSlot,
+} from '../../domain/timeSlot';
+import { findRecord, type Records } from '../records/Records';
+
+const SUGGESTED_SERVICE_COUNT = 8;
+const SERVICE_USAGE_DAY_COUNT = 30;
+
+export interface AppointmentPrefill {
+  deskFileId?: string;
+  planId?: string;
+  serviceId?: string;
+  chairId?: string;
+  title?: string;
+  /** Overrides the service's duration. */
+  durationMinutes?: number;
+  start?: LocalDateTime;
+  /** The date from which to search for the first free time. */
+  date?: LocalDate;
+}
+
+/** Returns the prefill that books a missed visit again. */
+export function buildRebookingPrefill(appointment: Appointment): AppointmentPrefill {
+  return {
+    title: appointment.title,
+    deskFileId: appointment.deskFileId ?? undefined,
+    serviceId: appointment.serviceId ?? undefined,
+    planId: appointment.planId ?? undefined,
+    durationMinutes: getDurationMinutes(appointment),
+    // The search skips the missed day, whose first free time can be the cancelled one.
+    date: addDays(getDatePart(appointment.start), 1),
+  };
+}
+
+/** Returns the date of `now` unless `date` is later. */
+export function getSearchStartDate(date: LocalDate | undefined, now: LocalDateTime): LocalDate {
+  return date && date > now ? date : getDatePart(now);
+}
+
+function findInitialSlot(
+  records: Records,
+  { start, date, chairId, deskFileId }: AppointmentPrefill,
+  durationMinutes: number,
+  now: LocalDateTime,
+): TimeSlot {
+  if (start) return { ...createTimeRange(start, durationMinutes), chairId: chairId ?? null };
+
+  const startDate = getSearchStartDate(date, now);
+  const freeTime = findFirstFreeTime(records, {
+    startDate,
+    durationMinutes,
+    deskFileId,
+    chairId,
+    now,
+  });
+  if (freeTime) return pickTimeSlot(freeTime);
+
+  const nextGridTime = addMinutes(
+    getStartOfDay(startDate),
+    roundUpToGrid(getMinuteOfDay(getTimePart(now))),
+  );
+  return { ...createTimeRange(nextGridTime, durationMinutes), chairId: chairId ?? null };
+}
+
+export function buildNewAppointmentValues(
+  records: Records,
+  prefill: AppointmentPrefill,
+  now: LocalDateTime,
+): AppointmentFormValues {
+  const service = findRecord(records, 'services', prefill.serviceId);
+  const deskFileId = findRecord(records, 'plans', prefill.planId)?.deskFileId ?? prefill.deskFileId;
+  const durationMinutes =
+    prefill.durationMinutes ?? service?.durationMin ?? DEFAULT_DURATION_MINUTES;
+  return {
+    ...findInitialSlot(records, { ...prefill, deskFileId }, durationMinutes, now),
+    deskFileId: deskFileId ?? null,
+    serviceId: service?.id ?? null,
+    serviceLabel: service?.name ?? null,
+    title: prefill.title ?? service?.name ?? '',
+    status: null,
+    isWaitlisted: null,
+    planId: prefill.planId ?? null,
+    notes: '',
+  };
+}
+
+/** Returns the active services that are booked most often around `today`. Ties sort by name. */
+export function listSuggestedServices(records: Records, today: LocalDate): Service[] {
+  const appointments = listAppointmentsDuring(
+    records,
+    addDays(today, -SERVICE_USAGE_DAY_COUNT),
+    addDays(today, SERVICE_USAGE_DAY_COUNT),
+  );
+  const usageCounts = countBy(appointments, ({ serviceId }) => serviceId ?? undefined);
+  return sortBy(listActiveServices(records), [({ id }) => usageCounts[id] ?? 0, 'desc']).slice(
+    0,
+    SUGGESTED_SERVICE_COUNT,
+  );
+}
+
+/** Returns the plans of the desk file that can take another visit, newest first. */
+export function listOpenPlans(records: Records, deskFileId: string): CarePlan[] {
+  const openPlans = records.indexes.plans.byDeskFile
+    .get(deskFileId)
+    .filter(({ status }) => status !== 'Completed' && status !== 'Cancelled');
+  return sortBy(openPlans, [({ createdAt }) => createdAt, 'desc']);
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { WaitlistOfferRow } from './WaitlistOfferRow';
+import { useAppointmentReschedule } from '../../components/useAppointmentReschedule';
+import type { WaitlistOffer } from '../../data/queries/waitlistQueries';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/RowGroup';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { useSubmission } from '../../ui/useSubmission';
+
+interface WaitlistSheetProps {
+  freedTimeLabel: string;
+  offers: readonly WaitlistOffer[];
+  onClose: () => void;
+}
+
+export function WaitlistSheet({ freedTimeLabel, offers, onClose }: WaitlistSheetProps): ReactNode {
+  const moveAppointment = useAppointmentReschedule();
+  // Ignores a tap on a second row while the first move is being saved.
+  const { submitAction } = useSubmission();
+
+  async function acceptOffer({ appointment, slot }: WaitlistOffer): Promise<void> {
+    if (await moveAppointment(appointment, slot)) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Fill this time?"
+      subtitle={`${freedTimeLabel} is free. These visits want an earlier time and fit it.`}
+      onClose={onClose}
+      footer={<Button label="Leave it free" variant="secondary" onPress={onClose} />}
+    >
+      <RowGroup>
+        {offers.map((offer) => (
+          <WaitlistOfferRow
+            key={offer.appointment.id}
+            appointment={offer.appointment}
+            onMove={() => submitAction(() => acceptOffer(offer))}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
