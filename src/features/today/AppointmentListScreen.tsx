@@ -1,12 +1,123 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
-import { Screen } from '../../ui/screen/Screen';
-import { StackHeader } from '../../ui/screen/StackHeader';
+import { AppointmentListLayout } from './AppointmentListLayout';
+import { OpenVisitRow } from './OpenVisitRow';
+import { useCheckOutSheet } from './useCheckOutSheet';
+import { useRecordNavigation } from './useRecordNavigation';
+import { AppointmentRow } from '../../components/AppointmentRow';
+import { useRecord, useRecords } from '../../data/hooks';
+import { getDeskFileLinks } from '../../data/queries/deskFileLinks';
+import { listRangeAppointments } from '../../data/queries/todayMetrics';
+import { getDayOverview } from '../../data/queries/todayQueries';
+import { useCurrentDate, useCurrentTime } from '../../device/CurrentTimeProvider';
+import { getDeskFileTitle } from '../../domain/deskFileLabels';
+import type { VisitFilter } from '../../domain/visitMetrics';
+import type { ScreenProps } from '../../navigation/routes';
+import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 
-export function AppointmentListScreen(): ReactNode {
+const GROUP_TEXTS = {
+  checkedIn: {
+    title: 'Checked in',
+    heading: 'In the practice',
+    emptyMessage: 'Nobody is checked in right now.',
+  },
+  current: {
+    title: 'Right now',
+    heading: 'Here or expected',
+    emptyMessage: 'Nobody is checked in or late.',
+  },
+  unresolved: {
+    title: 'Still open',
+    heading: 'Past visits',
+    emptyMessage: 'Every past visit has been closed.',
+  },
+};
+
+export function AppointmentListScreen({
+  route: { params },
+}: ScreenProps<'AppointmentList'>): ReactNode {
+  if ('deskFileId' in params) return <DeskFileAppointmentList {...params} />;
+  if ('group' in params) return <OpenVisitList {...params} />;
+  return <RangeAppointmentList {...params} />;
+}
+
+function DeskFileAppointmentList({ deskFileId }: { deskFileId: string }): ReactNode {
+  const { openAppointment } = useRecordNavigation();
+  const records = useRecords();
+  const deskFile = useRecord('deskFiles', deskFileId);
+  const links = useMemo(() => getDeskFileLinks(records, deskFileId), [records, deskFileId]);
+  if (!deskFile) return <DeletedRecordScreen recordKind="desk file" />;
+
   return (
-    <Screen>
-      <StackHeader title="AppointmentList" />
-    </Screen>
+    <AppointmentListLayout
+      title="Appointments"
+      heading={getDeskFileTitle(deskFile)}
+      emptyMessage="Nothing has been booked on this desk file."
+      appointments={links.appointments}
+      deskFileId={deskFileId}
+      renderRow={(visit) => (
+        <AppointmentRow
+          appointment={visit}
+          isDateVisible
+          isDeskFileHidden
+          onPress={openAppointment}
+        />
+      )}
+    />
+  );
+}
+
+function OpenVisitList({ group }: { group: keyof typeof GROUP_TEXTS }): ReactNode {
+  const { checkOutSheet, openCheckOutSheet } = useCheckOutSheet();
+  const records = useRecords();
+  const now = useCurrentTime();
+  const overview = useMemo(() => getDayOverview(records, now), [records, now]);
+
+  return (
+    <>
+      <AppointmentListLayout
+        {...GROUP_TEXTS[group]}
+        appointments={overview[group]}
+        renderRow={(visit) => <OpenVisitRow appointment={visit} onCheckOut={openCheckOutSheet} />}
+      />
+      {checkOutSheet}
+    </>
+  );
+}
+
+function RangeAppointmentList({
+  dayCount,
+  filter,
+}: {
+  dayCount: number;
+  filter: VisitFilter;
+}): ReactNode {
+  const { openAppointment } = useRecordNavigation();
+  const records = useRecords();
+  const today = useCurrentDate();
+  const isSingleDay = dayCount === 1;
+  const appointments = useMemo(
+    () => listRangeAppointments(records, { today, dayCount, filter }),
+    [records, today, dayCount, filter],
+  );
+
+  return (
+    <AppointmentListLayout
+      title={filter === 'All' ? 'Appointments' : filter}
+      heading={isSingleDay ? 'Today' : `Last ${dayCount} days`}
+      emptyMessage={
+        isSingleDay
+          ? 'Nothing is booked for today.'
+          : `There were none in the last ${dayCount} days.`
+      }
+      appointments={appointments}
+      renderRow={(visit) => (
+        <AppointmentRow
+          appointment={visit}
+          isDateVisible={!isSingleDay}
+          onPress={openAppointment}
+        />
+      )}
+    />
   );
 }

@@ -1,12 +1,61 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Screen } from '../../ui/screen/Screen';
-import { StackHeader } from '../../ui/screen/StackHeader';
+import { ActivitySection } from './ActivitySection';
+import { DaySection } from './DaySection';
+import { FollowUpsSection } from './FollowUpsSection';
+import { LoadingCard } from './LoadingCard';
+import { Notices } from './Notices';
+import { PlansSection } from './PlansSection';
+import { QueueSection } from './QueueSection';
+import { TodayLayout } from './TodayLayout';
+import { useHasLoaded, useRecordsSelector } from '../../data/hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { SkeletonRows } from '../../ui/SkeletonRows';
 
-export function TodayScreen(): ReactNode {
+const HERO_HEIGHT = 218;
+
+export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactNode {
+  const hasLoadedHistory = useHasLoaded('history');
+  const hasAppointments = useRecordsSelector(({ appointments }) => appointments.size > 0);
+  // Past appointments load with the history, so until then an empty table proves nothing.
+  const isEmpty = !hasAppointments && hasLoadedHistory;
+
+  const openEditor = (): void => navigation.navigate('AppointmentEditor');
+
   return (
-    <Screen>
-      <StackHeader title="Today" />
-    </Screen>
+    <TodayLayout onAddAppointment={isEmpty ? undefined : openEditor}>
+      {hasAppointments && <DaySection />}
+      {!hasAppointments && !hasLoadedHistory && <LoadingCard height={HERO_HEIGHT} />}
+      {isEmpty && (
+        <Card style={styles.emptyCard}>
+          <EmptyState
+            icon={CalendarPlus}
+            title="No appointments yet"
+            message="Book the first visit and your day will take shape here."
+          >
+            <Button label="Add appointment" icon={Plus} onPress={openEditor} />
+          </EmptyState>
+        </Card>
+      )}
+      <Notices />
+      <QueueSection />
+      {hasLoadedHistory ? (
+        <>
+          <FollowUpsSection />
+          <PlansSection />
+        </>
+      ) : (
+        <SkeletonRows rowCount={3} />
+      )}
+      <ActivitySection />
+    </TodayLayout>
   );
 }
+
+const styles = StyleSheet.create({ emptyCard: { paddingVertical: 0 } });

@@ -1,0 +1,98 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { memo, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getVisitSubject } from './getVisitSubject';
+import { useRecordNavigation } from './useRecordNavigation';
+import { DeskFileAvatar } from '../../components/DeskFileAvatar';
+import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
+import { useRecord } from '../../data/hooks';
+import { useCurrentTime } from '../../device/CurrentTimeProvider';
+import { formatDuration } from '../../domain/format/timeFormatters';
+import { getDatePart, getMinutesBetween, getTimePart } from '../../domain/localDate';
+import type { Appointment } from '../../domain/schemas/appointment';
+import { createPhaseClassifier } from '../../domain/visitPhase';
+import { Button } from '../../ui/Button';
+import { useFormatters } from '../../ui/FormattersContext';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+
+interface OpenVisitRowProps {
+  appointment: Appointment;
+  onCheckOut: (appointmentId: string) => void;
+}
+
+/** An open appointment with its next action. */
+export const OpenVisitRow = memo(function OpenVisitRow({
+  appointment,
+  onCheckOut,
+}: OpenVisitRowProps): ReactNode {
+  const { id, title, start, status, isSample } = appointment;
+  const now = useCurrentTime();
+  const isNarrow = useIsNarrowLayout();
+  const changeStatus = useAppointmentStatusChange();
+  const { openAppointment } = useRecordNavigation();
+  const { formatRelativeDate, formatTime } = useFormatters();
+  const deskFile = useRecord('deskFiles', appointment.deskFileId);
+  const subject = getVisitSubject(appointment, deskFile);
+  const phase = createPhaseClassifier(now)(appointment);
+
+  function describePhase(): string {
+    if (phase === 'checkedIn') return 'Checked in';
+    if (start === now) return 'Due now';
+    if (phase === 'late') return `${formatDuration(getMinutesBetween(start, now))} late`;
+    if (getDatePart(start) === getDatePart(now)) return formatTime(getTimePart(start));
+    return formatRelativeDate(getDatePart(start), getDatePart(now));
+  }
+
+  function getAction(): ComponentProps<typeof Button> {
+    if (status === 'Checked In') {
+      return { label: 'Check out', variant: 'soft', onPress: () => onCheckOut(id) };
+    }
+    if (phase === 'unresolved') {
+      return {
+        label: 'No show',
+        variant: 'secondary',
+        onPress: () => changeStatus(appointment, 'No Show'),
+      };
+    }
+    return { label: 'Check in', onPress: () => changeStatus(appointment, 'Checked In') };
+  }
+
+  const action = getAction();
+  const button = <Button {...action} accessibilityLabel={`${action.label} ${subject}`} isCompact />;
+
+  return (
+    <>
+      <ListRow
+        title={subject}
+        subtitle={
+          <>
+            <Text
+              variant="secondary"
+              weight={phase === 'late' ? 'medium' : 'regular'}
+              color={phase === 'late' ? 'danger' : 'textMuted'}
+            >
+              {describePhase()}
+            </Text>
+            {deskFile && ` · ${title}`}
+          </>
+        }
+        isSample={isSample}
+        leading={
+          deskFile ? <DeskFileAvatar deskFile={deskFile} /> : <IconTile icon={CalendarClock} />
+        }
+        trailingControls={!isNarrow && button}
+        onPress={() => openAppointment(id)}
+      />
+      {isNarrow && <View style={styles.stackedAction}>{button}</View>}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  stackedAction: { padding: SPACING.lg, paddingTop: SPACING.xxs },
+});

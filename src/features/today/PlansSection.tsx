@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+
+import { PreviewSection } from './PreviewSection';
+import { useRecordNavigation } from './useRecordNavigation';
+import { PlanCard } from '../../components/PlanCard';
+import { useRecords } from '../../data/hooks';
+import { listPlans } from '../../data/queries/planQueries';
+import type { StackNavigation } from '../../navigation/routes';
+
+const MAX_CARD_COUNT = 3;
+
+export function PlansSection(): ReactNode {
+  const { navigate } = useNavigation<StackNavigation>();
+  const { openPlan } = useRecordNavigation();
+  const records = useRecords();
+  const plans = useMemo(() => listPlans(records, { status: 'Active' }), [records]);
+
+  return (
+    <PreviewSection
+      title="Active plans"
+      totalCount={plans.length}
+      onSeeAll={() => navigate('PlansTab', { screen: 'Plans', pop: true })}
+    >
+      {plans.slice(0, MAX_CARD_COUNT).map((plan) => (
+        <PlanCard key={plan.id} plan={plan} onPress={openPlan} />
+      ))}
+    </PreviewSection>
+  );
+}
