@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { ServiceRow } from './ServiceRow';
 import { useRecords } from '../data/hooks';
-import { listActiveServices, listServices } from '../data/queries/serviceQueries';
+import { filterServices, listActiveServices, listServices } from '../data/queries/serviceQueries';
 import type { Service } from '../domain/schemas/service';
 import { CardSegment } from '../ui/CardSegment';
 import { NoMatchState } from '../ui/NoMatchState';
@@ -20,10 +20,11 @@ export function ServiceList({ isActiveOnly, onSelect }: ServiceListProps): React
   const records = useRecords();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery);
-  const services = useMemo(
-    () => (isActiveOnly ? listActiveServices(records, query) : listServices(records, query)),
-    [isActiveOnly, records, query],
+  const catalog = useMemo(
+    () => (isActiveOnly ? listActiveServices(records) : listServices(records)),
+    [isActiveOnly, records],
   );
+  const services = useMemo(() => filterServices(catalog, query), [catalog, query]);
 
   return (
     <>

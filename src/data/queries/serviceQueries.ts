@@ -1,22 +1,44 @@
 import { sortBy } from 'remeda';
 
+import { createSearchTextGetter } from './searchTextCache';
 import type { Service } from '../../domain/schemas/service';
-import { buildSearchText, matchesSearchTerms, parseSearchTerms } from '../../domain/search';
+import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
 import type { Records } from '../records/Records';
 
-/** Returns the services whose name matches `query`, sorted by name. */
-export function listServices(records: Records, query = ''): Service[] {
-  const terms = parseSearchTerms(query);
-  const matches = [...records.services.values()]
-    .map((service) => ({ service, searchText: buildSearchText(service.name) }))
-    .filter(({ searchText }) => matchesSearchTerms(searchText, terms));
-  return sortBy(matches, ({ searchText }) => searchText).map(({ service }) => service);
+interface ServiceLinkCounts {
+  appointmentCount: number;
+  planLineCount: number;
+  quoteLineCount: number;
 }
 
-export function listActiveServices(records: Records, query = ''): Service[] {
-  return listServices(records, query).filter(({ active }) => active);
+const getServiceSearchText = createSearchTextGetter<Service>(({ name }) => [name]);
+
+/** Sorted by name, ignoring case and accents. */
+export function listServices(records: Records): Service[] {
+  return sortBy([...records.services.values()], getServiceSearchText);
+}
+
+/** Keeps the order of `services`, so that a keystroke sorts nothing. */
+export function filterServices(services: readonly Service[], query: string): Service[] {
+  const terms = parseSearchTerms(query);
+  return services.filter((service) => matchesSearchTerms(getServiceSearchText(service), terms));
+}
+
+export function listActiveServices(records: Records): Service[] {
+  return listServices(records).filter(({ active }) => active);
 }
 
 export function hasActiveService(records: Records): boolean {
   return [...records.services.values()].some(({ active }) => active);
+}
+
+/** Scans three tables. Requires the `history` stage. */
+export function countServiceLinks(records: Records, serviceId: string): ServiceLinkCounts {
+  const countLinks = (table: ReadonlyMap<string, { serviceId: string | null }>): number =>
+    [...table.values()].filter((record) => record.serviceId === serviceId).length;
+  return {
+    appointmentCount: countLinks(records.appointments),
+    planLineCount: countLinks(records.planLines),
+    quoteLineCount: countLinks(records.quoteLines),
+  };
 }
