@@ -1,4 +1,5 @@
-import { getRelativeDayName, type DateFormatters } from './format/dateFormatters';
+import type { DateFormatters } from './format/dateFormatters';
+import { formatInlineDate } from './format/formatInlineDate';
 import { getDatePart, getDaysBetween, type LocalDate } from './localDate';
 import type { FollowUp } from './schemas/followUp';
 
@@ -6,15 +7,12 @@ import type { FollowUp } from './schemas/followUp';
 export function formatFollowUpDate(
   { dueDate, done, doneAt }: FollowUp,
   today: LocalDate,
-  { formatRelativeDate, formatShortDate }: DateFormatters,
+  formatters: DateFormatters,
 ): string {
-  if (!done) {
-    const overdueDayCount = getDaysBetween(dueDate, today);
-    if (overdueDayCount > 1) return `${overdueDayCount} days overdue`;
-    return formatRelativeDate(dueDate, today);
+  if (done) {
+    return doneAt ? `Done ${formatInlineDate(getDatePart(doneAt), today, formatters)}` : 'Done';
   }
-  if (doneAt === null) return 'Done';
-  const doneDate = getDatePart(doneAt);
-  const dayName = getRelativeDayName(doneDate, today)?.toLowerCase();
-  return `Done ${dayName ?? formatShortDate(doneDate, today)}`;
+  const overdueDayCount = getDaysBetween(dueDate, today);
+  if (overdueDayCount > 1) return `${overdueDayCount} days overdue`;
+  return formatters.formatRelativeDate(dueDate, today);
 }
