@@ -1,7 +1,8 @@
-import { takeWhile } from 'remeda';
+import { sumBy, takeWhile } from 'remeda';
 
 import { hasBookedVisit } from './deskFileQueries';
-import { isMissedStatus } from '../../domain/appointmentStatus';
+import { isMissedStatus, OPEN_STATUSES } from '../../domain/appointmentStatus';
+import type { CallReason } from '../../domain/call';
 import {
   addDays,
   getDatePart,
@@ -16,6 +17,7 @@ import type { DeskFile } from '../../domain/schemas/deskFile';
 import type { Records } from '../records/Records';
 
 const REBOOK_DAY_COUNT = 90;
+const PENDING_CALL_REASONS: readonly CallReason[] = ['Confirm', 'Recall', 'Rebook'];
 
 function isUpcomingVisit({ status, start }: Appointment, now: LocalDateTime): boolean {
   return (status === 'Scheduled' || status === 'Confirmed') && start > now;
@@ -46,10 +48,9 @@ export function findRecallFiles(records: Records, today: LocalDate): DeskFile[] 
 
 /** Returns each file's latest visit of the last 90 days, if it was missed and none is booked. */
 export function findRebookVisits(records: Records, today: LocalDate): Appointment[] {
-  const { byDate, byDeskFile } = records.indexes.appointments;
-  const missedVisits = listDates(addDays(today, 1 - REBOOK_DAY_COUNT), REBOOK_DAY_COUNT)
-    .flatMap(byDate.get)
-    .filter(({ status }) => isMissedStatus(status));
+  const { byMissedDate, byDeskFile } = records.indexes.appointments;
+  const startDate = addDays(today, 1 - REBOOK_DAY_COUNT);
+  const missedVisits = listDates(startDate, REBOOK_DAY_COUNT).flatMap(byMissedDate.get);
 
   const latestVisitsByFileId = new Map<string, Appointment>();
   for (const visit of missedVisits) {
@@ -69,15 +70,29 @@ export function findRebookVisits(records: Records, today: LocalDate): Appointmen
     .map(([, missedVisit]) => missedVisit);
 }
 
-/**
- * Counts the Confirm, Recall and Rebook calls. A waitlisted visit needs no call until a time is
- * free. Requires the `history` stage.
- */
-export function countPendingCalls(records: Records, now: LocalDateTime): number {
-  const today = getDatePart(now);
-  return (
-    findConfirmationVisits(records, now).filter(({ status }) => status === 'Scheduled').length +
-    findRecallFiles(records, today).length +
-    findRebookVisits(records, today).length
+/** Returns the upcoming waitlisted visits, unordered. */
+export function findWaitlistedVisits(records: Records, now: LocalDateTime): Appointment[] {
+  return OPEN_STATUSES.flatMap(records.indexes.appointments.byOpenStatus.get).filter(
+    (appointment) => appointment.isWaitlisted && isUpcomingVisit(appointment, now),
   );
+}
+
+/** Requires the `history` stage. */
+export function countCalls(records: Records, reason: CallReason, now: LocalDateTime): number {
+  switch (reason) {
+    case 'Confirm':
+      return findConfirmationVisits(records, now).filter(({ status }) => status === 'Scheduled')
+        .length;
+    case 'Recall':
+      return findRecallFiles(records, getDatePart(now)).length;
+    case 'Rebook':
+      return findRebookVisits(records, getDatePart(now)).length;
+    case 'Wants earlier':
+      return findWaitlistedVisits(records, now).length;
+  }
+}
+
+/** Excludes the waitlisted visits, which need no call until a time is free. */
+export function countPendingCalls(records: Records, now: LocalDateTime): number {
+  return sumBy(PENDING_CALL_REASONS, (reason) => countCalls(records, reason, now));
 }

@@ -1,12 +1,114 @@
-import type { ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { fromKeys } from 'remeda';
 
+import { buildCallListItems, type CallListItem } from './callListItems';
+import { CallOptionsSheet } from './CallOptionsSheet';
+import { CallRow } from './CallRow';
+import { ConfirmationDayHeader } from './ConfirmationDayHeader';
+import { NoCallsState } from './NoCallsState';
+import { RescheduleSheet } from '../../components/RescheduleSheet';
+import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
+import { useRecords } from '../../data/hooks';
+import { countCalls } from '../../data/queries/callListQueries';
+import { listCalls } from '../../data/queries/listCalls';
+import { useCurrentTime } from '../../device/CurrentTimeProvider';
+import { CALL_REASONS, type Call } from '../../domain/call';
+import type { Appointment } from '../../domain/schemas/appointment';
+import type { ScreenProps } from '../../navigation/routes';
+import { CardSegment } from '../../ui/CardSegment';
+import { ChoiceChips } from '../../ui/ChoiceChips';
+import { useFormatters } from '../../ui/FormattersContext';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
+import { Toolbar } from '../../ui/screen/Toolbar';
+import { SPACING } from '../../ui/theme/metrics';
+import { VirtualList } from '../../ui/VirtualList';
 
-export function CallListScreen(): ReactNode {
+export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNode {
+  const records = useRecords();
+  const now = useCurrentTime();
+  const { formatNumber } = useFormatters();
+  const changeStatus = useAppointmentStatusChange();
+  const [selectedCall, setSelectedCall] = useState<Call | null>(null);
+  const [movingAppointment, setMovingAppointment] = useState<Appointment | null>(null);
+
+  const callCounts = useMemo(
+    () => fromKeys(CALL_REASONS, (option) => countCalls(records, option, now)),
+    [records, now],
+  );
+  const [reason, setReason] = useState(
+    () => CALL_REASONS.find((option) => callCounts[option] > 0) ?? 'Confirm',
+  );
+  const items = useMemo(
+    () => buildCallListItems(reason, listCalls(records, reason, now)),
+    [records, reason, now],
+  );
+
+  const runMainAction = useCallback(
+    (call: Call) => {
+      switch (call.reason) {
+        case 'Confirm':
+          return changeStatus(call.appointment, 'Confirmed');
+        case 'Recall':
+          return navigation.navigate('AppointmentEditor', { deskFileId: call.deskFile.id });
+        case 'Rebook':
+          return navigation.navigate('AppointmentEditor', {
+            deskFileId: call.deskFile.id,
+            title: call.appointment.title,
+            serviceId: call.appointment.serviceId ?? undefined,
+            planId: call.appointment.planId ?? undefined,
+          });
+        case 'Wants earlier':
+          return setMovingAppointment(call.appointment);
+      }
+    },
+    [changeStatus, navigation],
+  );
+
+  function renderItem({ item }: { item: CallListItem }): ReactElement {
+    if (item.kind === 'dayHeader') return <ConfirmationDayHeader {...item.progress} />;
+    return (
+      <View style={{ paddingBottom: item.isLast ? SPACING.md : 0 }}>
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <CallRow {...item.call} onPress={setSelectedCall} onMainAction={runMainAction} />
+        </CardSegment>
+      </View>
+    );
+  }
+
   return (
     <Screen>
-      <StackHeader title="CallList" />
+      <StackHeader title="Call list" />
+      <Toolbar>
+        <ChoiceChips
+          options={CALL_REASONS}
+          value={reason}
+          getLabel={(option) => `${option} ${formatNumber(callCounts[option])}`}
+          onChange={setReason}
+        />
+      </Toolbar>
+      <VirtualList
+        data={items}
+        scrollResetKey={reason}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={renderItem}
+        ListEmptyComponent={<NoCallsState reason={reason} />}
+      />
+      {selectedCall && (
+        <CallOptionsSheet
+          call={selectedCall}
+          onReschedule={setMovingAppointment}
+          onClose={() => setSelectedCall(null)}
+        />
+      )}
+      {movingAppointment && (
+        <RescheduleSheet
+          appointment={movingAppointment}
+          onClose={() => setMovingAppointment(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,66 @@
+import { sortBy } from 'remeda';
+
+import {
+  findConfirmationVisits,
+  findRebookVisits,
+  findRecallFiles,
+  findWaitlistedVisits,
+} from './callListQueries';
+import type { AppointmentCall, Call, CallReason } from '../../domain/call';
+import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import type { Appointment } from '../../domain/schemas/appointment';
+import { findRecord, type Records } from '../records/Records';
+
+// The id keeps the order of equal starts constant when one of the appointments changes.
+function sortByStart(appointments: Appointment[]): Appointment[] {
+  return sortBy(
+    appointments,
+    ({ start }) => start,
+    ({ id }) => id,
+  );
+}
+
+function listAppointmentCalls(
+  records: Records,
+  reason: AppointmentCall['reason'],
+  appointments: Appointment[],
+): Call[] {
+  return sortByStart(appointments).map((appointment) => ({
+    reason,
+    appointment,
+    deskFile: findRecord(records, 'deskFiles', appointment.deskFileId),
+  }));
+}
+
+function listRecallCalls(records: Records, today: LocalDate): Call[] {
+  return findRecallFiles(records, today)
+    .reverse()
+    .map((deskFile) => ({
+      reason: 'Recall',
+      deskFile,
+      recallDate: deskFile.nextFollowUp ?? today,
+    }));
+}
+
+function listRebookCalls(records: Records, today: LocalDate): Call[] {
+  return sortByStart(findRebookVisits(records, today))
+    .reverse()
+    .flatMap((appointment) => {
+      const deskFile = findRecord(records, 'deskFiles', appointment.deskFileId);
+      return deskFile ? { reason: 'Rebook', appointment, deskFile } : [];
+    });
+}
+
+/** Returns the calls whose date is nearest to `now` first. Confirm includes Confirmed visits. */
+export function listCalls(records: Records, reason: CallReason, now: LocalDateTime): Call[] {
+  switch (reason) {
+    case 'Confirm':
+      return listAppointmentCalls(records, reason, findConfirmationVisits(records, now));
+    case 'Recall':
+      return listRecallCalls(records, getDatePart(now));
+    case 'Rebook':
+      return listRebookCalls(records, getDatePart(now));
+    case 'Wants earlier':
+      return listAppointmentCalls(records, reason, findWaitlistedVisits(records, now));
+  }
+}
