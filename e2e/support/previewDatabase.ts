@@ -32,6 +32,7 @@ export function createPageDriver(page: Page): DatabaseDriver {
         writeBytes: (bytes) => writeDatabaseFile(page, bytes),
       }),
     archiveDatabaseFile: rejectArchiving,
+    unarchiveDatabaseFile: rejectArchiving,
     deleteArchivedFiles: rejectArchiving,
   };
 }

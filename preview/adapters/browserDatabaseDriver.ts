@@ -22,5 +22,10 @@ export const browserDatabaseDriver: DatabaseDriver = {
     await update(ARCHIVE_KEY, (archivedFiles = []) => [...archivedFiles, bytes]);
     await del(DATABASE_KEY);
   },
+  unarchiveDatabaseFile: async () => {
+    const archivedFiles = (await get<Uint8Array[]>(ARCHIVE_KEY)) ?? [];
+    await set(DATABASE_KEY, archivedFiles.at(-1));
+    await set(ARCHIVE_KEY, archivedFiles.slice(0, -1));
+  },
   deleteArchivedFiles: () => del(ARCHIVE_KEY),
 };

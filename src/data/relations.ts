@@ -72,9 +72,13 @@ export function getParentId(child: AnyRecord, { field }: Relation): string | nul
 export function findChildren(
   records: Records,
   relation: Relation,
-  parentId: string,
+  parentIds: readonly string[],
 ): readonly AnyRecord[] {
-  if (relation.getIndex) return relation.getIndex(records.indexes).get(parentId);
+  if (parentIds.length === 0) return [];
+  const index = relation.getIndex?.(records.indexes);
+  if (index) return parentIds.flatMap((parentId) => index.get(parentId));
+
+  const parentIdSet = new Set<string | null>(parentIds);
   const candidates: AnyRecord[] = [...records[relation.tableName].values()];
-  return candidates.filter((child) => getParentId(child, relation) === parentId);
+  return candidates.filter((child) => parentIdSet.has(getParentId(child, relation)));
 }

@@ -27,5 +27,7 @@ export interface DatabaseDriver {
    * one. No connection may be open.
    */
   archiveDatabaseFile: () => Promise<void>;
+  /** Undoes the last `archiveDatabaseFile`. No connection may be open. */
+  unarchiveDatabaseFile: () => Promise<void>;
   deleteArchivedFiles: () => Promise<void>;
 }

@@ -9,9 +9,9 @@ const ZERO_CODE_POINTS = [
   0x1040, 0x17e0, 0xff10,
 ];
 
-/** Removes invisible marks and outer whitespace, and composes accents (NFC). */
+/** Removes invisible marks and outer whitespace, and normalizes line endings and accents. */
 export function cleanText(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '').normalize('NFC').trim();
+  return text.replace(INVISIBLE_MARKS, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
 }
 
 /** Replaces the decimal digits of other scripts with ASCII digits. */

@@ -56,6 +56,10 @@ export function createTestDriver(): TestDriver {
       driver.bytes = undefined;
     },
 
+    async unarchiveDatabaseFile() {
+      driver.bytes = driver.archivedFiles.pop();
+    },
+
     async deleteArchivedFiles() {
       driver.archivedFiles = [];
     },

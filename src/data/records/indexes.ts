@@ -1,5 +1,7 @@
 import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
 import { createGroupIndex, type GroupIndex } from './groupIndex';
+import { createStatusDateIndex, type StatusDateIndex } from './statusDateIndex';
+import { createTitleSearchIndex, type TitleSearchIndex } from './titleSearchIndex';
 import { isMissedStatus, isOpenStatus } from '../../domain/appointmentStatus';
 import { getFileCodeKey } from '../../domain/fileCode';
 import { getDatePart, type LocalDate, type LocalTimestamp } from '../../domain/localDate';
@@ -22,6 +24,8 @@ export type Indexes = {
     byDate: GroupIndex<Appointment, LocalDate>;
     byDeskFile: GroupIndex<Appointment>;
     byPlan: GroupIndex<Appointment>;
+    byStatusAndDate: StatusDateIndex;
+    byTitle: TitleSearchIndex<Appointment>;
     /** Has groups for OPEN_STATUSES only. */
     byOpenStatus: GroupIndex<Appointment, AppointmentStatus>;
     /** Has Cancelled and No Show appointments only. */
@@ -64,6 +68,8 @@ export function createIndexes(): Indexes {
       byDate: createGroupIndex(({ start }) => getDatePart(start)),
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byPlan: createGroupIndex(({ planId }) => planId),
+      byStatusAndDate: createStatusDateIndex(),
+      byTitle: createTitleSearchIndex(),
       byOpenStatus: createGroupIndex(({ status }) => (isOpenStatus(status) ? status : null)),
       overnightByEndDate: createGroupIndex(({ start, end }) =>
         end.startsWith(getDatePart(start)) ? null : getDatePart(end),

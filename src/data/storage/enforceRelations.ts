@@ -48,9 +48,11 @@ export function enforceRelations(
     for (const { tableName, id } of changes) {
       if (tableName === relation.tableName) detachIfOrphaned(relation, id);
     }
-    for (const { tableName, id } of removals) {
-      if (tableName !== getParentTableName(relation)) continue;
-      for (const child of findChildren(records, relation, id)) detachIfOrphaned(relation, child.id);
+    const removedParentIds = removals
+      .filter(({ tableName }) => tableName === getParentTableName(relation))
+      .map(({ id }) => id);
+    for (const child of findChildren(records, relation, removedParentIds)) {
+      detachIfOrphaned(relation, child.id);
     }
   }
   return [...changesByKey.values()];

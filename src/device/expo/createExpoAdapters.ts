@@ -6,7 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { doNothing } from 'remeda';
 
 import type { DeviceAdapters, HapticKind } from '../DeviceAdapters';
-import { expoDatabaseDriver } from './expoDatabaseDriver';
+import { createExpoDatabaseDriver } from './expoDatabaseDriver';
 import { expoEncryption } from './expoEncryption';
 import { expoFiles } from './expoFiles';
 import { createExpoPrinter } from './expoPrinter';
@@ -25,7 +25,7 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
 
 export function createExpoAdapters(): DeviceAdapters {
   return {
-    databaseDriver: expoDatabaseDriver,
+    databaseDriver: createExpoDatabaseDriver(),
     datePicker: nativeDatePicker,
     files: expoFiles,
     printer: createExpoPrinter(),

@@ -17,13 +17,14 @@ export function createNumberFormatters(locale: Locale, currencyCode: string): Nu
   const currencyOptions = { style: 'currency', currency: currencyCode } as const;
   const wholeAmountFormat = new Intl.NumberFormat(locale.languageTag, currencyOptions);
   // A currency with no minor unit would otherwise round a stored fraction away.
+  const fractionDigits = Math.max(
+    2,
+    wholeAmountFormat.resolvedOptions().minimumFractionDigits ?? 0,
+  );
   const fractionalAmountFormat = new Intl.NumberFormat(locale.languageTag, {
     ...currencyOptions,
-    minimumFractionDigits: Math.max(
-      2,
-      wholeAmountFormat.resolvedOptions().minimumFractionDigits ?? 0,
-    ),
-    maximumFractionDigits: 4,
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
   });
   const numberFormat = new Intl.NumberFormat(locale.languageTag);
 
