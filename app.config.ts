@@ -38,6 +38,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withBackupExclusion.ts',
+    './plugins/withLargeHeap.ts',
     './plugins/withoutRecentsScreenshot.ts',
     ['./plugins/withQueriedSchemes.ts', ['tel', 'sms', 'mailto', 'maps', 'geo']],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your records.' }],

@@ -76,6 +76,7 @@ describe('the Android release', () => {
 
   test.each([
     'android:allowBackup="false"',
+    'android:largeHeap="true"',
     'android:dataExtractionRules="@xml/data_extraction_rules"',
   ])('sets %s', (attribute) => {
     expect(readGeneratedFile(MANIFEST_PATH)).toContain(attribute);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
+import { nodeEncryption } from './nodeEncryption';
 import type { TestDriver } from './testDriver';
-import { webCryptoEncryption } from '../../preview/adapters/webCryptoEncryption';
 import type { DatePickerProps } from '../../src/device/DatePicker';
 import type { DeviceAdapters } from '../../src/device/DeviceAdapters';
 import type { OutputDirectory, OutputFile, PickedFile } from '../../src/device/Files';
@@ -34,7 +34,7 @@ export function createFakeAdapters(databaseDriver: TestDriver, locale: Locale) {
       printHtml: jest.fn(async (_html: string) => {}),
       sharePdf: jest.fn(async (_html: string, _fileName: string) => {}),
     },
-    encryption: webCryptoEncryption,
+    encryption: nodeEncryption,
     recoveryKeyStore: {
       readKey: jest.fn(async () => storedKey),
       writeKey: jest.fn(async (recoveryKey: string) => {
