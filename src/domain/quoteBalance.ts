@@ -41,3 +41,11 @@ export function formatPaymentProgress(
   const overpayment = getOverpayment(quoteBalance);
   return overpayment ? `${formatMoney(overpayment)} overpaid` : `${formatMoney(balance)} left`;
 }
+
+/** Returns the balance as a labelled amount that is never negative. */
+export function describeBalance(quoteBalance: QuoteBalance): { label: string; amount: Money } {
+  const overpayment = getOverpayment(quoteBalance);
+  return overpayment
+    ? { label: 'Overpaid by', amount: overpayment }
+    : { label: 'Left to pay', amount: quoteBalance.balance };
+}

@@ -22,10 +22,15 @@ const OPEN_QUOTE_STATUSES: readonly QuoteStatus[] = ['Draft', 'Sent'];
 
 const getQuoteSearchText = createSearchTextGetter<Quote>(({ title, notes }) => [title, notes]);
 
-export function getQuoteBalance({ indexes }: Records, quoteId: string): QuoteBalance {
+/** `excludedPaymentId` gives the balance without the payment that is being edited. */
+export function getQuoteBalance(
+  { indexes }: Records,
+  quoteId: string,
+  excludedPaymentId?: string,
+): QuoteBalance {
   return calculateQuoteBalance(
     indexes.quoteLines.byQuote.get(quoteId),
-    indexes.payments.byQuote.get(quoteId),
+    indexes.payments.byQuote.get(quoteId).filter(({ id }) => id !== excludedPaymentId),
   );
 }
 
@@ -60,11 +65,11 @@ export function listQuotes(
   { filter = 'All', query = '', deskFileId }: QuoteCriteria = {},
 ): Quote[] {
   const terms = parseSearchTerms(query);
+  const { byDeskFile, byCreatedAt } = records.indexes.quotes;
   const quotes = deskFileId
-    ? records.indexes.quotes.byDeskFile.get(deskFileId)
-    : [...records.quotes.values()];
-  return sortBy(
-    quotes.filter((quote) => matchesFilter(quote, filter) && matchesTerms(records, quote, terms)),
-    [({ createdAt }) => createdAt, 'desc'],
-  );
+    ? sortBy(byDeskFile.get(deskFileId), ({ createdAt }) => createdAt)
+    : byCreatedAt.getSortedKeys().flatMap(byCreatedAt.get);
+  return quotes
+    .filter((quote) => matchesFilter(quote, filter) && matchesTerms(records, quote, terms))
+    .reverse();
 }

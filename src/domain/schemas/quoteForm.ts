@@ -11,11 +11,12 @@ import { quoteSchema, type Quote } from './quote';
 
 type QuoteDetails = Pick<Quote, 'deskFileId' | 'title' | 'status' | 'notes'>;
 
+export type QuoteFormValues = QuoteDetails & LineListFormValues;
 export type QuoteFields = QuoteDetails & { lines: readonly LineItemFields[] };
 
 export function createQuoteFormSchema(
   decimalSeparator: DecimalSeparator,
-): v.GenericSchema<QuoteDetails & LineListFormValues, QuoteFields> {
+): v.GenericSchema<QuoteFormValues, QuoteFields> {
   return v.object({
     deskFileId: quoteSchema.entries.deskFileId,
     title: titleInputSchema,

@@ -1,12 +1,116 @@
-import type { ReactNode } from 'react';
+import Banknote from 'lucide-react-native/icons/banknote';
+import { useCallback, type ReactNode } from 'react';
 
+import { DeleteQuoteButton } from './DeleteQuoteButton';
+import { QuoteBalanceCard } from './QuoteBalanceCard';
+import { QuoteStatusSection } from './QuoteStatusSection';
+import { DeskFileContactRow } from '../../components/DeskFileContactRow';
+import { DocumentTiles } from '../../components/DocumentTiles';
+import { LineItemRow } from '../../components/LineItemRow';
+import { PaymentRow } from '../../components/PaymentRow';
+import { StatusBadge } from '../../components/StatusBadge';
+import { TotalRow } from '../../components/TotalRow';
+import { useRecords } from '../../data/hooks';
+import { listQuoteLines } from '../../data/queries/lineItemQueries';
+import { listQuotePayments } from '../../data/queries/paymentQueries';
+import { getQuoteBalance } from '../../data/queries/quoteQueries';
+import { findRecord } from '../../data/records/Records';
+import { getDeskFileLabel } from '../../domain/deskFileLabels';
+import { buildQuoteDocument } from '../../domain/documents/quoteDocument';
+import type { ScreenProps } from '../../navigation/routes';
+import { ActionTile } from '../../ui/ActionTile';
+import { NotesRow } from '../../ui/NotesRow';
+import { RowGroup } from '../../ui/RowGroup';
+import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
+import { DetailHeading } from '../../ui/screen/DetailHeading';
+import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
+import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
+import { Section } from '../../ui/Section';
+import { TileRow } from '../../ui/TileRow';
 
-export function QuoteDetailScreen(): ReactNode {
+export function QuoteDetailScreen({
+  route,
+  navigation: { navigate },
+}: ScreenProps<'QuoteDetail'>): ReactNode {
+  const { quoteId } = route.params;
+  const records = useRecords();
+  const quote = records.quotes.get(quoteId);
+  const openPayment = useCallback(
+    (paymentId: string) => navigate('PaymentEditor', { paymentId }),
+    [navigate],
+  );
+  if (!quote) return <DeletedRecordScreen recordKind="quote" />;
+
+  const deskFile = findRecord(records, 'deskFiles', quote.deskFileId);
+  const lines = listQuoteLines(records, quoteId);
+  const payments = listQuotePayments(records, quoteId);
+  const quoteBalance = getQuoteBalance(records, quoteId);
+
   return (
     <Screen>
-      <StackHeader title="QuoteDetail" />
+      <StackHeader
+        title="Quote"
+        trailing={
+          <HeaderButton label="Edit" onPress={() => navigate('QuoteEditor', { quoteId })} />
+        }
+      />
+      <ScrollContent>
+        <DetailHeading
+          title={quote.title}
+          subtitle={getDeskFileLabel(deskFile)}
+          isSample={quote.isSample}
+          trailing={<StatusBadge status={quote.status} />}
+        />
+        <QuoteBalanceCard status={quote.status} quoteBalance={quoteBalance} />
+        <TileRow>
+          <ActionTile
+            icon={Banknote}
+            label="Add payment"
+            onPress={() => navigate('PaymentEditor', { quoteId })}
+          />
+          <DocumentTiles
+            buildDocument={(context) =>
+              buildQuoteDocument({ quote, deskFile, lines, quoteBalance }, context)
+            }
+          />
+        </TileRow>
+        <RowGroup>
+          {lines.map((line) => (
+            <LineItemRow key={line.id} line={line} />
+          ))}
+          <TotalRow label="Total" amount={quoteBalance.total} />
+          {quote.notes !== '' && <NotesRow label="Notes" notes={quote.notes} />}
+        </RowGroup>
+        {payments.length > 0 && (
+          <Section title="Payments">
+            <RowGroup isAnimated>
+              {payments.map((payment) => (
+                <PaymentRow
+                  key={payment.id}
+                  payment={payment}
+                  isDeskFileHidden
+                  onPress={openPayment}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        <QuoteStatusSection quote={quote} />
+        {deskFile && (
+          <Section title="Desk file">
+            <RowGroup>
+              <DeskFileContactRow
+                deskFile={deskFile}
+                hasCallButton
+                onPress={(deskFileId) => navigate('DeskFileDetail', { deskFileId })}
+              />
+            </RowGroup>
+          </Section>
+        )}
+        <DeleteQuoteButton quote={quote} paymentCount={payments.length} />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,0 +1,108 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+
+import { QuoteRow } from './QuoteRow';
+import { useRecord, useRecords } from '../data/hooks';
+import { listQuotes, QUOTE_FILTERS, type QuoteFilter } from '../data/queries/quoteQueries';
+import { getDeskFileTitle } from '../domain/deskFileLabels';
+import { joinDetails } from '../domain/text';
+import { CardSegment } from '../ui/CardSegment';
+import { ChoiceChips } from '../ui/ChoiceChips';
+import { EmptyState } from '../ui/EmptyState';
+import { NoMatchState } from '../ui/NoMatchState';
+import { ScrollContent } from '../ui/screen/ScrollContent';
+import { Toolbar } from '../ui/screen/Toolbar';
+import { SearchField } from '../ui/SearchField';
+import { SectionHeader } from '../ui/SectionHeader';
+import { TextButton } from '../ui/TextButton';
+import { VirtualList } from '../ui/VirtualList';
+
+interface QuoteListProps {
+  initialFilter?: QuoteFilter;
+  /** Limits the list to one desk file. */
+  deskFileId?: string;
+  /** The button of the empty state. */
+  emptyAction?: ReactNode;
+  onPress: (quoteId: string) => void;
+  /** Clears `deskFileId`. */
+  onShowAll: () => void;
+}
+
+/** A search field, the status chips and the matching quotes. */
+export function QuoteList({
+  initialFilter = 'All',
+  deskFileId,
+  emptyAction,
+  onPress,
+  onShowAll,
+}: QuoteListProps): ReactNode {
+  const records = useRecords();
+  const [typedQuery, setTypedQuery] = useState('');
+  const [filter, setFilter] = useState(initialFilter);
+  const deskFile = useRecord('deskFiles', deskFileId);
+  const deskFileTitle = deskFile && getDeskFileTitle(deskFile);
+  const query = useDeferredValue(typedQuery);
+  const quotes = useMemo(
+    () => listQuotes(records, { filter, query, deskFileId: deskFile?.id }),
+    [records, filter, query, deskFile],
+  );
+
+  function clearCriteria(): void {
+    setTypedQuery('');
+    setFilter('All');
+    onShowAll();
+  }
+
+  if (records.quotes.size === 0) {
+    return (
+      <ScrollContent hasFloatingButton>
+        <EmptyState
+          icon={FileText}
+          title="No quotes yet"
+          message="A quote lists a patient's fees, prints as an estimate and tracks what is paid."
+        >
+          {emptyAction}
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          accessibilityLabel="Search quotes"
+          placeholder="Title, name or file code"
+          value={typedQuery}
+          onChangeText={setTypedQuery}
+        />
+        <ChoiceChips options={QUOTE_FILTERS} value={filter} onChange={setFilter} />
+      </Toolbar>
+      <VirtualList
+        data={quotes}
+        scrollResetKey={`${filter}/${query}`}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === quotes.length - 1}>
+            <QuoteRow quote={item} isDeskFileHidden={deskFile !== undefined} onPress={onPress} />
+          </CardSegment>
+        )}
+        ListHeaderComponent={
+          deskFileTitle ? (
+            <SectionHeader
+              title={deskFileTitle}
+              trailing={<TextButton label="Show all" onPress={onShowAll} />}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <NoMatchState
+            query={query}
+            filterLabel={joinDetails(deskFileTitle, filter !== 'All' && filter)}
+            onClear={clearCriteria}
+          />
+        }
+      />
+    </>
+  );
+}

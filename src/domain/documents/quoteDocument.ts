@@ -1,0 +1,69 @@
+import { buildDocument, type DocumentContext, type PrintableDocument } from './documentLayout';
+import {
+  renderMultilineText,
+  renderQuoteBalance,
+  renderSection,
+  renderSummary,
+  renderTable,
+} from './documentParts';
+import { html } from './html';
+import { getDeskFileLabel } from '../deskFileLabels';
+import { getDatePart } from '../localDate';
+import { calculateLineTotal } from '../money';
+import type { QuoteBalance } from '../quoteBalance';
+import type { DeskFile } from '../schemas/deskFile';
+import type { LineItem } from '../schemas/lineItem';
+import type { Quote } from '../schemas/quote';
+
+const ESTIMATE_NOTICE =
+  'This is an estimate, not an invoice or a diagnosis. Final fees may differ.';
+
+interface QuoteContent {
+  quote: Quote;
+  deskFile: DeskFile | undefined;
+  lines: readonly LineItem[];
+  quoteBalance: QuoteBalance;
+}
+
+export function buildQuoteDocument(
+  { quote, deskFile, lines, quoteBalance }: QuoteContent,
+  context: DocumentContext,
+): PrintableDocument {
+  const { formatters, today } = context;
+  const { formatDate, formatMoney, formatNumber } = formatters;
+
+  const body = [
+    renderSummary(
+      {
+        title: quote.title,
+        subtitle: deskFile && `For ${getDeskFileLabel(deskFile)}`,
+        label: 'Estimated total',
+        amount: quoteBalance.total,
+      },
+      formatters,
+    ),
+    renderTable(lines, [
+      { heading: 'Description', renderCell: ({ label }) => html`<b>${label}</b>` },
+      { heading: 'Quantity', className: 'amount', renderCell: ({ qty }) => formatNumber(qty) },
+      { heading: 'Unit fee', className: 'amount', renderCell: (line) => formatMoney(line.unitFee) },
+      {
+        heading: 'Amount',
+        className: 'amount',
+        renderCell: (line) => formatMoney(calculateLineTotal(line)),
+      },
+    ]),
+    renderQuoteBalance(quoteBalance, formatters),
+    quote.notes !== '' && renderSection('Notes', renderMultilineText(quote.notes)),
+  ];
+
+  return buildDocument(
+    {
+      title: 'Estimate',
+      date: getDatePart(quote.createdAt),
+      fileCode: deskFile?.fileCode,
+      body,
+      footnote: `${ESTIMATE_NOTICE} Amounts as of ${formatDate(today, 'monthDayYear')}.`,
+    },
+    context,
+  );
+}

@@ -1,0 +1,80 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import { MonthTotalRow } from './MonthTotalRow';
+import { PaymentDayHeader } from './PaymentDayHeader';
+import { buildPaymentListItems, type PaymentListItem } from './paymentListItems';
+import { PaymentRow } from '../../components/PaymentRow';
+import { useRecords } from '../../data/hooks';
+import {
+  isLimitedScope,
+  listPaymentDays,
+  type PaymentScope,
+} from '../../data/queries/paymentQueries';
+import { CardSegment } from '../../ui/CardSegment';
+import { VirtualList } from '../../ui/VirtualList';
+
+const PAYMENTS_PER_PAGE = 100;
+
+interface PaymentListProps {
+  /** Must keep its identity between renders. */
+  scope: PaymentScope;
+  query: string;
+  header: ReactElement;
+  emptyState: ReactElement;
+  onPress: (paymentId: string) => void;
+}
+
+/** Lists the latest days, and adds earlier ones as the user scrolls. */
+export function PaymentList({
+  scope,
+  query,
+  header,
+  emptyState,
+  onPress,
+}: PaymentListProps): ReactNode {
+  const records = useRecords();
+  const [minPaymentCount, setMinPaymentCount] = useState(PAYMENTS_PER_PAGE);
+  const { days, hasEarlierDays } = useMemo(
+    () => listPaymentDays(records, { ...scope, query, minPaymentCount }),
+    [records, scope, query, minPaymentCount],
+  );
+  // A month's total would not match the rows of a filtered list.
+  const hasMonthTotals = query === '' && !isLimitedScope(scope);
+  const items = useMemo(() => buildPaymentListItems(days, hasMonthTotals), [days, hasMonthTotals]);
+
+  function listEarlierDays(): void {
+    if (hasEarlierDays) setMinPaymentCount(items.length + PAYMENTS_PER_PAGE);
+  }
+
+  const renderItem = useCallback(
+    ({ item }: { item: PaymentListItem }) => {
+      switch (item.kind) {
+        case 'month':
+          return <MonthTotalRow startDate={item.startDate} />;
+        case 'day':
+          return <PaymentDayHeader day={item.day} />;
+        case 'payment':
+          return (
+            <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+              <PaymentRow payment={item.payment} onPress={onPress} />
+            </CardSegment>
+          );
+      }
+    },
+    [onPress],
+  );
+
+  return (
+    <VirtualList
+      data={items}
+      scrollResetKey={query}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={renderItem}
+      onEndReached={listEarlierDays}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+    />
+  );
+}

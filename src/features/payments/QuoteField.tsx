@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import { QuotePickerSheet } from './QuotePickerSheet';
+import { RemainingBalanceNotice } from './RemainingBalanceNotice';
+import type { PaymentControl } from './usePaymentForm';
+import { useRecord } from '../../data/hooks';
+import { FieldFrame } from '../../ui/form/FieldFrame';
+import { PickerBox } from '../../ui/form/PickerBox';
+
+interface QuoteFieldProps {
+  control: PaymentControl;
+  paymentId: string;
+  /** Must set the form's `quoteId`. */
+  onSelect: (quoteId: string) => void;
+}
+
+export function QuoteField({ control, paymentId, onSelect }: QuoteFieldProps): ReactNode {
+  const { value, onChange } = useController({ control, name: 'quoteId' }).field;
+  const deskFileId = useWatch({ control, name: 'deskFileId' });
+  const quote = useRecord('quotes', value);
+  const [isPicking, setIsPicking] = useState(false);
+
+  function selectQuote(quoteId: string): void {
+    onSelect(quoteId);
+    setIsPicking(false);
+  }
+
+  return (
+    <FieldFrame label="Quote (optional)">
+      <PickerBox
+        label="Quote"
+        placeholder="Choose a quote"
+        selection={quote && { title: quote.title, detail: quote.status }}
+        onPress={() => setIsPicking(true)}
+        onClear={() => onChange(null)}
+      />
+      {quote && (
+        <RemainingBalanceNotice control={control} quoteId={quote.id} paymentId={paymentId} />
+      )}
+      {isPicking && (
+        <QuotePickerSheet
+          initialDeskFileId={deskFileId ?? undefined}
+          onSelect={selectQuote}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountHeadline } from '../../components/AmountHeadline';
+import { PAYMENT_METHOD_STYLES } from '../../components/paymentMethodStyles';
+import type { Payment } from '../../domain/schemas/payment';
+import { sumPayments, sumPaymentsByMethod } from '../../domain/takings';
+import { Card } from '../../ui/Card';
+import { Figure } from '../../ui/Figure';
+import { useFormatters } from '../../ui/FormattersContext';
+import { SegmentedBar } from '../../ui/SegmentedBar';
+import { SPACING } from '../../ui/theme/metrics';
+import { TileRow } from '../../ui/TileRow';
+
+const UNFILLED_SEGMENTS = [{ tone: null, weight: 1 }];
+
+// Flex weights that sum to less than 1 leave part of the bar empty, so the weights are in cents.
+const CENTS_PER_UNIT = 100;
+
+interface TakingsCardProps {
+  label: string;
+  payments: readonly Payment[];
+  /** A TextButton beside the label. */
+  action?: ReactNode;
+}
+
+/** The total of `payments`, and its split by method. */
+export function TakingsCard({ label, payments, action }: TakingsCardProps): ReactNode {
+  const { formatMoney } = useFormatters();
+  const methodTotals = sumPaymentsByMethod(payments);
+  const segments = methodTotals.map(({ method, total }) => ({
+    tone: PAYMENT_METHOD_STYLES[method].tone,
+    weight: Number(total) * CENTS_PER_UNIT,
+  }));
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.headline}>
+        <AmountHeadline label={label} amount={sumPayments(payments)} />
+        {Boolean(action) && <View style={styles.action}>{action}</View>}
+      </View>
+      <SegmentedBar segments={payments.length > 0 ? segments : UNFILLED_SEGMENTS} />
+      <TileRow>
+        {methodTotals.map(({ method, total }) => (
+          <Figure key={method} label={method} value={formatMoney(total)} />
+        ))}
+      </TileRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingTop: SPACING.xs },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingTop: SPACING.md,
+  },
+  action: { marginTop: -SPACING.md },
+});

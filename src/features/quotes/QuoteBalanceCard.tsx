@@ -1,0 +1,60 @@
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountHeadline } from '../../components/AmountHeadline';
+import { ZERO_MONEY } from '../../domain/money';
+import { describeBalance, type QuoteBalance } from '../../domain/quoteBalance';
+import type { QuoteStatus } from '../../domain/schemas/quote';
+import { Card } from '../../ui/Card';
+import { useFormatters } from '../../ui/FormattersContext';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+
+interface QuoteBalanceCardProps {
+  status: QuoteStatus;
+  quoteBalance: QuoteBalance;
+}
+
+function getPaidFraction({ total, paid }: QuoteBalance): number {
+  if (paid === ZERO_MONEY) return 0;
+  return total === ZERO_MONEY ? 1 : new Big(paid).div(total).toNumber();
+}
+
+export function QuoteBalanceCard({ status, quoteBalance }: QuoteBalanceCardProps): ReactNode {
+  const { formatMoney } = useFormatters();
+  const { total, paid, balance } = quoteBalance;
+  const hasPayments = paid !== ZERO_MONEY;
+  const isPaidInFull = hasPayments && balance === ZERO_MONEY;
+  // Nothing is owed on a quote that the patient has neither accepted nor started to pay.
+  const headline =
+    status === 'Accepted' || hasPayments
+      ? describeBalance(quoteBalance)
+      : { label: 'Estimated total', amount: total };
+
+  return (
+    <Card variant="hero" style={styles.card}>
+      <AmountHeadline {...headline} isOnHero />
+      <ProgressBar fraction={getPaidFraction(quoteBalance)} accessibilityLabel="Paid" isOnHero />
+      <View style={styles.amounts}>
+        <Text variant="secondary" color="onHeroMuted" isTabular>
+          {isPaidInFull ? 'Paid in full' : `${formatMoney(paid)} paid`}
+        </Text>
+        <Text variant="secondary" color="onHeroMuted" isTabular>
+          {isPaidInFull ? formatMoney(total) : `of ${formatMoney(total)}`}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});
