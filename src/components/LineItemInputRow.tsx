@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useLineInput } from './useLineInput';
 import { useRecord } from '../data/hooks';
 import { QUANTITY_RANGE } from '../domain/schemas/fields';
 import type { LineListFormValues } from '../domain/schemas/lineItemForm';
@@ -32,24 +33,23 @@ export function LineItemInputRow({
   const styles = useStyles();
   const { formatMoney } = useFormatters();
   const { control } = useFormContext<LineListFormValues>();
+  const { viewRef: labelViewRef, inputRef: labelRef, ...label } = useLineInput(index, 'label');
   const {
-    field: { ref: labelRef, ...label },
-    fieldState: { error: labelError },
-  } = useController({ control, name: `lines.${index}.label` });
+    viewRef: unitFeeViewRef,
+    inputRef: unitFeeRef,
+    ...unitFee
+  } = useLineInput(index, 'unitFee');
   const {
-    field: { ref: unitFeeRef, ...unitFee },
-    fieldState: { error: unitFeeError },
-  } = useController({ control, name: `lines.${index}.unitFee` });
-  const {
-    field: { ref: quantityRef, ...quantity },
-    fieldState: { error: quantityError },
-  } = useController({ control, name: `lines.${index}.qty` });
+    viewRef: quantityViewRef,
+    inputRef: quantityRef,
+    ...quantity
+  } = useLineInput(index, 'qty');
   const service = useRecord('services', useWatch({ control, name: `lines.${index}.serviceId` }));
   const lineName = `line ${index + 1}`;
 
   return (
-    <View style={styles.row}>
-      <View style={styles.labelLine}>
+    <View ref={unitFeeViewRef} collapsable={false} style={styles.row}>
+      <View ref={labelViewRef} collapsable={false} style={styles.labelLine}>
         <TextInput
           ref={labelRef}
           aria-label={`Description of ${lineName}`}
@@ -58,7 +58,7 @@ export function LineItemInputRow({
           value={label.value}
           onChangeText={label.onChange}
           onBlur={label.onBlur}
-          style={[styles.labelInput, labelError && styles.invalidLabelInput]}
+          style={[styles.labelInput, label.error && styles.invalidLabelInput]}
         />
         <IconButton
           icon={X}
@@ -68,13 +68,13 @@ export function LineItemInputRow({
           onPress={onRemove}
         />
       </View>
-      <View style={styles.priceLine}>
+      <View ref={quantityViewRef} collapsable={false} style={styles.priceLine}>
         <View style={styles.unitFee}>
           <InlineAmountInput
             ref={unitFeeRef}
             aria-label={`Unit fee of ${lineName}`}
             value={unitFee.value}
-            hasError={Boolean(unitFeeError)}
+            hasError={Boolean(unitFee.error)}
             onChangeText={unitFee.onChange}
             onBlur={unitFee.onBlur}
           />
@@ -86,7 +86,7 @@ export function LineItemInputRow({
           label={`Quantity of ${lineName}`}
           value={quantity.value}
           range={QUANTITY_RANGE}
-          hasError={Boolean(quantityError)}
+          hasError={Boolean(quantity.error)}
           inputRef={quantityRef}
           onChange={quantity.onChange}
           onBlur={quantity.onBlur}
@@ -97,16 +97,21 @@ export function LineItemInputRow({
           {`Catalog fee: ${formatFeeRange(service, formatMoney)}`}
         </Text>
       )}
-      {labelError?.message && <FieldErrorText message={labelError.message} />}
-      {unitFeeError?.message && <FieldErrorText message={unitFeeError.message} />}
-      {quantityError?.message && <FieldErrorText message={quantityError.message} />}
+      {label.error?.message && <FieldErrorText message={label.error.message} />}
+      {unitFee.error?.message && <FieldErrorText message={unitFee.error.message} />}
+      {quantity.error?.message && <FieldErrorText message={quantity.error.message} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { gap: 6, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  labelLine: { flexDirection: 'row', alignItems: 'center', marginBottom: -6 },
+  labelLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+    marginBottom: -6,
+  },
   labelInput: { flex: 1, minHeight: MIN_TOUCH_TARGET, fontFamily: FONT_FAMILIES.semibold },
   invalidLabelInput: { marginBottom: SPACING.sm, borderBottomWidth: 2, borderColor: colors.danger },
   priceLine: {

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PlanProgressBar } from './PlanProgressBar';
 import { StatusBadge } from './StatusBadge';
 import { useRecord, useRecordsSelector } from '../data/hooks';
 import { getPlanProgress } from '../data/queries/planQueries';
@@ -10,6 +9,7 @@ import { formatPlanProgress, type PlanProgress } from '../domain/planProgress';
 import type { CarePlan } from '../domain/schemas/plan';
 import { useFormatters } from '../ui/FormattersContext';
 import { SampleTag } from '../ui/SampleTag';
+import { SegmentedBar, splitIntoSteps } from '../ui/SegmentedBar';
 import { Text } from '../ui/Text';
 import { RADII, SPACING } from '../ui/theme/metrics';
 import { createStylesHook } from '../ui/theme/useTheme';
@@ -59,7 +59,13 @@ export const PlanCard = memo(function PlanCard({
         </View>
         <StatusBadge status={plan.status} />
       </View>
-      <PlanProgressBar progress={progress} />
+      <SegmentedBar
+        segments={splitIntoSteps([
+          { tone: 'teal', weight: progress.doneCount },
+          { tone: 'blue', weight: progress.bookedCount },
+          { tone: null, weight: progress.toBookCount },
+        ])}
+      />
       <View style={styles.footer}>
         <Text variant="secondary" color="textMuted" style={styles.shrinkable}>
           {formatPlanProgress(plan, progress)}

@@ -21,7 +21,10 @@ export function InlineAmountInput({
   const styles = useStyles();
   const { locale, currencySymbol } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const characterCount = clamp(props.value.length, VISIBLE_CHARACTER_RANGE);
+  const characterCount = clamp(
+    (props.value || props.placeholder || '').length,
+    VISIBLE_CHARACTER_RANGE,
+  );
   const textWidth = characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (

@@ -4,11 +4,16 @@ import { findRecord, type Records } from '../records/Records';
 
 interface TitledRecord {
   title: string;
-  notes: string;
+  notes?: string;
+  /** A follow-up's name for its notes. */
+  note?: string;
   deskFileId: string | null;
 }
 
-const getOwnText = createSearchTextGetter<TitledRecord>(({ title, notes }) => [title, notes]);
+const getOwnText = createSearchTextGetter<TitledRecord>(({ title, notes, note }) => [
+  title,
+  notes ?? note ?? null,
+]);
 
 /** Matches each word of `query` against the title, the notes, and the desk file's name and code. */
 export function filterByTitleOrDeskFile<Item extends TitledRecord>(

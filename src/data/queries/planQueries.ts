@@ -1,4 +1,4 @@
-import { sortBy } from 'remeda';
+import { groupBy, reverse, sortBy } from 'remeda';
 
 import { filterByTitleOrDeskFile } from './filterByTitleOrDeskFile';
 import { calculatePlanProgress, type PlanProgress } from '../../domain/planProgress';
@@ -29,11 +29,17 @@ export function listPlanAppointments(records: Records, planId: string): Appointm
   return sortBy(records.indexes.appointments.byPlan.get(planId), ({ start }) => start);
 }
 
+function listAllPlans({ indexes }: Records): CarePlan[] {
+  const { byCreatedAt } = indexes.plans;
+  const plans = reverse(byCreatedAt.getSortedKeys()).flatMap(byCreatedAt.get);
+  const plansByStatus = groupBy(plans, ({ status }) => status);
+  return PLAN_STATUS_ORDER.flatMap((status) => plansByStatus[status] ?? []);
+}
+
 /** Returns the matches in PLAN_STATUS_ORDER, and within a status the latest first. */
 export function listPlans(records: Records, { status, query = '' }: PlanCriteria = {}): CarePlan[] {
-  const { byStatus } = records.indexes.plans;
-  const plans = (status ? [status] : PLAN_STATUS_ORDER).flatMap((listedStatus) =>
-    sortBy(byStatus.get(listedStatus), [({ createdAt }) => createdAt, 'desc']),
-  );
+  const plans = status
+    ? sortBy(records.indexes.plans.byStatus.get(status), [({ createdAt }) => createdAt, 'desc'])
+    : listAllPlans(records);
   return filterByTitleOrDeskFile(records, plans, query);
 }

@@ -1,0 +1,59 @@
+import { difference, isDefined, takeLast, times } from 'remeda';
+
+import { findFirstFreeTime, listFreeTimes } from './freeTimeQueries';
+import { listPlanLines } from './lineItemQueries';
+import { getPlanProgress, listPlanAppointments } from './planQueries';
+import { isMissedStatus } from '../../domain/appointmentStatus';
+import type { LocalDateTime } from '../../domain/localDate';
+import { distributeServices } from '../../domain/planVisitDetails';
+import { proposeVisitTimes, type VisitProposal } from '../../domain/proposeVisitTimes';
+import type { Appointment } from '../../domain/schemas/appointment';
+import type { CarePlan } from '../../domain/schemas/plan';
+import type { PlanBookingFields, VisitDetails } from '../../domain/schemas/planBookingForm';
+import { findRecord, type Records } from '../records/Records';
+
+function listDoneOrBookedVisits(records: Records, planId: string): Appointment[] {
+  return listPlanAppointments(records, planId).filter(({ status }) => !isMissedStatus(status));
+}
+
+/**
+ * Returns one entry per visit to book, from the services that no done or booked visit has. A
+ * free-text line, such as a lab fee, has no duration and is not a visit.
+ */
+export function listRemainingVisits(records: Records, plan: CarePlan): VisitDetails[] {
+  const plannedServiceIds = listPlanLines(records, plan.id).flatMap(({ serviceId, qty }) =>
+    serviceId === null ? [] : times(qty, () => serviceId),
+  );
+  const bookedServiceIds = listDoneOrBookedVisits(records, plan.id).map(
+    ({ serviceId }) => serviceId,
+  );
+  // `difference` removes one occurrence per entry of its second argument.
+  const remainingServices = difference(plannedServiceIds, bookedServiceIds)
+    .map((serviceId) => findRecord(records, 'services', serviceId))
+    .filter(isDefined);
+  const { toBookCount } = getPlanProgress(records, plan);
+  // A visit links to one service but may have covered several, so no visit gets more than its share.
+  const maxServiceCount = toBookCount * Math.ceil(plannedServiceIds.length / plan.plannedVisits);
+  return distributeServices(takeLast(remainingServices, maxServiceCount), toBookCount, plan.title);
+}
+
+export function listVisitProposals(
+  records: Records,
+  plan: CarePlan,
+  { drafts, intervalDays }: PlanBookingFields,
+  now: LocalDateTime,
+): VisitProposal[] {
+  const { deskFileId } = plan;
+  // A draft that is already stored keeps its time, instead of avoiding its own appointment.
+  const currentDrafts = drafts.map((draft) => ({
+    ...draft,
+    chosenSlot: draft.chosenSlot ?? records.appointments.get(draft.id) ?? null,
+  }));
+  return proposeVisitTimes(currentDrafts, {
+    now,
+    intervalDays,
+    latestVisit: listDoneOrBookedVisits(records, plan.id).at(-1),
+    findFirstFreeTime: (request) => findFirstFreeTime(records, { ...request, deskFileId }),
+    listFreeTimes: (request) => listFreeTimes(records, { ...request, deskFileId }),
+  });
+}

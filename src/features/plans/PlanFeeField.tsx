@@ -1,0 +1,76 @@
+import { useRef, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { useLineItemTotal } from '../../components/useLineItemTotal';
+import { formatAmountInput } from '../../domain/money';
+import type { PlanFields, PlanFormValues } from '../../domain/schemas/planForm';
+import { FieldFrame } from '../../ui/form/FieldFrame';
+import { useFormatters } from '../../ui/FormattersContext';
+import { InlineAmountInput } from '../../ui/InlineAmountInput';
+import { Text } from '../../ui/Text';
+import { TextButton } from '../../ui/TextButton';
+import { SPACING } from '../../ui/theme/metrics';
+
+const LABEL = 'Estimated fee';
+
+interface PlanFeeFieldProps {
+  control: Control<PlanFormValues, unknown, PlanFields>;
+}
+
+/** Shows the sum of the lines until the user types another fee. */
+export function PlanFeeField({ control }: PlanFeeFieldProps): ReactNode {
+  const { locale, formatMoney } = useFormatters();
+  const {
+    field: { ref: fieldRef, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name: 'feeOverride' });
+  const inputRef = useRef<TextInput>(null);
+  const total = useLineItemTotal(control);
+  const totalText = total === null ? '' : formatAmountInput(total, locale.decimalSeparator);
+
+  return (
+    <>
+      <FieldFrame
+        layout="row"
+        label={LABEL}
+        errorMessage={fieldState.error?.message}
+        fieldRef={fieldRef}
+        inputRef={inputRef}
+      >
+        <InlineAmountInput
+          ref={inputRef}
+          aria-label={LABEL}
+          value={value ?? totalText}
+          placeholder={totalText || '—'}
+          hasError={fieldState.invalid}
+          onChangeText={onChange}
+          onBlur={onBlur}
+        />
+      </FieldFrame>
+      {value !== null && (
+        <View style={styles.sumLine}>
+          <Text variant="secondary" color="textMuted" style={styles.sum}>
+            {`Sum of lines: ${total === null ? '—' : formatMoney(total)}`}
+          </Text>
+          <TextButton
+            label="Reset"
+            accessibilityLabel="Reset to the sum of lines"
+            onPress={() => onChange(null)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sumLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: -SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+  },
+  sum: { flex: 1 },
+});
