@@ -1,12 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { ChairsSection } from './ChairsSection';
+import { ClosedDatesSection } from './ClosedDatesSection';
+import { OpeningHoursSection } from './OpeningHoursSection';
+import { PracticeSection } from './PracticeSection';
 import { Screen } from '../../ui/screen/Screen';
+import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 
 export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Settings" />
+      <ScrollContent>
+        <PracticeSection />
+        <OpeningHoursSection />
+        <ClosedDatesSection />
+        <ChairsSection />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+
+import { saveSettings } from '../../data/commands/settingsCommands';
+import { useDatabase, useSettings } from '../../data/hooks';
+import { getCurrencyName, searchCurrencyCodes } from '../../domain/currencies';
+import { CardSegment } from '../../ui/CardSegment';
+import { NoMatchState } from '../../ui/NoMatchState';
+import { OptionRow } from '../../ui/OptionRow';
+import { Toolbar } from '../../ui/screen/Toolbar';
+import { SearchField } from '../../ui/SearchField';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { useRunCommand } from '../../ui/useRunCommand';
+import { VirtualList } from '../../ui/VirtualList';
+
+export function CurrencySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const database = useDatabase();
+  const runCommand = useRunCommand();
+  const { currencyCode } = useSettings();
+
+  async function selectCurrency(code: string): Promise<void> {
+    const isSaved = await runCommand(() => saveSettings(database, { currencyCode: code }), {
+      message: `Amounts are now shown in ${code}`,
+      undoCommand: () => saveSettings(database, { currencyCode }),
+    });
+    if (isSaved) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Currency"
+      subtitle="Only the symbol changes. Amounts are not converted."
+      isFullHeight
+      onClose={onClose}
+    >
+      <CurrencySearch selectedCode={currencyCode} onSelect={selectCurrency} />
+    </Sheet>
+  );
+}
+
+interface CurrencySearchProps {
+  selectedCode: string;
+  onSelect: (currencyCode: string) => void;
+}
+
+function CurrencySearch({ selectedCode, onSelect }: CurrencySearchProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const codes = searchCurrencyCodes(query, selectedCode);
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          accessibilityLabel="Search currencies"
+          placeholder="Name or code"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Toolbar>
+      <VirtualList
+        data={codes}
+        scrollResetKey={query}
+        keyExtractor={(code) => code}
+        renderItem={({ item: code, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === codes.length - 1}>
+            <OptionRow
+              title={getCurrencyName(code)}
+              subtitle={code}
+              isSelected={code === selectedCode}
+              onPress={() => onSelect(code)}
+            />
+          </CardSegment>
+        )}
+        ListEmptyComponent={<NoMatchState query={query} onClear={() => setQuery('')} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import Building from 'lucide-react-native/icons/building';
+import Coins from 'lucide-react-native/icons/coins';
+import { useState, type ReactNode } from 'react';
+
+import { CurrencySheet } from './CurrencySheet';
+import { PracticeSheet } from './PracticeSheet';
+import { useSettings } from '../../data/hooks';
+import { getCurrencyName } from '../../domain/currencies';
+import { joinDetails } from '../../domain/text';
+import { MenuRow } from '../../ui/MenuRow';
+import { RowGroup } from '../../ui/RowGroup';
+
+export function PracticeSection(): ReactNode {
+  const { practiceName, practicePhone, currencyCode } = useSettings();
+  const [openSheet, setOpenSheet] = useState<'practice' | 'currency' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <>
+      <RowGroup>
+        <MenuRow
+          title="Practice name and phone"
+          subtitle={joinDetails(practiceName, practicePhone) || 'For quotes and receipts'}
+          icon={Building}
+          tone="teal"
+          onPress={() => setOpenSheet('practice')}
+        />
+        <MenuRow
+          title="Currency"
+          subtitle={joinDetails(getCurrencyName(currencyCode), currencyCode)}
+          icon={Coins}
+          tone="amber"
+          onPress={() => setOpenSheet('currency')}
+        />
+      </RowGroup>
+      {openSheet === 'practice' && <PracticeSheet onClose={closeSheet} />}
+      {openSheet === 'currency' && <CurrencySheet onClose={closeSheet} />}
+    </>
+  );
+}
