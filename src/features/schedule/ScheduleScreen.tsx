@@ -1,12 +1,55 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
 
+import { AgendaView } from './AgendaView';
+import { DayView } from './DayView';
+import { ScheduleHeader, type ScheduleView } from './ScheduleHeader';
+import { TodayButton } from './TodayButton';
+import { useScheduleDate } from './useScheduleDate';
+import { WeekStrip } from '../../components/WeekStrip';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { FloatingAddButton } from '../../ui/FloatingAddButton';
 import { Screen } from '../../ui/screen/Screen';
-import { StackHeader } from '../../ui/screen/StackHeader';
+import { Toolbar } from '../../ui/screen/Toolbar';
 
-export function ScheduleScreen(): ReactNode {
+export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactNode {
+  const today = useCurrentDate();
+  const [view, setView] = useState<ScheduleView>('Agenda');
+  const { selectedDate, jumpCount, jumpToDate, followScroll } = useScheduleDate(route.params);
+
+  // The top of a list that scrolls both ways is today.
+  const scrollTargetRef = useMemo(
+    () => ({ current: { scrollToTop: () => jumpToDate(today) } }),
+    [jumpToDate, today],
+  );
+  useScrollToTop(scrollTargetRef);
+
+  const openEditor = (): void => navigation.navigate('AppointmentEditor', { date: selectedDate });
+
   return (
     <Screen>
-      <StackHeader title="Schedule" />
+      <ScheduleHeader
+        selectedDate={selectedDate}
+        view={view}
+        onSelectDate={jumpToDate}
+        onChangeView={setView}
+      />
+      <Toolbar>
+        <WeekStrip selectedDate={selectedDate} onSelectDate={jumpToDate} />
+      </Toolbar>
+      {view === 'Agenda' ? (
+        <AgendaView
+          date={selectedDate}
+          jumpCount={jumpCount}
+          onScrollToDate={followScroll}
+          onAddAppointment={openEditor}
+        />
+      ) : (
+        <DayView date={selectedDate} jumpCount={jumpCount} onSelectDate={jumpToDate} />
+      )}
+      {selectedDate !== today && <TodayButton onPress={() => jumpToDate(today)} />}
+      <FloatingAddButton label="New appointment" onPress={openEditor} />
     </Screen>
   );
 }

@@ -1,0 +1,24 @@
+import { listChairs } from './chairQueries';
+import { listFreeTimes } from './freeTimeQueries';
+import { listAppointmentsDuring } from './overlapQueries';
+import { isMissedStatus } from '../../domain/appointmentStatus';
+import type { DaySchedule } from '../../domain/day-layout/calculateDayLayout';
+import { BOOKING_GRID_MINUTES } from '../../domain/findFreeTimes';
+import { getStartOfDay, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import { getOpenIntervals } from '../../domain/openingHours';
+import type { Records } from '../records/Records';
+
+export function getDaySchedule(records: Records, date: LocalDate, now: LocalDateTime): DaySchedule {
+  const chairs = listChairs(records);
+  const request = { startDate: date, dayCount: 1, durationMinutes: BOOKING_GRID_MINUTES, now };
+  return {
+    date,
+    now,
+    chairs,
+    openIntervals: getOpenIntervals(records.settings, date),
+    appointments: listAppointmentsDuring(records, date, date).filter(
+      ({ status, end }) => !isMissedStatus(status) && end > getStartOfDay(date),
+    ),
+    freeTimes: chairs.flatMap(({ id }) => listFreeTimes(records, { ...request, chairId: id })),
+  };
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { AgendaItem } from './agendaItems';
+import { useOpenAppointment } from './useOpenAppointment';
+import { AppointmentRow } from '../../components/AppointmentRow';
+import { useSettings } from '../../data/hooks';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { getRelativeDayName } from '../../domain/format/dateFormatters';
+import type { LocalDate } from '../../domain/localDate';
+import { isOpenDay } from '../../domain/openingHours';
+import type { AppointmentStatus } from '../../domain/schemas/appointment';
+import type { StackNavigation } from '../../navigation/routes';
+import { CardSegment } from '../../ui/CardSegment';
+import { useFormatters } from '../../ui/FormattersContext';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { SPACING } from '../../ui/theme/metrics';
+
+interface AgendaItemViewProps {
+  item: AgendaItem;
+  /** The list's status filter. */
+  status: AppointmentStatus | undefined;
+}
+
+export function AgendaItemView({ item, status }: AgendaItemViewProps): ReactNode {
+  const openAppointment = useOpenAppointment();
+
+  switch (item.kind) {
+    case 'skeleton':
+      return <SkeletonRows rowCount={6} />;
+    case 'header':
+      return <DayHeader date={item.date} visitCount={item.visitCount} />;
+    case 'emptyDay':
+      return (
+        <CardSegment isFirst isLast>
+          {status ? (
+            <ListRow
+              title={`Nothing under “${status}”`}
+              subtitle="Scroll to see other days"
+              leading={<IconTile icon={SearchX} />}
+            />
+          ) : (
+            <UnbookedDayRow date={item.date} />
+          )}
+        </CardSegment>
+      );
+    case 'appointment':
+      return (
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <AppointmentRow appointment={item.appointment} onPress={openAppointment} />
+        </CardSegment>
+      );
+  }
+}
+
+function DayHeader({ date, visitCount }: { date: LocalDate; visitCount: number }): ReactNode {
+  const today = useCurrentDate();
+  const { formatCount, formatWeekdayDate } = useFormatters();
+  const dayName = getRelativeDayName(date, today);
+  const dateText = formatWeekdayDate(date, today);
+  return (
+    <View style={{ paddingTop: SPACING.sm }}>
+      <SectionHeader
+        title={dayName ?? dateText}
+        detail={dayName && dateText}
+        trailing={visitCount > 0 && formatCount(visitCount, 'visit')}
+      />
+    </View>
+  );
+}
+
+function UnbookedDayRow({ date }: { date: LocalDate }): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const isOpen = isOpenDay(useSettings(), date);
+  return (
+    <ListRow
+      title={isOpen ? 'Nothing booked' : 'Closed'}
+      subtitle={isOpen ? 'Tap to book a visit' : 'Tap to book a visit anyway'}
+      leading={
+        isOpen ? <IconTile icon={CalendarPlus} tone="teal" /> : <IconTile icon={CalendarOff} />
+      }
+      onPress={() => navigation.navigate('AppointmentEditor', { date })}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { AgendaDay } from '../../data/queries/agendaQueries';
+import type { LocalDate } from '../../domain/localDate';
+import type { Appointment } from '../../domain/schemas/appointment';
+
+export type AgendaItem = { date: LocalDate } & (
+  | { kind: 'skeleton' }
+  | { kind: 'header'; visitCount: number }
+  | { kind: 'emptyDay' }
+  | { kind: 'appointment'; appointment: Appointment; isFirst: boolean; isLast: boolean }
+);
+
+export function buildDayItems({ date, appointments }: AgendaDay): AgendaItem[] {
+  const header: AgendaItem = { kind: 'header', date, visitCount: appointments.length };
+  if (appointments.length === 0) return [header, { kind: 'emptyDay', date }];
+  return [
+    header,
+    ...appointments.map((appointment, index): AgendaItem => ({
+      kind: 'appointment',
+      date,
+      appointment,
+      isFirst: index === 0,
+      isLast: index === appointments.length - 1,
+    })),
+  ];
+}
+
+// FlashList holds its first visible key in position. With the date in the key, the list does not
+// follow a rescheduled appointment to another day.
+export function getAgendaItemKey(item: AgendaItem): string {
+  return `${item.date}/${item.kind === 'appointment' ? item.appointment.id : item.kind}`;
+}
