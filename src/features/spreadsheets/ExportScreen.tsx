@@ -1,12 +1,57 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { ExportFooter } from './ExportFooter';
+import { EXPORT_OPTIONS } from './exportOptions';
+import { useRecords } from '../../data/hooks';
+import { EXPORT_TABLE_NAMES, type ExportTableName } from '../../data/queries/exportQueries';
+import { Banner } from '../../ui/Banner';
+import { useFormatters } from '../../ui/FormattersContext';
+import { IconTile } from '../../ui/IconTile';
+import { OptionRow } from '../../ui/OptionRow';
+import { RowGroup } from '../../ui/RowGroup';
+import { DetailHeading } from '../../ui/screen/DetailHeading';
 import { Screen } from '../../ui/screen/Screen';
+import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 
 export function ExportScreen(): ReactNode {
+  const records = useRecords();
+  const { formatCount } = useFormatters();
+  const [selectedTableName, setSelectedTableName] = useState<ExportTableName>('deskFiles');
+
   return (
     <Screen>
       <StackHeader title="Export" />
+      <ScrollContent>
+        <DetailHeading
+          title="Choose what to export"
+          subtitle="You get a CSV file for Excel, Numbers or Google Sheets."
+        />
+        <Banner
+          kind="warning"
+          message="The file isn’t encrypted. Anyone who gets it can read everything in it."
+        />
+        <RowGroup>
+          {EXPORT_TABLE_NAMES.map((tableName) => {
+            const { title, icon, tone } = EXPORT_OPTIONS[tableName];
+            const rowCount = records[tableName].size;
+            return (
+              <OptionRow
+                key={tableName}
+                title={title}
+                subtitle={rowCount > 0 ? formatCount(rowCount, 'row') : 'Nothing to export yet'}
+                leading={<IconTile icon={icon} tone={tone} />}
+                isSelected={tableName === selectedTableName}
+                onPress={() => setSelectedTableName(tableName)}
+              />
+            );
+          })}
+        </RowGroup>
+      </ScrollContent>
+      <ExportFooter
+        tableName={selectedTableName}
+        isDisabled={records[selectedTableName].size === 0}
+      />
     </Screen>
   );
 }

@@ -1,12 +1,30 @@
 import type { ReactNode } from 'react';
 
+import { DeskFileImportReview } from './DeskFileImportReview';
+import { ImportStart } from './ImportStart';
+import { ServiceImportReview } from './ServiceImportReview';
+import { useImportFile } from './useImportFile';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
+import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
 
 export function ImportScreen(): ReactNode {
+  const { state, pickFile, clearFile } = useImportFile();
+
+  if (state.status === 'ready') {
+    const { file } = state;
+    const Review = file.tableName === 'deskFiles' ? DeskFileImportReview : ServiceImportReview;
+    return <Review file={file} onClearFile={clearFile} />;
+  }
+
   return (
     <Screen>
-      <StackHeader title="Import" />
+      <StackHeader title="Import" backControl="cancel" />
+      <ImportStart
+        errorMessage={state.status === 'failed' ? state.errorMessage : null}
+        onPickFile={pickFile}
+      />
+      {state.status === 'reading' && <ProgressSheet title="Reading the file" progress={null} />}
     </Screen>
   );
 }

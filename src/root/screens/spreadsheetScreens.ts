@@ -4,6 +4,6 @@ import type { SpreadsheetParams } from '../../navigation/params/spreadsheetParam
 import type { ScreenRegistry } from '../ScreenRegistry';
 
 export const spreadsheetScreens: ScreenRegistry<keyof SpreadsheetParams> = {
-  Import: { component: ImportScreen, isEditor: true },
-  Export: { component: ExportScreen },
+  Import: { component: ImportScreen, isEditor: true, requiredStage: 'deskFiles' },
+  Export: { component: ExportScreen, isEditor: true },
 };

@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+
+import { IssueRow } from './IssueRow';
+import { RESULT_GROUP_NAMES, type ResultGroupName, type ResultGroups } from './resultGroups';
+import { CardSegment } from '../../ui/CardSegment';
+import { ChoiceChips } from '../../ui/ChoiceChips';
+import { EmptyState } from '../../ui/EmptyState';
+import { useFormatters } from '../../ui/FormattersContext';
+import { Toolbar } from '../../ui/screen/Toolbar';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { VirtualList } from '../../ui/VirtualList';
+
+const GROUP_TEXTS = {
+  New: { subtitle: 'These will be added.', emptyMessage: 'This file adds nothing.' },
+  'Already here': {
+    subtitle: 'These stay as they are.',
+    emptyMessage: 'No row of this file is on the phone yet.',
+  },
+  'To check': {
+    subtitle: 'Fix these in the file first, or import as shown.',
+    emptyMessage: 'No row of this file has a problem.',
+  },
+};
+
+interface ImportRowsSheetProps<Fields> {
+  groups: ResultGroups<Fields>;
+  initialGroupName: ResultGroupName;
+  renderRecord: (fields: Fields) => ReactNode;
+  onClose: () => void;
+}
+
+export function ImportRowsSheet<Fields>({
+  groups,
+  initialGroupName,
+  renderRecord,
+  onClose,
+}: ImportRowsSheetProps<Fields>): ReactNode {
+  const { formatNumber } = useFormatters();
+  const [groupName, setGroupName] = useState(initialGroupName);
+  const results = groups[groupName];
+  const { subtitle, emptyMessage } = GROUP_TEXTS[groupName];
+
+  return (
+    <Sheet title="All rows" subtitle={subtitle} isFullHeight onClose={onClose}>
+      <Toolbar>
+        <ChoiceChips
+          options={RESULT_GROUP_NAMES}
+          value={groupName}
+          getLabel={(name) => `${name} ${formatNumber(groups[name].length)}`}
+          onChange={setGroupName}
+        />
+      </Toolbar>
+      <VirtualList
+        key={groupName}
+        data={results}
+        keyExtractor={({ rowNumber }) => String(rowNumber)}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === results.length - 1}>
+            {groupName === 'To check' || item.status === 'skipped' ? (
+              <IssueRow result={item} />
+            ) : (
+              renderRecord(item.fields)
+            )}
+          </CardSegment>
+        )}
+        ListEmptyComponent={<EmptyState icon={Check} title="No rows" message={emptyMessage} />}
+      />
+    </Sheet>
+  );
+}
