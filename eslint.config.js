@@ -83,7 +83,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.tsx', '{src,plugins,preview,bench}/**/*.{ts,tsx}'],
+    files: ['index.tsx', '{src,plugins,preview,scripts,bench}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { project: 'tsconfig.source.json' } },
     rules: {

@@ -1,6 +1,7 @@
-// Directional marks and zero-width spaces, which arrive with pasted text. The zero-width joiner
-// and non-joiner are not listed: emoji and Persian need them.
-const INVISIBLE_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+// Control characters, directional marks and zero-width spaces, which arrive with pasted or imported
+// text. The zero-width joiner and non-joiner are not listed: emoji and Persian need them.
+const INVISIBLE_MARKS =
+  /[\u0000-\u0008\u000E-\u001F\u007F\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
 // The code point of 0 in the Arabic-Indic, Persian, Indic, Thai, Lao, Tibetan, Myanmar, Khmer and
 // fullwidth digit blocks.

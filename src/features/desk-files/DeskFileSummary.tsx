@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { useRecords } from '../../data/hooks';
 import { getLastVisit, getNextFollowUpDate } from '../../data/queries/deskFileQueries';
+import { getDeskFileBalance } from '../../data/queries/quoteQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { isGreaterAmount, subtractMoney, ZERO_MONEY } from '../../domain/money';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { Figure } from '../../ui/Figure';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -16,9 +18,10 @@ import { ValueRow } from '../../ui/ValueRow';
 export function DeskFileSummary({ deskFile }: { deskFile: DeskFile }): ReactNode {
   const records = useRecords();
   const today = useCurrentDate();
-  const { formatRelativeDate, formatRelativeDateTime } = useFormatters();
+  const { formatMoney, formatRelativeDate, formatRelativeDateTime } = useFormatters();
   const lastVisit = getLastVisit(records, deskFile.id);
   const followUpDate = getNextFollowUpDate(records, deskFile);
+  const balance = getDeskFileBalance(records, deskFile.id);
   const isOverdue = followUpDate !== null && followUpDate < today;
 
   return (
@@ -34,6 +37,12 @@ export function DeskFileSummary({ deskFile }: { deskFile: DeskFile }): ReactNode
             value={followUpDate ? formatRelativeDate(followUpDate, today) : 'None'}
             tone={isOverdue ? 'red' : undefined}
           />
+          {isGreaterAmount(balance, ZERO_MONEY) && (
+            <Figure label="Left on quotes" value={formatMoney(balance)} />
+          )}
+          {isGreaterAmount(ZERO_MONEY, balance) && (
+            <Figure label="Overpaid" value={formatMoney(subtractMoney(ZERO_MONEY, balance))} />
+          )}
         </TileRow>
       </View>
       {deskFile.phone !== null && <ValueRow label="Phone">{deskFile.phone}</ValueRow>}

@@ -6,7 +6,11 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 
-export const MAX_PREVIEW_ROW_COUNT = 3;
+const MAX_PREVIEW_ROW_COUNT = 3;
+
+export function takePreviewRows<Item>(items: readonly Item[]): Item[] {
+  return items.slice(0, MAX_PREVIEW_ROW_COUNT);
+}
 
 interface LinkedSectionProps {
   title: string;

@@ -1,13 +1,10 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { addCalendarMonths, addDays, DAYS_PER_WEEK } from '../../domain/localDate';
 import type { DeskFileFields, DeskFileFormValues } from '../../domain/schemas/deskFile';
-import { Chip } from '../../ui/Chip';
-import { ChipRow } from '../../ui/ChipRow';
-import { DatePickerSheet } from '../../ui/DatePickerSheet';
+import { DateChips } from '../../ui/DateChips';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { useFormatters } from '../../ui/FormattersContext';
 
@@ -21,7 +18,6 @@ export function NextFollowUpField({ control }: NextFollowUpFieldProps): ReactNod
   const today = useCurrentDate();
   const { formatDate } = useFormatters();
   const { value, onChange } = useController({ control, name: 'nextFollowUp' }).field;
-  const [isPicking, setIsPicking] = useState(false);
 
   const presets = [
     { label: 'None', date: null },
@@ -31,31 +27,7 @@ export function NextFollowUpField({ control }: NextFollowUpFieldProps): ReactNod
 
   return (
     <FieldFrame label={value ? `${LABEL}: ${formatDate(value, 'weekdayMonthDayYear')}` : LABEL}>
-      <ChipRow>
-        {presets.map(({ label, date }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={date === value}
-            onPress={() => onChange(date)}
-          />
-        ))}
-        <Chip
-          label="Date"
-          icon={CalendarDays}
-          isSelected={presets.every(({ date }) => date !== value)}
-          onPress={() => setIsPicking(true)}
-        />
-      </ChipRow>
-      {isPicking && (
-        <DatePickerSheet
-          title={LABEL}
-          mode="date"
-          value={value ?? today}
-          onChange={onChange}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      <DateChips label={LABEL} presets={presets} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

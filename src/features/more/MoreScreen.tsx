@@ -12,6 +12,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { useMenuSummaries } from './useMenuSummaries';
 import { useSettings } from '../../data/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
@@ -26,6 +27,7 @@ import { SPACING } from '../../ui/theme/metrics';
 
 export function MoreScreen({ navigation: { navigate } }: ScreenProps<'More'>): ReactNode {
   const { practiceName } = useSettings();
+  const summaries = useMenuSummaries();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
@@ -34,21 +36,30 @@ export function MoreScreen({ navigation: { navigate } }: ScreenProps<'More'>): R
       <TabHeader title="More" overline={practiceName ?? 'Your practice'} />
       <ScrollContent ref={scrollViewRef}>
         <RowGroup>
-          <MenuRow title="Quotes" icon={FileText} tone="blue" onPress={() => navigate('Quotes')} />
+          <MenuRow
+            title="Quotes"
+            value={summaries?.quotes}
+            icon={FileText}
+            tone="blue"
+            onPress={() => navigate('Quotes')}
+          />
           <MenuRow
             title="Payments"
+            value={summaries?.payments}
             icon={Banknote}
             tone="teal"
             onPress={() => navigate('Payments')}
           />
           <MenuRow
             title="Follow-ups"
+            value={summaries?.followUps}
             icon={ListChecks}
             tone="amber"
             onPress={() => navigate('FollowUps')}
           />
           <MenuRow
             title="Call list"
+            value={summaries?.calls}
             icon={Phone}
             tone="teal"
             onPress={() => navigate('CallList')}
@@ -62,14 +73,24 @@ export function MoreScreen({ navigation: { navigate } }: ScreenProps<'More'>): R
         </RowGroup>
         <Section title="Practice">
           <RowGroup>
-            <MenuRow title="Service Catalog" icon={BookOpen} onPress={() => navigate('Services')} />
+            <MenuRow
+              title="Service Catalog"
+              value={summaries?.services}
+              icon={BookOpen}
+              onPress={() => navigate('Services')}
+            />
             <MenuRow
               title="Practice Location"
               icon={MapPin}
               onPress={() => navigate('PracticeLocation')}
             />
             <MenuRow title="Settings" icon={SettingsIcon} onPress={() => navigate('Settings')} />
-            <MenuRow title="Data" icon={DatabaseIcon} onPress={() => navigate('Data')} />
+            <MenuRow
+              title="Data"
+              value={summaries?.backup}
+              icon={DatabaseIcon}
+              onPress={() => navigate('Data')}
+            />
           </RowGroup>
         </Section>
         <View style={styles.footnote}>
