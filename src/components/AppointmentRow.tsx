@@ -63,6 +63,6 @@ export const AppointmentRow = memo(function AppointmentRow({
 });
 
 const styles = StyleSheet.create({
-  timeColumn: { minWidth: 70, gap: 3 },
+  timeColumn: { minWidth: 74, gap: 3 },
   primaryLine: { fontSize: 15, letterSpacing: -0.3 },
 });

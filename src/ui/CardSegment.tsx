@@ -15,7 +15,11 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
+      {!isFirst && (
+        <View style={styles.divider}>
+          <Divider />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -23,6 +27,8 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 
 const useStyles = createStylesHook(({ colors }) => ({
   segment: { backgroundColor: colors.surface },
+  // The divider adds no height, because FlashList ignores a change in height of one point.
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 }));

@@ -1,5 +1,7 @@
 import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
 import { createGroupIndex, type GroupIndex } from './groupIndex';
+import { createRecallIndex, type RecallIndex } from './recallIndex';
+import type { RecordIndex } from './RecordIndex';
 import { createStatusDateIndex, type StatusDateIndex } from './statusDateIndex';
 import { createTitleSearchIndex, type TitleSearchIndex } from './titleSearchIndex';
 import { isMissedStatus, isOpenStatus } from '../../domain/appointmentStatus';
@@ -18,6 +20,7 @@ export type Indexes = {
   deskFiles: {
     byCodeKey: GroupIndex<DeskFile>;
     byRecallDate: GroupIndex<DeskFile, LocalDate>;
+    recalls: RecallIndex;
     search: DeskFileSearchIndex;
   };
   appointments: {
@@ -26,6 +29,7 @@ export type Indexes = {
     byPlan: GroupIndex<Appointment>;
     byStatusAndDate: StatusDateIndex;
     byTitle: TitleSearchIndex<Appointment>;
+    recallListener: RecordIndex<Appointment>;
     /** Has groups for OPEN_STATUSES only. */
     byOpenStatus: GroupIndex<Appointment, AppointmentStatus>;
     /** Has Cancelled and No Show appointments only. */
@@ -58,18 +62,23 @@ export type Indexes = {
 };
 
 export function createIndexes(): Indexes {
+  const appointmentsByDeskFile = createGroupIndex<Appointment>(({ deskFileId }) => deskFileId);
+  const recalls = createRecallIndex(appointmentsByDeskFile);
+
   return {
     deskFiles: {
       byCodeKey: createGroupIndex(({ fileCode }) => getFileCodeKey(fileCode)),
       byRecallDate: createGroupIndex(({ nextFollowUp }) => nextFollowUp),
+      recalls,
       search: createDeskFileSearchIndex(),
     },
     appointments: {
       byDate: createGroupIndex(({ start }) => getDatePart(start)),
-      byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
+      byDeskFile: appointmentsByDeskFile,
       byPlan: createGroupIndex(({ planId }) => planId),
       byStatusAndDate: createStatusDateIndex(),
       byTitle: createTitleSearchIndex(),
+      recallListener: recalls.appointmentListener,
       byOpenStatus: createGroupIndex(({ status }) => (isOpenStatus(status) ? status : null)),
       overnightByEndDate: createGroupIndex(({ start, end }) =>
         end.startsWith(getDatePart(start)) ? null : getDatePart(end),

@@ -14,5 +14,7 @@ export function useAppForm<Input extends FieldValues, Output>(
     resolver: valibotResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
     mode: 'onTouched',
+    // Otherwise the resolver skips a cross-field check while any other field is invalid.
+    criteriaMode: 'all',
   });
 }
