@@ -1,0 +1,31 @@
+import type { DeviceAdapters } from '../../device/DeviceAdapters';
+import { listSampleRemovals } from '../queries/sampleDataQueries';
+import type { Database } from '../storage/database';
+import { serializeSettings } from '../storage/storedData';
+
+type EraseAdapters = Pick<
+  DeviceAdapters,
+  'databaseDriver' | 'files' | 'recoveryKeyStore' | 'getLocale'
+>;
+
+export function removeSampleData(database: Database): Promise<void> {
+  return database.commitChanges(listSampleRemovals);
+}
+
+/** Every step is idempotent, so a retry completes a call that rejected. */
+export async function eraseAllData(
+  database: Database,
+  { databaseDriver, files, recoveryKeyStore, getLocale }: EraseAdapters,
+): Promise<void> {
+  const settings = serializeSettings({
+    sampleSeeded: true,
+    currencyCode: getLocale().currencyCode,
+  });
+  await database.replaceAllData({ tables: {}, settings });
+  await Promise.all([
+    databaseDriver.deleteArchivedFiles(),
+    files.deleteTemporaryFiles(),
+    // With the key, the phone's next owner could open a backup file that was left on it.
+    recoveryKeyStore.deleteKey(),
+  ]);
+}
