@@ -12,6 +12,7 @@ import { createDatabase } from '../data/storage/database';
 import { CurrentTimeProvider } from '../device/CurrentTimeProvider';
 import type { DeviceAdapters } from '../device/DeviceAdapters';
 import { DeviceContext } from '../device/DeviceContext';
+import { AppLockGate } from '../features/app-lock/AppLockGate';
 import { SheetProvider } from '../ui/sheet/SheetProvider';
 import { FONT_ASSETS } from '../ui/theme/typography';
 import { ToastHost } from '../ui/toast/ToastHost';
@@ -32,9 +33,11 @@ export function App({ adapters }: { adapters: DeviceAdapters }): ReactNode {
               <CurrentTimeProvider>
                 <FormattersProvider>
                   <ToastProvider>
-                    <SheetProvider overlay={<ToastHost />}>
-                      <AppContent />
-                    </SheetProvider>
+                    <AppLockGate>
+                      <SheetProvider overlay={<ToastHost />}>
+                        <AppContent />
+                      </SheetProvider>
+                    </AppLockGate>
                   </ToastProvider>
                 </FormattersProvider>
               </CurrentTimeProvider>

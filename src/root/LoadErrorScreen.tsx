@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { ErrorLayout } from './ErrorLayout';
 import { UnsupportedVersionError } from '../data/storage/migrations';
+import { RestoreSheets } from '../features/data/RestoreSheets';
+import { useRestoreFlow } from '../features/data/useRestoreFlow';
 import { Button } from '../ui/Button';
 
 interface LoadErrorScreenProps {
@@ -11,6 +13,7 @@ interface LoadErrorScreenProps {
 }
 
 export function LoadErrorScreen({ error, onRetry }: LoadErrorScreenProps): ReactNode {
+  const restoreFlow = useRestoreFlow();
   const advice =
     error instanceof UnsupportedVersionError
       ? 'They were saved by a newer version of this app. Update the app, then try again.'
@@ -22,6 +25,8 @@ export function LoadErrorScreen({ error, onRetry }: LoadErrorScreenProps): React
       message={`Nothing has been changed or erased. ${advice}`}
     >
       <Button label="Try again" onPress={onRetry} />
+      <Button label="Restore a backup" variant="secondary" onPress={restoreFlow.startRestore} />
+      <RestoreSheets flow={restoreFlow} />
     </ErrorLayout>
   );
 }

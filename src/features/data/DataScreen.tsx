@@ -1,32 +1,54 @@
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import type { ScreenProps } from '../../navigation/routes';
-import { MenuRow } from '../../ui/MenuRow';
-import { RowGroup } from '../../ui/RowGroup';
+import { BackupSheets } from './BackupSheets';
+import { DataMenu } from './DataMenu';
+import { EraseAllSheet } from './EraseAllSheet';
+import { InvalidRowsBanner } from './InvalidRowsBanner';
+import { LastBackupCard } from './LastBackupCard';
+import { RemoveSamplesSheet } from './RemoveSamplesSheet';
+import { RestoreSheets } from './RestoreSheets';
+import { useBackupFlow } from './useBackupFlow';
+import { useRestoreFlow } from './useRestoreFlow';
+import { useHasLoaded } from '../../data/hooks';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
+import { Skeleton } from '../../ui/Skeleton';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { RADII } from '../../ui/theme/metrics';
 
-export function DataScreen({ navigation: { navigate } }: ScreenProps<'Data'>): ReactNode {
+export function DataScreen(): ReactNode {
+  const hasLoaded = useHasLoaded('history');
+  const backupFlow = useBackupFlow();
+  const restoreFlow = useRestoreFlow();
+  const [openSheet, setOpenSheet] = useState<'removeSamples' | 'eraseAll' | null>(null);
+
   return (
     <Screen>
       <StackHeader title="Data" />
       <ScrollContent>
-        <RowGroup>
-          <MenuRow
-            title="Import from a spreadsheet"
-            icon={Download}
-            onPress={() => navigate('Import')}
-          />
-          <MenuRow
-            title="Export to a spreadsheet"
-            icon={Share}
-            onPress={() => navigate('Export')}
-          />
-        </RowGroup>
+        {hasLoaded ? (
+          <>
+            <LastBackupCard onBackUp={backupFlow.startBackup} />
+            <InvalidRowsBanner />
+            <DataMenu
+              onRestore={restoreFlow.startRestore}
+              onShowRecoveryKey={backupFlow.showRecoveryKey}
+              onRemoveSamples={() => setOpenSheet('removeSamples')}
+              onEraseAll={() => setOpenSheet('eraseAll')}
+            />
+          </>
+        ) : (
+          <>
+            <Skeleton height={198} borderRadius={RADII.hero} />
+            <SkeletonRows rowCount={6} />
+          </>
+        )}
       </ScrollContent>
+      <BackupSheets flow={backupFlow} />
+      <RestoreSheets flow={restoreFlow} />
+      {openSheet === 'removeSamples' && <RemoveSamplesSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'eraseAll' && <EraseAllSheet onClose={() => setOpenSheet(null)} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
 export type DataParams = {
   Data: undefined;
+  AppLock: undefined;
 };

@@ -1,0 +1,117 @@
+import { doNothing } from 'remeda';
+
+import { useSheetStep, type SheetStep } from './useSheetStep';
+import {
+  decryptBackup,
+  isMatchingKey,
+  parseBackupFile,
+  type Backup,
+} from '../../data/backup/backupCodec';
+import { restoreBackup } from '../../data/commands/backupCommands';
+import { useDatabase } from '../../data/hooks';
+import { useDevice } from '../../device/DeviceContext';
+import type { BackupContainer } from '../../domain/backup/backupContainer';
+import { BackupError, type BackupErrorReason } from '../../domain/backup/BackupError';
+import type { RecoveryKey } from '../../domain/backup/recoveryKey';
+import { FieldError } from '../../domain/FieldError';
+import { useShowToast } from '../../ui/toast/ToastProvider';
+import { useSubmission } from '../../ui/useSubmission';
+
+export type RestoreFailureReason = BackupErrorReason | 'tooLarge' | 'readFailed' | 'writeFailed';
+
+type RestoreStep =
+  | { kind: 'keyEntry'; container: BackupContainer }
+  | { kind: 'confirmation'; backup: Backup; recoveryKey: RecoveryKey }
+  | { kind: 'failure'; reason: RestoreFailureReason };
+
+export interface RestoreFlow extends Pick<SheetStep<RestoreStep>, 'step' | 'closeStep'> {
+  startRestore: () => Promise<void>;
+  /** Rejects with a FieldError if `typedKey` does not open `container`. */
+  submitKey: (container: BackupContainer, typedKey: RecoveryKey) => Promise<void>;
+  confirmRestore: (backup: Backup, recoveryKey: RecoveryKey) => Promise<void>;
+}
+
+const MAX_BACKUP_BYTE_COUNT = 400_000_000;
+const OPENING_TITLE = 'Opening the backup';
+const RESTORING_TITLE = 'Restoring your records';
+
+export function useRestoreFlow(): RestoreFlow {
+  const database = useDatabase();
+  const { authentication, encryption, files, recoveryKeyStore } = useDevice();
+  const showToast = useShowToast();
+  const { submitAction } = useSubmission();
+  const { step, setStep, showProgress, closeStep } = useSheetStep<RestoreStep>();
+
+  function showReadFailure(error: unknown): void {
+    const reason = error instanceof BackupError ? error.reason : 'readFailed';
+    setStep({ kind: 'failure', reason });
+  }
+
+  async function openBackup(container: BackupContainer, recoveryKey: RecoveryKey): Promise<void> {
+    showProgress(OPENING_TITLE);
+    const backup = await decryptBackup(container, {
+      encryption,
+      recoveryKey,
+      onProgress: (progress) => showProgress(OPENING_TITLE, progress),
+    });
+    setStep({ kind: 'confirmation', backup, recoveryKey });
+  }
+
+  async function readStoredKey(): Promise<RecoveryKey | null> {
+    // After a failed load, the app lock setting may be unreadable, and the lock inactive.
+    const isAuthorized =
+      !database.getLoadError() ||
+      !(await authentication.isDeviceSecured()) ||
+      (await authentication.authenticateUser('Use the recovery key on this phone'));
+    return isAuthorized ? recoveryKeyStore.readKey() : null;
+  }
+
+  async function pickBackup(): Promise<void> {
+    setStep(null);
+    const file = await files.pickFile(MAX_BACKUP_BYTE_COUNT);
+    if (file.kind === 'cancelled') return;
+    if (file.kind === 'tooLarge') return setStep({ kind: 'failure', reason: 'tooLarge' });
+
+    const container = parseBackupFile(file.bytes);
+    // A keychain error must not prevent a restore with the typed key.
+    const recoveryKey = await readStoredKey().catch(() => null);
+    if (recoveryKey && (await isMatchingKey(container, { encryption, recoveryKey }))) {
+      await openBackup(container, recoveryKey);
+    } else {
+      setStep({ kind: 'keyEntry', container });
+    }
+  }
+
+  async function submitKey(container: BackupContainer, typedKey: RecoveryKey): Promise<void> {
+    if (!(await isMatchingKey(container, { encryption, recoveryKey: typedKey }))) {
+      const message = "This key doesn't open this backup. Check it, or try an earlier key.";
+      throw new FieldError('recoveryKey', message);
+    }
+    await openBackup(container, typedKey).catch(showReadFailure);
+  }
+
+  async function storeKeyIfMissing(recoveryKey: RecoveryKey): Promise<void> {
+    if (!(await recoveryKeyStore.readKey())) await recoveryKeyStore.writeKey(recoveryKey);
+  }
+
+  async function confirmRestore(backup: Backup, recoveryKey: RecoveryKey): Promise<void> {
+    showProgress(RESTORING_TITLE);
+    try {
+      await restoreBackup(database, backup, (progress) => showProgress(RESTORING_TITLE, progress));
+    } catch {
+      return setStep({ kind: 'failure', reason: 'writeFailed' });
+    }
+    // If this fails, the next backup sets up a new key.
+    await storeKeyIfMissing(recoveryKey).catch(doNothing());
+    setStep(null);
+    showToast({ message: 'Backup restored' });
+  }
+
+  return {
+    step,
+    closeStep,
+    startRestore: () => submitAction(() => pickBackup().catch(showReadFailure)),
+    submitKey,
+    confirmRestore,
+  };
+}
