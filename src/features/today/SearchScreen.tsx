@@ -1,12 +1,62 @@
-import type { ReactNode } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
+import { SCOPE_LABELS, SearchResults, type SearchScope } from './SearchResults';
+import { SEARCHED_TABLES } from '../../data/queries/searchRecords';
+import { ChoiceChips } from '../../ui/ChoiceChips';
+import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
+import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
+import { Toolbar } from '../../ui/screen/Toolbar';
+import { SearchField } from '../../ui/SearchField';
+
+const SCOPES: readonly SearchScope[] = ['all', ...SEARCHED_TABLES];
 
 export function SearchScreen(): ReactNode {
+  const [typedQuery, setTypedQuery] = useState('');
+  const [scope, setScope] = useState<SearchScope>('all');
+  const query = useDeferredValue(typedQuery).trim();
+
+  const clearCriteria = useCallback(() => {
+    setTypedQuery('');
+    setScope('all');
+  }, []);
+
   return (
     <Screen>
       <StackHeader title="Search" />
+      <Toolbar>
+        <SearchField
+          accessibilityLabel="Search all records"
+          placeholder="Name, code, phone or title"
+          autoFocus
+          value={typedQuery}
+          onChangeText={setTypedQuery}
+        />
+        <ChoiceChips
+          options={SCOPES}
+          value={scope}
+          getLabel={(option) => SCOPE_LABELS[option]}
+          onChange={setScope}
+        />
+      </Toolbar>
+      {query === '' ? (
+        <ScrollContent keyboardDismissMode="on-drag">
+          <EmptyState
+            icon={Search}
+            title="Who’s calling?"
+            message="One search finds their desk file, appointments, plans and quotes."
+          />
+        </ScrollContent>
+      ) : (
+        <SearchResults
+          query={query}
+          scope={scope}
+          onChangeScope={setScope}
+          onClear={clearCriteria}
+        />
+      )}
     </Screen>
   );
 }
