@@ -24,7 +24,7 @@ export function Notices(): ReactNode {
         <RowGroup>
           <MenuRow
             title="Time for a backup"
-            subtitle={`Changes since ${formatShortDate(overdueBackupDate, today)} are only on this phone`}
+            subtitle={`Your changes since ${formatShortDate(overdueBackupDate, today)} are only on this phone`}
             icon={ShieldAlert}
             tone="amber"
             onPress={() => navigate('Data')}

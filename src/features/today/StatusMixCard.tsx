@@ -43,12 +43,12 @@ export const StatusMixCard = memo(function StatusMixCard({
     <Card style={styles.card}>
       <Text weight="semibold">Status mix</Text>
       <View style={styles.content}>
-        <Touchable
-          aria-label={`Status mix: ${formatCount(totalCount, 'appointment')} in the last ${range} days`}
+        <StatusDonut
+          statusCounts={statusCounts}
+          totalText={formatNumber(totalCount)}
+          accessibilityLabel={`Status mix: ${formatCount(totalCount, 'appointment')} in the last ${range} days`}
           onPress={() => openList('All')}
-        >
-          <StatusDonut statusCounts={statusCounts} totalText={formatNumber(totalCount)} />
-        </Touchable>
+        />
         <View style={[styles.legend, { flexBasis: 2 * itemWidth }]}>
           {APPOINTMENT_STATUSES.map((status) => (
             <Touchable
@@ -77,7 +77,7 @@ export const StatusMixCard = memo(function StatusMixCard({
 }, isDeepEqual);
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  card: { gap: SPACING.sm },
   content: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
-    paddingVertical: SPACING.xs,
+    paddingVertical: 3,
   },
   legendValue: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 10, borderRadius: 3 },

@@ -6,7 +6,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { StackNavigation } from '../../navigation/routes';
-import { FloatingAddButton } from '../../ui/FloatingAddButton';
+import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '../../ui/FloatingAddButton';
 import { useFormatters } from '../../ui/FormattersContext';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/screen/Screen';
@@ -55,7 +55,7 @@ export function TodayLayout({ onAddAppointment, children }: TodayLayoutProps): R
         )}
         <ScrollContent
           ref={scrollRef}
-          hasFloatingButton={onAddAppointment !== undefined}
+          contentContainerStyle={styles.content}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) =>
             setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_SCROLL_OFFSET)
@@ -96,6 +96,8 @@ function SearchButton({ variant }: { variant: 'surface' | 'plain' }): ReactNode 
 
 const useStyles = createStylesHook(({ colors }) => ({
   body: { flex: 1 },
+  // The floating button may overlap the last card's padding, so that Activity fits on one screen.
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE - SPACING.xxl },
   // TabHeader has its own padding, so these margins cancel the padding and gap of ScrollContent.
   largeHeader: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
   compactHeader: {

@@ -9,7 +9,7 @@ import { SPACING } from '../../ui/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { useTheme } from '../../ui/theme/useTheme';
 
-const PLOT_HEIGHT = 96;
+const PLOT_HEIGHT = 84;
 // The library draws its top rule this far below its top edge.
 const PLOT_INSET = 10;
 const SECTION_COUNT = 2;
@@ -29,8 +29,9 @@ export function VisitBars({ bars }: VisitBarsProps): ReactNode {
   const { colors, tones } = useTheme();
   const { formatNumber } = useFormatters();
   const [plotWidth, setPlotWidth] = useState(0);
-  const slotWidth = plotWidth / bars.length;
-  const spacing = slotWidth * (1 - BAR_WIDTH_FRACTION);
+  // The first and the last bar touch the edges of the plot.
+  const barInterval = plotWidth / (bars.length - 1 + BAR_WIDTH_FRACTION);
+  const barWidth = barInterval * BAR_WIDTH_FRACTION;
   const stepValue = Math.ceil(Math.max(...bars.map(({ value }) => value)) / SECTION_COUNT);
 
   return (
@@ -55,9 +56,9 @@ export function VisitBars({ bars }: VisitBarsProps): ReactNode {
             height={PLOT_HEIGHT}
             maxValue={stepValue * SECTION_COUNT}
             noOfSections={SECTION_COUNT}
-            barWidth={slotWidth - spacing}
-            spacing={spacing}
-            initialSpacing={spacing / 2}
+            barWidth={barWidth}
+            spacing={barInterval - barWidth}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}
@@ -77,7 +78,7 @@ export function VisitBars({ bars }: VisitBarsProps): ReactNode {
             label !== null && (
               <AxisLabel
                 key={index}
-                style={[styles.xLabel, { left: `${((index + 0.5) / bars.length) * 100}%` }]}
+                style={[styles.xLabel, { left: index * barInterval + barWidth / 2 }]}
               >
                 {label}
               </AxisLabel>
