@@ -41,12 +41,14 @@ export type Indexes = {
     byDeskFile: GroupIndex<CarePlan>;
     byStatus: GroupIndex<CarePlan, PlanStatus>;
     byCreatedAt: GroupIndex<CarePlan, LocalTimestamp>;
+    byTitle: TitleSearchIndex<CarePlan>;
   };
   planLines: { byPlan: GroupIndex<PlanLine> };
   quotes: {
     byDeskFile: GroupIndex<Quote>;
     byStatus: GroupIndex<Quote, QuoteStatus>;
     byCreatedAt: GroupIndex<Quote, LocalTimestamp>;
+    byTitle: TitleSearchIndex<Quote>;
   };
   quoteLines: { byQuote: GroupIndex<QuoteLine> };
   payments: {
@@ -91,12 +93,14 @@ export function createIndexes(): Indexes {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byStatus: createGroupIndex(({ status }) => status),
       byCreatedAt: createGroupIndex(({ createdAt }) => createdAt),
+      byTitle: createTitleSearchIndex(),
     },
     planLines: { byPlan: createGroupIndex(({ planId }) => planId) },
     quotes: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byStatus: createGroupIndex(({ status }) => status),
       byCreatedAt: createGroupIndex(({ createdAt }) => createdAt),
+      byTitle: createTitleSearchIndex(),
     },
     quoteLines: { byQuote: createGroupIndex(({ quoteId }) => quoteId) },
     payments: {
