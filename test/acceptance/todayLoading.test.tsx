@@ -1,26 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAppointment, buildPayment, type SeedData } from '../support/builders';
-import { flushUpdates, pressButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
-
-const PAGE_DELAY_MS = 5000;
-const HISTORY_PAGE_QUERY = /^SELECT rowid, .* FROM (?!chairs|services)/;
-
-/** Restarts the app with each page after the schedule stage taking PAGE_DELAY_MS. */
-async function renderWhileLoading(seedData: SeedData) {
-  const app = await renderApp(seedData);
-  app.driver.beforeStatement = async (sql) => {
-    if (HISTORY_PAGE_QUERY.test(sql))
-      await new Promise((resolve) => setTimeout(resolve, PAGE_DELAY_MS));
-  };
-  await app.restartApp();
-  return app;
-}
-
-function finishCurrentPage() {
-  return flushUpdates(() => jest.advanceTimersByTime(PAGE_DELAY_MS));
-}
+import { buildAppointment, buildPayment } from '../support/builders';
+import { pressButton } from '../support/interactions';
+import { finishCurrentPage, renderWhileLoading } from '../support/renderWhileLoading';
 
 test('stores a check-in before the history has loaded', async () => {
   const { driver } = await renderWhileLoading({ appointments: [buildAppointment()] });
