@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { sumBy } from 'remeda';
 
 import { resolveChair, type ChairList } from '../domain/chairs';
 import { Chip } from '../ui/Chip';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { SPACING } from '../ui/theme/metrics';
 import { ValueRow } from '../ui/ValueRow';
 
 // The most that a segmented control shows untruncated at a screen width of 320 points.
@@ -32,10 +34,20 @@ export function ChairChoiceRow({ chairs, chairId, onChange }: ChairChoiceRowProp
           onChange={onChange}
         />
       ) : (
-        chairs.map(({ id, name }) => (
-          <Chip key={id} label={name} isSelected={id === selectedId} onPress={() => onChange(id)} />
-        ))
+        <View style={styles.chips}>
+          {chairs.map(({ id, name }) => (
+            <View key={id} style={styles.chip}>
+              <Chip label={name} isSelected={id === selectedId} onPress={() => onChange(id)} />
+            </View>
+          ))}
+        </View>
       )}
     </ValueRow>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // The padding contains the chip's hitSlop.
+  chip: { maxWidth: '100%', paddingVertical: SPACING.xs },
+});

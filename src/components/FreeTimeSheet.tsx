@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CustomTimeSheet } from './CustomTimeSheet';
 import { FreeTimeGrid } from './FreeTimeGrid';
@@ -9,20 +9,33 @@ import { WeekStrip } from './WeekStrip';
 import { useRecords } from '../data/hooks';
 import { listFreeTimes } from '../data/queries/freeTimeQueries';
 import { useCurrentTime } from '../device/CurrentTimeProvider';
-import type { FreeTimeCriteria } from '../domain/findFreeTimes';
+import { getSearchStartDate, type FreeTimeCriteria } from '../domain/findFreeTimes';
 import { formatDuration } from '../domain/format/timeFormatters';
-import { getDatePart, getTimePart, joinDateTime, type LocalDateTime } from '../domain/localDate';
+import {
+  getDatePart,
+  getTimePart,
+  joinDateTime,
+  type LocalDate,
+  type LocalDateTime,
+} from '../domain/localDate';
 import { spreadFreeTimes } from '../domain/spreadFreeTimes';
 import type { TimeSlot } from '../domain/timeSlot';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/sheet/Sheet';
 import { SPACING } from '../ui/theme/metrics';
 
+/** Returns the height of the grid for a free day with the default opening hours. */
+function estimateGridHeight(durationMinutes: number): number {
+  return durationMinutes <= 30 ? 360 : 256;
+}
+
 interface FreeTimeSheetProps {
   title: string;
   criteria: FreeTimeCriteria;
-  /** The start that the choice replaces. The sheet opens on its day, and does not offer it. */
+  /** The start that the choice replaces. The sheet does not offer it. */
   currentStart: LocalDateTime;
+  /** Default: the date of `currentStart`. A past date opens the sheet on today. */
+  initialDate?: LocalDate;
   /** The owner unmounts the sheet when it has accepted the slot. */
   onSelect: (slot: TimeSlot) => void;
   onClose: () => void;
@@ -32,13 +45,16 @@ export function FreeTimeSheet({
   title,
   criteria,
   currentStart,
+  initialDate = getDatePart(currentStart),
   onSelect,
   onClose,
 }: FreeTimeSheetProps): ReactNode {
   const records = useRecords();
   const now = useCurrentTime();
-  const [date, setDate] = useState(getDatePart(currentStart < now ? now : currentStart));
+  const [date, setDate] = useState(getSearchStartDate(initialDate, now));
   const [isEnteringTime, setIsEnteringTime] = useState(false);
+  // The grid never shrinks, so that changing the day does not move the week strip.
+  const [gridHeight, setGridHeight] = useState(estimateGridHeight(criteria.durationMinutes));
   const freeTimes = spreadFreeTimes(
     listFreeTimes(records, { ...criteria, startDate: date, dayCount: 1, now }),
   ).filter(({ start }) => start !== currentStart);
@@ -62,7 +78,10 @@ export function FreeTimeSheet({
           <WeekNavigationBar {...weekProps} />
           <WeekStrip {...weekProps} />
         </View>
-        <View style={styles.times}>
+        <View
+          onLayout={({ nativeEvent }) => setGridHeight(nativeEvent.layout.height)}
+          style={{ minHeight: gridHeight, gap: SPACING.md }}
+        >
           {freeTimes.length > 0 ? (
             <FreeTimeGrid freeTimes={freeTimes} onSelect={onSelect} />
           ) : (
@@ -81,8 +100,3 @@ export function FreeTimeSheet({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The height of four rows of times keeps the week strip in one position for most days.
-  times: { minHeight: 256, gap: SPACING.md },
-});

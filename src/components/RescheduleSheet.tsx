@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FreeTimeSheet } from './FreeTimeSheet';
 import { useAppointmentReschedule } from './useAppointmentReschedule';
+import { useCurrentDate } from '../device/CurrentTimeProvider';
 import type { Appointment } from '../domain/schemas/appointment';
 import { getDurationMinutes, type TimeSlot } from '../domain/timeSlot';
 
@@ -11,6 +12,7 @@ interface RescheduleSheetProps {
 }
 
 export function RescheduleSheet({ appointment, onClose }: RescheduleSheetProps): ReactNode {
+  const today = useCurrentDate();
   const moveAppointment = useAppointmentReschedule();
 
   async function moveAndClose(slot: TimeSlot): Promise<void> {
@@ -27,6 +29,7 @@ export function RescheduleSheet({ appointment, onClose }: RescheduleSheetProps):
         excludedAppointmentId: appointment.id,
       }}
       currentStart={appointment.start}
+      initialDate={appointment.isWaitlisted ? today : undefined}
       onSelect={moveAndClose}
       onClose={onClose}
     />

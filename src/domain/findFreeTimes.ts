@@ -1,7 +1,7 @@
 import { sortBy } from 'remeda';
 
 import { resolveChair, type ChairList } from './chairs';
-import { addDays, type LocalDate, type LocalDateTime } from './localDate';
+import { addDays, getDatePart, type LocalDate, type LocalDateTime } from './localDate';
 import { subtractRanges, toDateTime, toMinuteOfDate, toMinuteRanges } from './minuteRanges';
 import { getOpenIntervals, type PracticeHours } from './openingHours';
 import { filterBlockingAppointments, type BookingSubject } from './overlaps';
@@ -44,6 +44,11 @@ export interface FreeTimeRequest extends FreeTimeCriteria {
 
 export function roundUpToGrid(minutes: number): number {
   return Math.ceil(minutes / BOOKING_GRID_MINUTES) * BOOKING_GRID_MINUTES;
+}
+
+/** Returns the date of `now` unless `date` is later. */
+export function getSearchStartDate(date: LocalDate | undefined, now: LocalDateTime): LocalDate {
+  return date && date > now ? date : getDatePart(now);
 }
 
 function listSearchedChairIds(chairs: ChairList, criteria: FreeTimeCriteria): string[] {

@@ -4,7 +4,7 @@ import { findFirstFreeTime } from './freeTimeQueries';
 import { listAppointmentsDuring } from './overlapQueries';
 import { listActiveServices } from './serviceQueries';
 import { DEFAULT_DURATION_MINUTES } from '../../domain/appointmentEdit';
-import { roundUpToGrid } from '../../domain/findFreeTimes';
+import { getSearchStartDate, roundUpToGrid } from '../../domain/findFreeTimes';
 import {
   addDays,
   addMinutes,
@@ -54,11 +54,6 @@ export function buildRebookingPrefill(appointment: Appointment): AppointmentPref
     // The search skips the missed day, whose first free time can be the cancelled one.
     date: addDays(getDatePart(appointment.start), 1),
   };
-}
-
-/** Returns the date of `now` unless `date` is later. */
-export function getSearchStartDate(date: LocalDate | undefined, now: LocalDateTime): LocalDate {
-  return date && date > now ? date : getDatePart(now);
 }
 
 function findInitialSlot(

@@ -98,7 +98,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
       <DeleteButton
         recordKind="appointment"
         recordName={`“${title}”`}
-        message={`${timeLabel}. It will be removed from the schedule and the visit history. This can't be undone.`}
+        message={`${timeLabel}\nIt will be permanently removed from the schedule and the visit history.`}
         onDelete={() => deleteAppointment(database, id)}
       />
       {openSheet === 'checkOut' && (

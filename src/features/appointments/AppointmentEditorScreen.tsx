@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { EditorBookingWarning } from './EditorBookingWarning';
 import { FreeTimesField } from './FreeTimesField';
 import { MissingAppointment } from './MissingAppointment';
 import { PlanField } from './PlanField';
@@ -22,6 +23,7 @@ import { NotesField } from '../../ui/form/NotesField';
 import { TextField } from '../../ui/form/TextField';
 import { useFormatters } from '../../ui/FormattersContext';
 import { useShowToast } from '../../ui/toast/ToastProvider';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 export function AppointmentEditorScreen({ route }: ScreenProps<'AppointmentEditor'>): ReactNode {
   const { appointmentId, ...prefill } = route.params ?? {};
@@ -44,6 +46,9 @@ function AppointmentEditor({ appointment, prefill }: AppointmentEditorProps): Re
   const { form, timeSelection, selectService, applyDeskFileChange, recordTypedTitle } =
     useAppointmentForm(appointment, prefill);
   const { control } = form;
+  // The warning stays in view above Save, except where its text could cover most of the form.
+  const isWarningInline = useIsNarrowLayout();
+  const warning = <EditorBookingWarning control={control} appointment={appointment} />;
 
   async function saveValues(values: AppointmentFormValues): Promise<void> {
     const saveAppointment = appointment ? editAppointment : addAppointment;
@@ -55,6 +60,7 @@ function AppointmentEditor({ appointment, prefill }: AppointmentEditorProps): Re
     <FormScreen
       form={form}
       header={appointment ? 'Edit appointment' : 'New appointment'}
+      footer={!isWarningInline && warning}
       onSave={saveValues}
     >
       <DeskFileField control={control} name="deskFileId" onChange={applyDeskFileChange} />
@@ -63,6 +69,7 @@ function AppointmentEditor({ appointment, prefill }: AppointmentEditorProps): Re
         control={control}
         name="title"
         label="Visit title"
+        placeholder="Type one, or choose a service"
         returnKeyType="done"
         onChangeText={recordTypedTitle}
       />
@@ -71,7 +78,8 @@ function AppointmentEditor({ appointment, prefill }: AppointmentEditorProps): Re
         appointmentId={appointmentId}
         timeSelection={timeSelection}
       />
-      <TimeSlotFields control={control} appointment={appointment} timeSelection={timeSelection} />
+      <TimeSlotFields control={control} timeSelection={timeSelection} />
+      {isWarningInline && warning}
       <PlanField control={control} />
       <StatusFields control={control} appointment={appointment} />
       <NotesField control={control} name="notes" label="Desk notes" />

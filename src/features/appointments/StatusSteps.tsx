@@ -10,16 +10,18 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { createStylesHook } from '../../ui/theme/useTheme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 const VISIT_STEPS: readonly AppointmentStatus[] = [...OPEN_STATUSES, 'Completed'];
 
-/** A step that the visit skipped stays unmarked. A missed visit's steps end at its status. */
+/** Confirmed stays unmarked if it was skipped. A missed visit's steps end at its status. */
 export function StatusSteps({
   appointment: { status, statusHistory },
 }: {
   appointment: Appointment;
 }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const reachedSteps = [...statusHistory, status];
   const steps = isMissedStatus(status) ? reachedSteps : VISIT_STEPS;
   const currentIndex = steps.indexOf(status);
@@ -35,7 +37,10 @@ export function StatusSteps({
         <View key={step} style={styles.step}>
           <View style={styles.track}>
             <View style={[styles.line, getLineStyle(index)]} />
-            <StepMarker step={step} isReached={index === 0 || reachedSteps.includes(step)} />
+            <StepMarker
+              step={step}
+              isReached={step === 'Confirmed' ? reachedSteps.includes(step) : index <= currentIndex}
+            />
             <View style={[styles.line, getLineStyle(index + 1)]} />
           </View>
           <Text
@@ -45,6 +50,7 @@ export function StatusSteps({
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={isNarrow && styles.narrowLabel}
           >
             {step}
           </Text>
@@ -89,6 +95,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     justifyContent: 'center',
     borderRadius: RADII.full,
   },
+  narrowLabel: { fontSize: 11 },
   pendingLine: { backgroundColor: colors.border },
   pendingMarker: { borderWidth: 2, borderColor: tones.gray.chart },
   reached: { backgroundColor: colors.primary },

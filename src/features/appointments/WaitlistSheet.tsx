@@ -4,6 +4,7 @@ import { WaitlistOfferRow } from './WaitlistOfferRow';
 import { useAppointmentReschedule } from '../../components/useAppointmentReschedule';
 import type { WaitlistOffer } from '../../data/queries/waitlistQueries';
 import { Button } from '../../ui/Button';
+import { FieldFrame } from '../../ui/form/FieldFrame';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useSubmission } from '../../ui/useSubmission';
@@ -26,19 +27,21 @@ export function WaitlistSheet({ freedTimeLabel, offers, onClose }: WaitlistSheet
   return (
     <Sheet
       title="Fill this time?"
-      subtitle={`${freedTimeLabel} is free. These visits want an earlier time and fit it.`}
+      subtitle={freedTimeLabel}
       onClose={onClose}
       footer={<Button label="Leave it free" variant="secondary" onPress={onClose} />}
     >
-      <RowGroup>
-        {offers.map((offer) => (
-          <WaitlistOfferRow
-            key={offer.appointment.id}
-            appointment={offer.appointment}
-            onMove={() => submitAction(() => acceptOffer(offer))}
-          />
-        ))}
-      </RowGroup>
+      <FieldFrame label="Waiting for an earlier time">
+        <RowGroup>
+          {offers.map((offer) => (
+            <WaitlistOfferRow
+              key={offer.appointment.id}
+              appointment={offer.appointment}
+              onMove={() => submitAction(() => acceptOffer(offer))}
+            />
+          ))}
+        </RowGroup>
+      </FieldFrame>
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import type { Control, UseFormReturn } from 'react-hook-form';
-import { entries } from 'remeda';
 
 import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
 
@@ -8,7 +7,5 @@ export type AppointmentControl = Control<AppointmentFormValues, unknown, Appoint
 
 /** Sets several fields as the user's edit, and validates them together. */
 export function setFormValues(form: AppointmentForm, values: Partial<AppointmentFormValues>): void {
-  const changes = entries(values);
-  for (const [name, value] of changes) form.setValue(name, value, { shouldDirty: true });
-  void form.trigger(changes.map(([name]) => name));
+  form.setValues(values, { shouldDirty: true, shouldValidate: true });
 }

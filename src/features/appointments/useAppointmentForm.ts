@@ -53,7 +53,7 @@ export function useAppointmentForm(
       : buildNewAppointmentValues(database.getRecords(), prefill, now),
   );
   const form = useAppForm(appointmentFormSchema, defaultValues);
-  const timeSelection = useTimeSelection(form, appointment?.id, prefill);
+  const timeSelection = useTimeSelection(form, appointment, prefill);
   const hasTypedTitleRef = useRef(
     appointment !== undefined && appointment.title !== appointment.serviceLabel,
   );

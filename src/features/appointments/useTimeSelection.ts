@@ -2,14 +2,13 @@ import { useRef, useState } from 'react';
 
 import { setFormValues, type AppointmentForm } from './appointmentForm';
 import { useDatabase } from '../../data/hooks';
-import {
-  getSearchStartDate,
-  type AppointmentPrefill,
-} from '../../data/queries/appointmentFormQueries';
+import type { AppointmentPrefill } from '../../data/queries/appointmentFormQueries';
 import { findFirstFreeTime } from '../../data/queries/freeTimeQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { getValidDurationMinutes } from '../../domain/appointmentEdit';
+import { getSearchStartDate } from '../../domain/findFreeTimes';
 import type { LocalDate } from '../../domain/localDate';
+import type { Appointment } from '../../domain/schemas/appointment';
 import { pickTimeSlot, type TimeRange, type TimeSlot } from '../../domain/timeSlot';
 
 interface SearchRange {
@@ -29,7 +28,7 @@ export interface TimeSelection {
 
 export function useTimeSelection(
   form: AppointmentForm,
-  appointmentId: string | undefined,
+  appointment: Appointment | undefined,
   prefill: AppointmentPrefill,
 ): TimeSelection {
   const database = useDatabase();
@@ -37,7 +36,7 @@ export function useTimeSelection(
   const [requiredChairId, setRequiredChairId] = useState(prefill.chairId);
   // Null once the user has set a time.
   const searchRangeRef = useRef<SearchRange | null>(
-    appointmentId || prefill.start ? null : { startDate: getSearchStartDate(prefill.date, now) },
+    appointment || prefill.start ? null : { startDate: getSearchStartDate(prefill.date, now) },
   );
 
   function updateAutomaticTime(chairId = requiredChairId): void {
@@ -48,8 +47,8 @@ export function useTimeSelection(
       durationMinutes: getValidDurationMinutes(values),
       deskFileId: values.deskFileId,
       chairId,
-      preferredChairId: values.chairId,
-      excludedAppointmentId: appointmentId,
+      preferredChairId: appointment?.chairId,
+      excludedAppointmentId: appointment?.id,
       now,
     });
     if (freeTime) setFormValues(form, pickTimeSlot(freeTime));

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { AppointmentControl } from './appointmentForm';
+import { BookingWarning } from '../../components/BookingWarning';
+import { isMissedStatus } from '../../domain/appointmentStatus';
+import type { Appointment } from '../../domain/schemas/appointment';
+
+interface EditorBookingWarningProps {
+  control: AppointmentControl;
+  appointment: Appointment | undefined;
+}
+
+export function EditorBookingWarning({
+  control,
+  appointment,
+}: EditorBookingWarningProps): ReactNode {
+  const [start, end, chairId, deskFileId, chosenStatus] = useWatch({
+    control,
+    name: ['start', 'end', 'chairId', 'deskFileId', 'status'],
+  });
+  if (end <= start || isMissedStatus(chosenStatus ?? appointment?.status ?? 'Scheduled'))
+    return null;
+  return (
+    <BookingWarning
+      booking={{ start, end, chairId, deskFileId, excludedAppointmentId: appointment?.id }}
+    />
+  );
+}
