@@ -1,11 +1,10 @@
 import { sortBy, sumBy } from 'remeda';
 
-import { createSearchTextGetter, getDeskFileIdentityText } from './searchTextCache';
+import { filterByTitleOrDeskFile } from './filterByTitleOrDeskFile';
 import { sumMoney, type Money } from '../../domain/money';
 import { calculateQuoteBalance, type QuoteBalance } from '../../domain/quoteBalance';
 import { QUOTE_STATUSES, type Quote, type QuoteStatus } from '../../domain/schemas/quote';
-import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
-import { findRecord, type Records } from '../records/Records';
+import type { Records } from '../records/Records';
 
 export const QUOTE_FILTERS = ['All', 'Open', ...QUOTE_STATUSES] as const;
 
@@ -19,8 +18,6 @@ interface QuoteCriteria {
 }
 
 const OPEN_QUOTE_STATUSES: readonly QuoteStatus[] = ['Draft', 'Sent'];
-
-const getQuoteSearchText = createSearchTextGetter<Quote>(({ title, notes }) => [title, notes]);
 
 /** `excludedPaymentId` gives the balance without the payment that is being edited. */
 export function getQuoteBalance(
@@ -53,23 +50,15 @@ function matchesFilter({ status }: Quote, filter: QuoteFilter): boolean {
   return filter === 'All' || filter === status;
 }
 
-function matchesTerms(records: Records, quote: Quote, terms: readonly string[]): boolean {
-  if (terms.length === 0) return true;
-  const deskFileText = getDeskFileIdentityText(findRecord(records, 'deskFiles', quote.deskFileId));
-  return matchesSearchTerms(`${getQuoteSearchText(quote)}\n${deskFileText}`, terms);
-}
-
 /** Returns the matching quotes, latest first. */
 export function listQuotes(
   records: Records,
   { filter = 'All', query = '', deskFileId }: QuoteCriteria = {},
 ): Quote[] {
-  const terms = parseSearchTerms(query);
   const { byDeskFile, byCreatedAt } = records.indexes.quotes;
   const quotes = deskFileId
     ? sortBy(byDeskFile.get(deskFileId), ({ createdAt }) => createdAt)
     : byCreatedAt.getSortedKeys().flatMap(byCreatedAt.get);
-  return quotes
-    .filter((quote) => matchesFilter(quote, filter) && matchesTerms(records, quote, terms))
-    .reverse();
+  const filteredQuotes = quotes.filter((quote) => matchesFilter(quote, filter));
+  return filterByTitleOrDeskFile(records, filteredQuotes, query).reverse();
 }

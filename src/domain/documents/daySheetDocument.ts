@@ -31,7 +31,7 @@ function formatStatusCounts(appointments: readonly Appointment[], formatters: Fo
 }
 
 function renderTitleWithDetail(title: string, detail: string | null | undefined): SafeHtml {
-  return html`<b>${title}</b> <span class="muted">${detail}</span>`;
+  return html`<b>${title}</b> <span class="muted detail">${detail}</span>`;
 }
 
 function renderDeskFile(deskFile: DeskFile | undefined): SafeHtml {
@@ -49,7 +49,11 @@ function renderVisits(
       className: 'nowrap',
       renderCell: ({ start, end }) => formatTimeRange(start, end),
     },
-    { heading: 'Desk file', renderCell: (visit) => renderDeskFile(findDeskFile(visit.deskFileId)) },
+    {
+      heading: 'Desk file',
+      className: 'reserved',
+      renderCell: (visit) => renderDeskFile(findDeskFile(visit.deskFileId)),
+    },
     {
       heading: 'Visit',
       renderCell: ({ title, chairId }) =>
@@ -65,16 +69,15 @@ function renderPayments({ payments, findDeskFile }: DaySheet, formatters: Format
   const table = renderTable(payments, [
     {
       heading: 'Desk file',
-      renderCell: ({ deskFileId }) => renderDeskFile(findDeskFile(deskFileId)),
+      renderCell: ({ deskFileId, note }) => [
+        renderDeskFile(findDeskFile(deskFileId)),
+        html`<p class="muted">${note}</p>`,
+      ],
     },
-    { heading: 'Note', renderCell: ({ note }) => note },
     { heading: 'Method', className: 'nowrap', renderCell: ({ method }) => method },
     { heading: 'Amount', className: 'amount', renderCell: ({ amount }) => formatMoney(amount) },
   ]);
-  const totals = [
-    ...sumPaymentsByMethod(payments).map(({ method, total }) => ({ label: method, amount: total })),
-    { label: 'Collected', amount: sumPayments(payments) },
-  ];
+  const totals = [{ label: 'Collected', amount: sumPayments(payments) }];
   return html`${table}${renderTotals(totals, formatters)}`;
 }
 
@@ -92,6 +95,10 @@ export function buildDaySheetDocument(
         subtitle: formatStatusCounts(appointments, formatters),
         label: 'Collected',
         amount: sumPayments(payments),
+        breakdown: sumPaymentsByMethod(payments).map(({ method, total }) => ({
+          label: method,
+          amount: total,
+        })),
       },
       formatters,
     ),

@@ -11,12 +11,14 @@ interface LabelledAmount {
 interface Summary extends LabelledAmount {
   title: string;
   subtitle: string | undefined;
+  /** The parts of `amount`. */
+  breakdown?: readonly LabelledAmount[];
 }
 
 interface Column<Row> {
   heading: string;
-  /** `amount` also aligns the column to the right. */
-  className?: 'nowrap' | 'amount';
+  /** `amount` aligns right. `reserved` keeps its width beside another column's long text. */
+  className?: 'nowrap' | 'amount' | 'reserved';
   renderCell: (row: Row) => HtmlValue;
 }
 
@@ -26,23 +28,33 @@ export function renderMultilineText(text: string): HtmlValue {
 
 export function renderSection(heading: string, content: HtmlValue): SafeHtml {
   return html`<h2>${heading}</h2>
-    <div>${content}</div>`;
+    <section>${content}</section>`;
 }
 
 /** The tinted panel that holds the document's subject and its main amount. */
 export function renderSummary(
-  { title, subtitle, label, amount }: Summary,
+  { title, subtitle, label, amount, breakdown }: Summary,
   { formatMoney }: Formatters,
 ): SafeHtml {
+  const parts = breakdown?.map(
+    (part) =>
+      html`<div>
+        <p class="muted">${part.label}</p>
+        <b>${formatMoney(part.amount)}</b>
+      </div>`,
+  );
   return html`<div class="summary">
-    <div>
-      <p class="name">${title}</p>
-      <p class="muted">${subtitle}</p>
+    <div class="headline">
+      <div>
+        <p class="name">${title}</p>
+        <p class="muted">${subtitle}</p>
+      </div>
+      <div class="amount">
+        <p class="muted">${label}</p>
+        <p class="figure">${formatMoney(amount)}</p>
+      </div>
     </div>
-    <div class="amount">
-      <p class="muted">${label}</p>
-      <p class="figure">${formatMoney(amount)}</p>
-    </div>
+    ${parts && html`<div class="breakdown">${parts}</div>`}
   </div>`;
 }
 

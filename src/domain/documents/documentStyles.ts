@@ -5,6 +5,15 @@ import { html } from './html';
 export const DOCUMENT_STYLES = html`<style>
   @page {
     margin: 36pt;
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      font:
+        10px Roboto,
+        Helvetica,
+        Arial,
+        sans-serif;
+      color: #566766;
+    }
   }
   * {
     box-sizing: border-box;
@@ -23,7 +32,7 @@ export const DOCUMENT_STYLES = html`<style>
     -webkit-text-size-adjust: 100%;
   }
   header,
-  .summary {
+  .headline {
     display: flex;
     justify-content: space-between;
     gap: 32px;
@@ -47,14 +56,24 @@ export const DOCUMENT_STYLES = html`<style>
     font-weight: 600;
   }
   h2 {
-    margin-top: 28px;
+    margin: 28px 0 4px;
     break-after: avoid;
   }
   .practice {
     text-align: right;
   }
-  .summary {
+  .headline {
     align-items: center;
+  }
+  .breakdown {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 8px 48px;
+    margin-top: 14px;
+    padding-top: 14px;
+    border-top: 1px solid #a9d3cf;
+  }
+  .summary {
     margin: 22px 0 8px;
     padding: 20px 22px;
     border-radius: 18px;
@@ -68,6 +87,10 @@ export const DOCUMENT_STYLES = html`<style>
   .totals,
   footer {
     break-inside: avoid;
+  }
+  .totals,
+  footer {
+    break-before: avoid;
   }
   th,
   td {
@@ -100,10 +123,20 @@ export const DOCUMENT_STYLES = html`<style>
     text-align: right;
     font-variant-numeric: tabular-nums;
   }
+  .reserved {
+    width: 32%;
+  }
+  .detail {
+    display: inline-block;
+    font-size: 12px;
+  }
   .totals {
     width: auto;
     min-width: 45%;
     margin-left: auto;
+  }
+  section .totals {
+    width: 100%;
   }
   .totals tr:last-child td {
     border: 0;

@@ -25,6 +25,7 @@ export function buildReceiptDocument(
 ): PrintableDocument {
   const { formatters, today } = context;
   const { formatDate, formatMoney } = formatters;
+  const balanceHeading = `Balance as of ${formatDate(today, 'monthDayYear')}`;
 
   const body = [
     renderSummary(
@@ -44,10 +45,9 @@ export function buildReceiptDocument(
         { heading: 'Amount', className: 'amount', renderCell: ({ amount }) => formatMoney(amount) },
       ],
     ),
-    quote && renderQuoteBalance(quote, formatters),
+    quote && renderSection(balanceHeading, renderQuoteBalance(quote, formatters)),
     payment.note !== '' && renderSection('Note', renderMultilineText(payment.note)),
   ];
-  const balanceNotice = quote ? ` Balance as of ${formatDate(today, 'monthDayYear')}.` : '';
 
   return buildDocument(
     {
@@ -55,7 +55,7 @@ export function buildReceiptDocument(
       date: payment.date,
       fileCode: deskFile?.fileCode,
       body,
-      footnote: `Thank you. Please keep this receipt for your records.${balanceNotice}`,
+      footnote: 'Thank you. Please keep this receipt for your records.',
     },
     context,
   );

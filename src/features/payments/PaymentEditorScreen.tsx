@@ -73,7 +73,6 @@ function PaymentForm({ payment, prefilledLinks }: PaymentFormProps): ReactNode {
         control={control}
         name="amount"
         label="Amount"
-        autoFocus={!payment && !prefilledLinks.quoteId}
         returnKeyType="done"
         style={styles.amount}
       />

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { sumBy } from 'remeda';
 
 import { MonthTotalRow } from './MonthTotalRow';
 import { PaymentDayHeader } from './PaymentDayHeader';
@@ -43,7 +44,8 @@ export function PaymentList({
   const items = useMemo(() => buildPaymentListItems(days, hasMonthTotals), [days, hasMonthTotals]);
 
   function listEarlierDays(): void {
-    if (hasEarlierDays) setMinPaymentCount(items.length + PAYMENTS_PER_PAGE);
+    const listedCount = sumBy(days, ({ payments }) => payments.length);
+    if (hasEarlierDays) setMinPaymentCount(listedCount + PAYMENTS_PER_PAGE);
   }
 
   const renderItem = useCallback(

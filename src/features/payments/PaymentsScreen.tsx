@@ -1,7 +1,6 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { PaymentList } from './PaymentList';
@@ -14,6 +13,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { FloatingAddButton } from '../../ui/FloatingAddButton';
 import { IconButton } from '../../ui/IconButton';
 import { NoMatchState } from '../../ui/NoMatchState';
+import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
@@ -56,12 +56,16 @@ export function PaymentsScreen({ route, navigation }: ScreenProps<'Payments'>): 
       <StackHeader
         title="Payments"
         trailing={
-          <IconButton
-            icon={isSearching ? X : Search}
-            iconSize={22}
-            accessibilityLabel={isSearching ? 'Close search' : 'Search'}
-            onPress={() => setTypedQuery(isSearching ? null : '')}
-          />
+          isSearching ? (
+            <HeaderButton label="Cancel" weight="regular" onPress={() => setTypedQuery(null)} />
+          ) : (
+            <IconButton
+              icon={Search}
+              iconSize={22}
+              accessibilityLabel="Search"
+              onPress={() => setTypedQuery('')}
+            />
+          )
         }
       />
       {isSearching && (

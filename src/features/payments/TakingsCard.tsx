@@ -50,13 +50,15 @@ export function TakingsCard({ label, payments, action }: TakingsCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingTop: SPACING.xs },
+  card: { gap: 10 },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    // The action's touch target extends above the label, and must stay within this view.
+    marginTop: -SPACING.md,
     paddingTop: SPACING.md,
   },
   action: { marginTop: -SPACING.md },
