@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+
+import { toMoney } from '../../src/domain/money';
+import { buildDeskFile, buildPayment, buildQuote, buildQuoteLine } from '../support/builders';
+import { openMoreItem, pressButton, typeText } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+async function openEditor(buttonName = 'New payment') {
+  const app = await renderApp({
+    deskFiles: [
+      buildDeskFile({ id: 'ana', name: 'Ana Silva' }),
+      buildDeskFile({ id: 'ben', name: 'Ben Ito' }),
+    ],
+    quotes: [
+      buildQuote({ id: 'crown', title: 'Crown', deskFileId: 'ana' }),
+      buildQuote({ id: 'guard', title: 'Night guard' }),
+    ],
+    quoteLines: [
+      buildQuoteLine({ quoteId: 'crown', unitFee: toMoney('400') }),
+      buildQuoteLine({ quoteId: 'guard', unitFee: toMoney('480') }),
+    ],
+    payments: [buildPayment({ quoteId: 'crown', deskFileId: 'ana', amount: toMoney('250') })],
+  });
+  await openMoreItem('Payments');
+  await pressButton(buttonName);
+  return app;
+}
+
+async function chooseQuote(title: string) {
+  await pressButton(/^(Choose a quote|Quote:)/);
+  await pressButton(title);
+}
+
+async function chooseDeskFile(name: string) {
+  await pressButton(/^(Choose a desk file|Desk file:)/);
+  await pressButton(name);
+}
+
+test('choosing a quote sets its desk file and its balance', async () => {
+  const { readStoredRecords } = await openEditor();
+  await chooseQuote('Crown');
+
+  await pressButton('Save');
+
+  expect([...(await readStoredRecords()).payments.values()]).toContainEqual(
+    expect.objectContaining({ quoteId: 'crown', deskFileId: 'ana', amount: '150.00' }),
+  );
+});
+
+test('choosing a quote keeps a typed amount', async () => {
+  await openEditor();
+  await typeText('Amount', '20');
+
+  await chooseQuote('Crown');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20');
+});
+
+test('choosing another quote replaces a prefilled amount', async () => {
+  await openEditor();
+  await chooseQuote('Night guard');
+
+  await chooseQuote('Crown');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('150.00');
+});
+
+test("the picker starts with the chosen desk file's quotes", async () => {
+  await openEditor();
+  await chooseDeskFile('Ana Silva');
+
+  await pressButton('Choose a quote');
+
+  expect(screen.getByText(/^(Crown|Night guard)$/)).toHaveTextContent('Crown');
+});
+
+test('choosing a quote that has no desk file keeps the chosen desk file', async () => {
+  await openEditor();
+  await chooseDeskFile('Ben Ito');
+  await pressButton('Choose a quote');
+  await pressButton('Show all');
+
+  await pressButton('Night guard');
+
+  expect(screen.getByLabelText(/^Desk file: Ben Ito/)).toBeOnTheScreen();
+});
+
+test('choosing another desk file clears the quote', async () => {
+  await openEditor();
+  await chooseQuote('Crown');
+
+  await chooseDeskFile('Ben Ito');
+
+  expect(screen.getByRole('button', { name: 'Choose a quote' })).toBeOnTheScreen();
+});
+
+test('warns about an amount above the balance', async () => {
+  await openEditor();
+  await chooseQuote('Crown');
+
+  await typeText('Amount', '150.01');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('The quote will be overpaid by $0.01.');
+});
+
+test('counts a stored payment once in the remaining balance', async () => {
+  await openEditor('Ana Silva');
+
+  expect(screen.getByText('$150.00 left to pay after this payment')).toBeOnTheScreen();
+});
