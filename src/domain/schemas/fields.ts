@@ -103,10 +103,8 @@ export const feeSchema = v.custom<Money>(
   'Enter an amount below 1,000,000,000',
 );
 
-export const paymentAmountSchema = v.message(
-  v.pipe(
-    feeSchema,
-    v.check((amount) => amount !== '0.00' && !isGreaterAmount(amount, MAX_PAYMENT_AMOUNT)),
-  ),
+export const paymentAmountSchema = v.custom<Money>(
+  (input) =>
+    v.is(feeSchema, input) && input !== '0.00' && !isGreaterAmount(input, MAX_PAYMENT_AMOUNT),
   'Enter an amount above 0, up to 1,000,000',
 );
