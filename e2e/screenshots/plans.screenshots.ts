@@ -38,12 +38,13 @@ test('plan editor', async ({ app }) => {
   await app.typeText('Estimated fee', '1200');
   await captureScreen(app, 'PlanEditorScreen', 'fee-overridden');
   await app.tapButton('Save');
+  await app.getVisibleText('Plan saved').waitFor();
+  await app.getVisibleText('Plan saved').waitFor({ state: 'hidden' });
   await app.tapButton('Create quote');
   await captureScreen(app, 'QuoteTotalSheet', 'default');
   await app.tapButton('Close');
 
   await app.tapButton('Edit');
-  await app.getVisibleText('Plan saved').waitFor({ state: 'hidden' });
   await app.failWrites();
   await app.tapButton('Save');
   await captureScreen(app, 'PlanEditorScreen', 'save-failed');

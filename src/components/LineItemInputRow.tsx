@@ -68,6 +68,7 @@ export function LineItemInputRow({
           onPress={onRemove}
         />
       </View>
+      {label.error?.message && <FieldErrorText message={label.error.message} />}
       <View ref={quantityViewRef} collapsable={false} style={styles.priceLine}>
         <View style={styles.unitFee}>
           <InlineAmountInput
@@ -97,7 +98,6 @@ export function LineItemInputRow({
           {`Catalog fee: ${formatFeeRange(service, formatMoney)}`}
         </Text>
       )}
-      {label.error?.message && <FieldErrorText message={label.error.message} />}
       {unitFee.error?.message && <FieldErrorText message={unitFee.error.message} />}
       {quantity.error?.message && <FieldErrorText message={quantity.error.message} />}
     </View>

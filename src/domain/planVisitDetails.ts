@@ -1,9 +1,19 @@
-import { sumBy, times, truncate, unique } from 'remeda';
+import { range, splice, sumBy, times, truncate, unique } from 'remeda';
 
 import { DEFAULT_DURATION_MINUTES } from './appointmentEdit';
+import type { Appointment } from './schemas/appointment';
 import { DURATION_RANGE, MAX_TITLE_LENGTH } from './schemas/fields';
 import type { VisitDetails } from './schemas/planBookingForm';
 import type { Service } from './schemas/service';
+
+/** `Crown, Filling × 2` */
+function formatVisitTitle(services: readonly Service[]): string {
+  const names = unique(services).map((service) => {
+    const quantity = services.filter((other) => other === service).length;
+    return quantity > 1 ? `${service.name} × ${quantity}` : service.name;
+  });
+  return truncate(names.join(', '), MAX_TITLE_LENGTH, { omission: '…' });
+}
 
 function combineServices(services: readonly Service[], planTitle: string): VisitDetails {
   const [firstService] = services;
@@ -11,13 +21,9 @@ function combineServices(services: readonly Service[], planTitle: string): Visit
     return { title: planTitle, serviceId: null, durationMinutes: DEFAULT_DURATION_MINUTES };
   }
 
-  const names = unique(services).map((service) => {
-    const quantity = services.filter((other) => other === service).length;
-    return quantity > 1 ? `${service.name} × ${quantity}` : service.name;
-  });
   const totalMinutes = sumBy(services, ({ durationMin }) => durationMin);
   return {
-    title: truncate(names.join(', '), MAX_TITLE_LENGTH, { omission: '…' }),
+    title: formatVisitTitle(services),
     serviceId: firstService.id,
     durationMinutes: Math.min(totalMinutes, DURATION_RANGE.max),
   };
@@ -39,4 +45,17 @@ export function distributeServices(
   return times(visitCount, (visitIndex) =>
     combineServices(services.slice(getOffset(visitIndex), getOffset(visitIndex + 1)), planTitle),
   );
+}
+
+/** A visit links to its first service only, so its title identifies any others that it combines. */
+export function removeCoveredServices(
+  services: Service[],
+  visit: Pick<Appointment, 'serviceId' | 'title'>,
+): Service[] {
+  const index = services.findIndex(({ id }) => id === visit.serviceId);
+  if (index === -1) return services;
+  const coveredCount = range(1, services.length - index + 1).find(
+    (count) => formatVisitTitle(services.slice(index, index + count)) === visit.title,
+  );
+  return splice(services, index, coveredCount ?? 1, []);
 }

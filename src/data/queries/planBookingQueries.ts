@@ -1,11 +1,11 @@
-import { difference, isDefined, takeLast, times } from 'remeda';
+import { times } from 'remeda';
 
 import { findFirstFreeTime, listFreeTimes } from './freeTimeQueries';
 import { listPlanLines } from './lineItemQueries';
 import { getPlanProgress, listPlanAppointments } from './planQueries';
 import { isMissedStatus } from '../../domain/appointmentStatus';
 import type { LocalDateTime } from '../../domain/localDate';
-import { distributeServices } from '../../domain/planVisitDetails';
+import { distributeServices, removeCoveredServices } from '../../domain/planVisitDetails';
 import { proposeVisitTimes, type VisitProposal } from '../../domain/proposeVisitTimes';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { CarePlan } from '../../domain/schemas/plan';
@@ -21,20 +21,15 @@ function listDoneOrBookedVisits(records: Records, planId: string): Appointment[]
  * free-text line, such as a lab fee, has no duration and is not a visit.
  */
 export function listRemainingVisits(records: Records, plan: CarePlan): VisitDetails[] {
-  const plannedServiceIds = listPlanLines(records, plan.id).flatMap(({ serviceId, qty }) =>
-    serviceId === null ? [] : times(qty, () => serviceId),
+  const plannedServices = listPlanLines(records, plan.id).flatMap(({ serviceId, qty }) => {
+    const service = findRecord(records, 'services', serviceId);
+    return service ? times(qty, () => service) : [];
+  });
+  const services = listDoneOrBookedVisits(records, plan.id).reduce(
+    removeCoveredServices,
+    plannedServices,
   );
-  const bookedServiceIds = listDoneOrBookedVisits(records, plan.id).map(
-    ({ serviceId }) => serviceId,
-  );
-  // `difference` removes one occurrence per entry of its second argument.
-  const remainingServices = difference(plannedServiceIds, bookedServiceIds)
-    .map((serviceId) => findRecord(records, 'services', serviceId))
-    .filter(isDefined);
-  const { toBookCount } = getPlanProgress(records, plan);
-  // A visit links to one service but may have covered several, so no visit gets more than its share.
-  const maxServiceCount = toBookCount * Math.ceil(plannedServiceIds.length / plan.plannedVisits);
-  return distributeServices(takeLast(remainingServices, maxServiceCount), toBookCount, plan.title);
+  return distributeServices(services, getPlanProgress(records, plan).toBookCount, plan.title);
 }
 
 export function listVisitProposals(

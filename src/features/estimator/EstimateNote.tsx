@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import type { Estimate } from '../../domain/estimate';
 import { formatExactSplit } from '../../domain/estimateLabels';
+import type { Formatters } from '../../domain/format/formatters';
+import { ZERO_MONEY } from '../../domain/money';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -14,14 +16,30 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const DEPOSIT_WARNING = 'The deposit is more than the total';
 
-/** The summary's last line: the deposit warning or the exact split, which exclude each other. */
-export function EstimateNote({ estimate }: { estimate: Estimate }): ReactNode {
-  const splitText = formatExactSplit(estimate, useFormatters());
-  if (estimate.isDepositAboveTotal) return <DepositWarning />;
-  if (splitText === null) return null;
+interface EstimateNoteProps {
+  estimate: Estimate | null;
+  hasInvalidInput: boolean;
+}
+
+function getNoteText(
+  { estimate, hasInvalidInput }: EstimateNoteProps,
+  formatters: Formatters,
+): string {
+  if (!estimate) return hasInvalidInput ? 'Check the values below' : 'Enter at least 1 visit';
+  if (estimate.total === ZERO_MONEY) return 'Add a service or a line with its fee';
+  if (estimate.balance === ZERO_MONEY) return 'The deposit covers the total';
+  if (estimate.visitAmounts.length === 1) return 'The balance is paid in one visit';
+  const splitText = formatExactSplit(estimate, formatters);
+  return splitText === null ? 'The balance splits evenly' : `Exact split: ${splitText}`;
+}
+
+/** Always takes one line, so that a stepper below the summary does not move between two taps. */
+export function EstimateNote(props: EstimateNoteProps): ReactNode {
+  const formatters = useFormatters();
+  if (props.estimate?.isDepositAboveTotal) return <DepositWarning />;
   return (
     <Text variant="caption" color="heroAccent" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-      {`Exact split: ${splitText}`}
+      {getNoteText(props, formatters)}
     </Text>
   );
 }
@@ -47,13 +65,15 @@ function DepositWarning(): ReactNode {
 
 const useStyles = createStylesHook(({ tones }) => ({
   warning: {
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    marginVertical: -SPACING.xxs,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.xxs,
     borderRadius: RADII.small,
     backgroundColor: tones.amber.soft,
   },
-  warningText: { flex: 1 },
+  warningText: { flexShrink: 1 },
 }));

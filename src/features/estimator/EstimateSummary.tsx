@@ -40,12 +40,12 @@ export function EstimateSummary({ control }: EstimateSummaryProps): ReactNode {
         <EstimateFigure
           label="Per visit"
           value={estimate && formatMoney(estimate.perVisitAmount)}
-          size={isCompact ? 'small' : mainSize}
+          size={isCompact ? 'compact' : mainSize}
         />
         <EstimateFigure
           label="Completion"
           value={estimate && formatDate(estimate.completionDate, 'monthDayYear')}
-          size={isCompact ? 'small' : 'medium'}
+          size={isCompact ? 'compact' : 'medium'}
           style={styles.trailingFigure}
         />
       </View>
@@ -55,27 +55,39 @@ export function EstimateSummary({ control }: EstimateSummaryProps): ReactNode {
           label="Total"
           value={estimate && formatMoney(estimate.total)}
           size={detailSize}
+          style={styles.detailFigure}
         />
         <EstimateFigure
           label="Balance"
           value={estimate && formatMoney(estimate.balance)}
           size={detailSize}
+          style={styles.detailFigure}
         />
         <EstimateFigure
           label="Chair time"
           value={estimate && `${formatNumber(estimate.chairMinutes)} min`}
           size={detailSize}
-          style={styles.trailingFigure}
+          style={styles.detailFigure}
         />
       </View>
-      {estimate && <EstimateNote estimate={estimate} />}
+      <EstimateNote estimate={estimate} hasInvalidInput={input === null} />
     </Card>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { gap: 10, marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
-  compactCard: { gap: SPACING.xxs, paddingVertical: SPACING.sm, borderRadius: RADII.card },
+  card: {
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+    paddingVertical: 14,
+  },
+  compactCard: {
+    gap: SPACING.xxs,
+    marginBottom: SPACING.xs,
+    paddingVertical: 6,
+    borderRadius: RADII.card,
+  },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -83,6 +95,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
+  detailFigure: { flexGrow: 1 },
   trailingFigure: { alignItems: 'flex-end' },
   divider: { height: 1, backgroundColor: colors.heroMuted },
 }));

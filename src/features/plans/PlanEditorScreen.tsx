@@ -65,7 +65,12 @@ function PlanForm({ plan, deskFileId }: PlanFormProps): ReactNode {
       onSave={(fields) => savePlan(database, planId, fields)}
       onSaved={plan ? undefined : () => navigation.replace('PlanDetail', { planId })}
     >
-      <TextField control={control} name="title" label="Title" />
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Such as Crown and whitening"
+      />
       <DeskFileField control={control} name="deskFileId" />
       <FieldFrame label="Services">
         <LineItemEditor form={form} isTotalHidden />

@@ -1,5 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,6 +58,14 @@ export function PlanSummaryCard({ plan, progress, onBookVisits }: PlanSummaryCar
           icon={Check}
           variant="hero"
           onPress={() => changeStatus('Completed')}
+        />
+      )}
+      {plan.status === 'On Hold' && (
+        <Button
+          label="Resume plan"
+          icon={Play}
+          variant="hero"
+          onPress={() => changeStatus('Active')}
         />
       )}
     </Card>

@@ -10,6 +10,8 @@ import type { VisitDraft } from '../../domain/schemas/planBookingForm';
 import type { TimeSlot } from '../../domain/timeSlot';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
 
 interface VisitProposalListProps {
   plan: CarePlan;
@@ -33,7 +35,7 @@ export function VisitProposalList({
 }: VisitProposalListProps): ReactNode {
   const firstVisitNumber = plan.plannedVisits - proposals.length + 1;
   return (
-    <Section title="Proposed times" trailing="Tap one to change it">
+    <Section title="Proposed times">
       <RowGroup>
         {proposals.map((proposal, index) => (
           <AdjustableProposal
@@ -46,6 +48,11 @@ export function VisitProposalList({
           />
         ))}
       </RowGroup>
+      <Text variant="secondary" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
+        {proposals.length > 1
+          ? 'Tap a time to change it. The later visits move with it.'
+          : 'Tap the time to change it.'}
+      </Text>
     </Section>
   );
 }

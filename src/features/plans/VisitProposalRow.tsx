@@ -38,9 +38,9 @@ export function VisitProposalRow({
   const missingTimeText = isIncluded ? 'No free time' : 'Book later';
   const timeText = slot ? formatVisitTime(slot.start, today, formatters) : missingTimeText;
   const detailText = joinDetails(
+    title,
     formatDuration(durationMinutes),
     slot && getChairLabel(chairs, slot.chairId),
-    title,
   );
 
   return (
