@@ -23,3 +23,17 @@ test('keeps a stepper in position when the exact split appears', async ({ app, p
   await expect(app.getVisibleText(/^Exact split/)).toBeVisible();
   expect(await button.boundingBox()).toEqual(initialBounds);
 });
+
+test('shows the outputs and the typed field above the keyboard of a small phone', async ({
+  app,
+  page,
+}) => {
+  // 360 × 640 points, less a status bar of 24 and a keyboard of 280.
+  await page.setViewportSize({ width: 360, height: 336 });
+  await app.typeText('Unit fee of line 1', '1300');
+
+  await app.typeText('Deposit', '300');
+
+  await expect(page.getByLabel('Balance: $1,000.00')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Deposit', { exact: true })).toBeInViewport({ ratio: 1 });
+});

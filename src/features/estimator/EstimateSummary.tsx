@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EstimateFigure } from './EstimateFigure';
 import { EstimateNote } from './EstimateNote';
@@ -15,18 +14,21 @@ import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { createStylesHook } from '../../ui/theme/useTheme';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+
+// On a shorter screen, the full summary and the keyboard leave no room for the focused field. The
+// size must not follow the keyboard: the form scrolls by the position measured before it opens.
+const MIN_FULL_SIZE_SCREEN_HEIGHT = 780;
 
 interface EstimateSummaryProps {
   control: Control<EstimateFormValues, unknown, EstimateFields>;
 }
 
-/** The live outputs. While the keyboard is open they shrink, to leave room for the focused field. */
+/** The live outputs, which stay above the scrolling fields. */
 export function EstimateSummary({ control }: EstimateSummaryProps): ReactNode {
   const styles = useStyles();
   const { locale, formatDate, formatMoney, formatNumber } = useFormatters();
-  const isCompact = useKeyboardState(({ isVisible }) => isVisible);
-  const mainSize = useIsNarrowLayout() ? 'medium' : 'large';
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_SIZE_SCREEN_HEIGHT;
   const detailSize = isCompact ? 'compact' : 'small';
   const input = useWatch({
     control,
@@ -40,12 +42,12 @@ export function EstimateSummary({ control }: EstimateSummaryProps): ReactNode {
         <EstimateFigure
           label="Per visit"
           value={estimate && formatMoney(estimate.perVisitAmount)}
-          size={isCompact ? 'compact' : mainSize}
+          size={isCompact ? 'small' : 'large'}
         />
         <EstimateFigure
           label="Completion"
           value={estimate && formatDate(estimate.completionDate, 'monthDayYear')}
-          size={isCompact ? 'compact' : 'medium'}
+          size={isCompact ? 'small' : 'medium'}
           style={styles.trailingFigure}
         />
       </View>
@@ -83,9 +85,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 14,
   },
   compactCard: {
-    gap: SPACING.xxs,
+    gap: 3,
     marginBottom: SPACING.xs,
-    paddingVertical: 6,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
   },
   figures: {
