@@ -47,10 +47,11 @@ function findHeader(rows: readonly string[][], matchHeaders: HeaderMatcher): Hea
 function measureLayout(text: string, delimiter: string, matchHeaders: HeaderMatcher): Layout {
   const rows = readSampleRows(text, delimiter);
   const header = findHeader(rows, matchHeaders);
+  const headers = rows[header.headerIndex] ?? [];
   return {
     ...header,
     delimiter,
-    matchedFieldCount: countMatchedFields(rows[header.headerIndex] ?? [], matchHeaders),
+    matchedFieldCount: countMatchedFields(headers, matchHeaders),
     splitRowCount: rows.filter((cells) => cells.length > 1).length,
   };
 }

@@ -50,7 +50,7 @@ function readPhone(texts: readonly string[], issues: string[]): string | null {
     if (v.is(phoneSchema, phone)) return phone;
     const reason = isScientificNotation(text)
       ? 'the spreadsheet cut off its digits'
-      : 'it isn’t 5 to 20 digits, spaces and + ( ) -';
+      : 'it isn’t a number like (202) 555-0142';
     issues.push(`Phone ${quoteValue(text)} will be left out: ${reason}`);
   }
   return null;
@@ -71,11 +71,13 @@ function readFollowUpDate(
 ): LocalDate | null {
   if (text === undefined) return null;
   const readings = parseDateReadings(text);
-  const isUndecided = dateOrder === null && isAmbiguousDate(readings);
-  const date = dateOrder ? readings[dateOrder] : (readings.monthFirst ?? readings.dayFirst);
-  if (date !== null && !isUndecided) return date;
+  const isAmbiguous = isAmbiguousDate(readings);
+  const date = isAmbiguous
+    ? dateOrder && readings[dateOrder]
+    : (readings.monthFirst ?? readings.dayFirst);
+  if (date !== null) return date;
 
-  const reason = isUndecided
+  const reason = isAmbiguous
     ? 'either the day or the month could come first'
     : 'it isn’t a date like 2027-01-31';
   issues.push(`Follow-up ${quoteValue(text)} will be left out: ${reason}`);

@@ -25,16 +25,21 @@ const NAME_HEADERS = [
   'item|leistung|nom|nombre',
 ];
 const DURATION_HEADERS = ['(duration|length|(chair)?time)(in)?(mins?|minutes)?', 'minutes|mins'];
-const FEE_HEADER = `(unit|standard|${SERVICE})?${FEE}`;
-const MIN_FEE_HEADER = `${MIN}${FEE}|${FEE}${MIN}`;
-const MAX_FEE_HEADER = `${MAX}${FEE}|${FEE}${MAX}|max|maximum`;
+// "Cost" and "Amount" are last: beside a price, they are an expense and a quantity.
+const FEE_HEADERS = ['(fee|price)', FEE].map((fee) => `(unit|standard|${SERVICE})?${fee}`);
+const MIN_FEE_HEADERS = [`${MIN}${FEE}|${FEE}${MIN}`];
+const MAX_FEE_HEADERS = [`${MAX}${FEE}|${FEE}${MAX}`, 'max|maximum'];
 
-function findFeeColumn(keys: readonly string[], header: string, currencyCode: string): number[] {
+function findFeeColumn(
+  keys: readonly string[],
+  patterns: readonly string[],
+  currencyCode: string,
+): number[] {
   const suffixes = [currencyCode.toLowerCase(), '', ANY_CURRENCY_CODE];
-  return findBestColumn(
-    keys,
-    suffixes.map((suffix) => `(${header})${suffix}`),
+  const suffixedPatterns = patterns.flatMap((pattern) =>
+    suffixes.map((suffix) => `(${pattern})${suffix}`),
   );
+  return findBestColumn(keys, suffixedPatterns);
 }
 
 /** Of several price columns, prefers the one whose header ends with `currencyCode`. */
@@ -43,14 +48,14 @@ export function matchServiceHeaders(
   currencyCode = '',
 ): ColumnIndexes<ServiceField> {
   const keys = headers.map(getHeaderKey);
-  const feeMax = findFeeColumn(keys, MAX_FEE_HEADER, currencyCode);
+  const feeMax = findFeeColumn(keys, MAX_FEE_HEADERS, currencyCode);
   // Without a maximum beside it, "Min" can mean minutes.
-  const minFeeHeader = feeMax.length > 0 ? `${MIN_FEE_HEADER}|min|minimum` : MIN_FEE_HEADER;
+  const minFeeHeaders = feeMax.length > 0 ? [...MIN_FEE_HEADERS, 'min|minimum'] : MIN_FEE_HEADERS;
   return {
     name: findBestColumn(keys, NAME_HEADERS),
     durationMin: findBestColumn(keys, DURATION_HEADERS),
-    fee: findFeeColumn(keys, FEE_HEADER, currencyCode),
-    feeMin: findFeeColumn(keys, minFeeHeader, currencyCode),
+    fee: findFeeColumn(keys, FEE_HEADERS, currencyCode),
+    feeMin: findFeeColumn(keys, minFeeHeaders, currencyCode),
     feeMax,
     active: findBestColumn(keys, ['(is)?active', 'enabled']),
   };

@@ -13,7 +13,7 @@ export type CsvColumn<Item> = { header: string } & (
 
 // Without a byte-order mark, Excel reads the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
-const ANY_DELIMITER = /[,;\t]/;
+const DELIMITER_BEFORE_TEXT = /[,;\t]\D/;
 
 // Excel's delimiter is the semicolon where the decimal mark is a comma, and in these regions.
 const SEMICOLON_REGION_CODES = ['CH', 'LI'];
@@ -37,7 +37,7 @@ export function* writeCsv<Item>(
   const config: Papa.UnparseConfig = {
     delimiter: getDelimiter(locale),
     // A reader that splits on several delimiters must not find a formula inside a cell.
-    quotes: (cell: string) => ANY_DELIMITER.test(cell),
+    quotes: (cell: string) => DELIMITER_BEFORE_TEXT.test(cell),
   };
   const formatLine = (cells: string[]): string => `${Papa.unparse([cells], config)}\r\n`;
 

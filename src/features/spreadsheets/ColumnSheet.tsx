@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { ColumnOptionRow } from './ColumnOptionRow';
 import type { ColumnSelection } from './useColumnMapping';
-import { Badge } from '../../ui/Badge';
+import type { ColumnDescription } from '../../domain/csv/csvTable';
 import { Button } from '../../ui/Button';
 import { CardSegment } from '../../ui/CardSegment';
-import { CheckMark } from '../../ui/CheckMark';
-import { ListRow } from '../../ui/ListRow';
+import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { Touchable } from '../../ui/Touchable';
 import { VirtualList } from '../../ui/VirtualList';
+
+const MAX_SHORT_LIST_LENGTH = 12;
 
 const MODE_SUBTITLES = {
   single: 'Choose the column that holds it.',
@@ -33,6 +34,7 @@ export function ColumnSheet({
   onClose,
 }: ColumnSheetProps): ReactNode {
   const isSingle = mode === 'single';
+  const isLongList = options.length > MAX_SHORT_LIST_LENGTH;
 
   function selectAndClose(columnIndexes: number[]): void {
     onChange(columnIndexes);
@@ -44,11 +46,23 @@ export function ColumnSheet({
     onChange(selectedIndexes.includes(columnIndex) ? otherIndexes : [...otherIndexes, columnIndex]);
   }
 
+  function renderOption(column: ColumnDescription): ReactNode {
+    return (
+      <ColumnOptionRow
+        key={column.columnIndex}
+        column={column}
+        role={isSingle ? 'radio' : 'checkbox'}
+        selectedIndexes={selectedIndexes}
+        onPress={isSingle ? (columnIndex) => selectAndClose([columnIndex]) : toggleColumn}
+      />
+    );
+  }
+
   return (
     <Sheet
       title={title}
       subtitle={MODE_SUBTITLES[mode]}
-      isFullHeight
+      isFullHeight={isLongList}
       onClose={onClose}
       footer={
         isSingle ? (
@@ -58,37 +72,19 @@ export function ColumnSheet({
         )
       }
     >
-      <VirtualList
-        data={options}
-        keyExtractor={({ columnIndex }) => String(columnIndex)}
-        renderItem={({ item: { columnIndex, label, example } }) => {
-          const rank = selectedIndexes.indexOf(columnIndex) + 1;
-          return (
-            <CardSegment isFirst={columnIndex === 0} isLast={columnIndex === options.length - 1}>
-              <Touchable
-                role={isSingle ? 'radio' : 'checkbox'}
-                aria-checked={rank > 0}
-                onPress={() =>
-                  isSingle ? selectAndClose([columnIndex]) : toggleColumn(columnIndex)
-                }
-              >
-                <ListRow
-                  title={label}
-                  subtitle={example || 'Empty in the first rows'}
-                  trailing={
-                    <>
-                      {rank > 0 && selectedIndexes.length > 1 && (
-                        <Badge label={String(rank)} tone="teal" />
-                      )}
-                      <CheckMark isChecked={rank > 0} />
-                    </>
-                  }
-                />
-              </Touchable>
+      {isLongList ? (
+        <VirtualList
+          data={options}
+          keyExtractor={({ columnIndex }) => String(columnIndex)}
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
+              {renderOption(item)}
             </CardSegment>
-          );
-        }}
-      />
+          )}
+        />
+      ) : (
+        <RowGroup>{options.map(renderOption)}</RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -43,7 +43,7 @@ export function ImportStart({ errorMessage, onPickFile }: ImportStartProps): Rea
           message={errorMessage}
         />
       )}
-      <Section title="Choose a file of">
+      <Section title="What’s in the file?">
         <RowGroup>
           <MenuRow
             title="Desk files"

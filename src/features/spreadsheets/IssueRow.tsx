@@ -3,9 +3,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PreviewIcon } from './PreviewIcon';
 import type { RowResult } from '../../domain/csv/rowResults';
 import { joinDetails } from '../../domain/text';
-import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 
@@ -15,9 +15,7 @@ export function IssueRow({ result }: { result: RowResult<unknown> }): ReactNode 
   const isSkipped = status === 'skipped';
   return (
     <View accessible style={styles.row}>
-      <View style={styles.icon}>
-        <IconTile icon={isSkipped ? Ban : TriangleAlert} tone={isSkipped ? 'red' : 'amber'} />
-      </View>
+      <PreviewIcon icon={isSkipped ? Ban : TriangleAlert} tone={isSkipped ? 'red' : 'amber'} />
       <View style={styles.texts}>
         <Text weight="semibold" numberOfLines={2}>
           {joinDetails(`Row ${rowNumber}`, label)}
@@ -39,7 +37,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
-  // Pads the tile to the size of a DeskFileAvatar, so that the texts of both rows align.
-  icon: { padding: 3 },
   texts: { flex: 1, gap: SPACING.xxs },
 });

@@ -1,9 +1,11 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import { useCallback, type ReactNode } from 'react';
 
 import { ColumnRow } from './ColumnRow';
 import { DefaultDurationCard } from './DefaultDurationCard';
 import { HeaderRowSwitch } from './HeaderRowSwitch';
 import { ImportReview, type ImportFileProps } from './ImportReview';
+import { PreviewIcon } from './PreviewIcon';
 import { useColumnMapping } from './useColumnMapping';
 import { useTaskResult } from './useTaskResult';
 import { importServices } from '../../data/commands/importCommands';
@@ -41,7 +43,13 @@ export function ServiceImportReview({ file, onClearFile }: ImportFileProps): Rea
       formatFeeRange(service, formatMoney),
       !service.active && 'Inactive',
     );
-    return <ListRow title={service.name} subtitle={subtitle} />;
+    return (
+      <ListRow
+        title={service.name}
+        subtitle={subtitle}
+        leading={<PreviewIcon icon={BookOpen} tone="violet" />}
+      />
+    );
   }
 
   return (
