@@ -10,12 +10,12 @@ test('check-out of a plan visit', async ({ app }) => {
   await captureScreen(app, 'CheckOutSheet', 'quotes');
   await app.selectOption(/^Crown and whitening/);
 
-  await app.typeText('Payment received', '10.005');
+  await app.typeText('Payment received (optional)', '10.005');
   await app.tapButton('Complete visit');
   await captureScreen(app, 'CheckOutSheet', 'field-error');
-  await app.typeText('Payment received', '950');
+  await app.typeText('Payment received (optional)', '950');
   await captureScreen(app, 'CheckOutSheet', 'overpayment');
-  await app.typeText('Payment received', '900.00');
+  await app.typeText('Payment received (optional)', '900.00');
   await app.tapControl('checkbox', /^Recall in 6 months/);
   await captureScreen(app, 'CheckOutSheet', 'recall');
   await app.failWrites();
@@ -27,7 +27,7 @@ test('check-out of the last plan visit', async ({ app }) => {
   const plans = PRACTICE.plans.map((plan) => ({ ...plan, plannedVisits: 2 }));
   await app.openApp(adaptToVariant({ ...PRACTICE, plans }));
   await app.tapButton(/^Check out/);
-  await app.typeText('Payment received', '900.00');
+  await app.typeText('Payment received (optional)', '900.00');
   await app.tapControl('checkbox', /^Complete the plan/);
   await captureScreen(app, 'CheckOutSheet', 'last-plan-visit');
   await app.tapButton('Complete visit');

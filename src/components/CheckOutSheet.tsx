@@ -78,7 +78,11 @@ function CheckOutForm({
         fields.isCompletingPlan ? 'Visit and plan completed' : 'Visit completed',
         fields.amount && `${formatMoney(fields.amount)} recorded`,
       ),
-      action: { label: 'Undo', onPress: () => runCommand(() => undoCheckOut(database, request)) },
+      action: {
+        label: 'Undo',
+        onPress: () =>
+          runCommand(() => undoCheckOut(database, request), { message: 'Check-out undone' }),
+      },
     });
     if (fields.isBookingNextVisit)
       onBookNextVisit(getNextVisitParams(checkOut, fields.recallDate, today));

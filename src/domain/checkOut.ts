@@ -1,14 +1,16 @@
+import Big from 'big.js';
 import { uniqueBy } from 'remeda';
 import * as v from 'valibot';
 
 import { addDays, DAYS_PER_WEEK, type LocalDate } from './localDate';
-import { isGreaterAmount, type Money } from './money';
+import { isGreaterAmount, toMoney, type Money } from './money';
 import type { Appointment } from './schemas/appointment';
 import type { CheckOutFormValues } from './schemas/checkOutForm';
 import type { DeskFile } from './schemas/deskFile';
 import { paymentAmountSchema } from './schemas/fields';
 import type { CarePlan } from './schemas/plan';
 import type { Service } from './schemas/service';
+import { getDurationMinutes } from './timeSlot';
 
 /** An Accepted quote with a positive balance. */
 export interface PayableQuote {
@@ -45,6 +47,7 @@ export interface NextVisitParams {
   planId?: string;
   serviceId?: string;
   title: string;
+  durationMinutes: number;
   date: LocalDate;
 }
 
@@ -59,7 +62,7 @@ export function getCheckOutDefaults({ planVisit, payableQuotes }: CheckOut): Che
   const planQuote = payableQuotes.find(({ title }) => title === planVisit?.plan.title);
   return {
     amount: '',
-    method: 'Card terminal',
+    method: 'Cash',
     quoteId: (planQuote ?? payableQuotes[0])?.id ?? null,
     recallDate: null,
     isBookingNextVisit: planVisit?.plan.status === 'Active' && planVisit.toBookCount > 0,
@@ -75,15 +78,29 @@ function listServiceFees({ feeMin, feeMax }: Service): SuggestedAmount[] {
   ];
 }
 
+function listQuoteAmounts(
+  { balance }: PayableQuote,
+  planVisit: PlanVisit | undefined,
+): SuggestedAmount[] {
+  const balanceAmount = { label: 'Balance', amount: balance };
+  // Includes the visit that is being checked out.
+  const remainingCount = planVisit ? planVisit.plan.plannedVisits - planVisit.visitNumber + 1 : 1;
+  if (remainingCount <= 1) return [balanceAmount];
+  return [
+    balanceAmount,
+    { label: 'Per visit', amount: toMoney(new Big(balance).div(remainingCount)) },
+  ];
+}
+
 /** Returns distinct, valid payment amounts, none of which overpays `quote`. */
 export function listSuggestedAmounts(
-  service: Service | undefined,
+  { service, planVisit }: CheckOut,
   quote: PayableQuote | undefined,
 ): SuggestedAmount[] {
   const fees = service ? listServiceFees(service) : [];
   const candidates = quote
     ? [
-        { label: 'Balance', amount: quote.balance },
+        ...listQuoteAmounts(quote, planVisit),
         ...fees.filter(({ amount }) => !isGreaterAmount(amount, quote.balance)),
       ]
     : fees;
@@ -98,14 +115,17 @@ export function getNextVisitParams(
   recallDate: LocalDate | null,
   today: LocalDate,
 ): NextVisitParams {
-  const deskFileId = deskFile?.id;
+  const sharedParams = {
+    deskFileId: deskFile?.id,
+    durationMinutes: getDurationMinutes(appointment),
+  };
   const nextWeekDate = addDays(today, DAYS_PER_WEEK);
   if (planVisit && planVisit.toBookCount > 0) {
     const { id: planId, title } = planVisit.plan;
-    return { deskFileId, planId, title, date: nextWeekDate };
+    return { ...sharedParams, planId, title, date: nextWeekDate };
   }
   return {
-    deskFileId,
+    ...sharedParams,
     serviceId: service?.active ? service.id : undefined,
     title: appointment.title,
     date: recallDate ?? nextWeekDate,

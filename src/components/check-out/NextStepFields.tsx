@@ -5,7 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import type { CheckOutFieldProps } from './CheckOutFieldProps';
 import { NextStepRow } from './NextStepRow';
-import { RecallField } from './RecallField';
+import { RecallDateChips, RecallField } from './RecallField';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { getNextVisitParams } from '../../domain/checkOut';
 import { getDatePart } from '../../domain/localDate';
@@ -16,13 +16,16 @@ import { RowGroup } from '../../ui/RowGroup';
 export function NextStepFields(props: CheckOutFieldProps): ReactNode {
   const { deskFile, planVisit } = props.checkOut;
   return (
-    <FieldFrame label="What comes next">
-      <RowGroup>
-        {planVisit?.isLastVisit && <CompletePlanField {...props} />}
-        <BookNextVisitField {...props} />
-        {deskFile && <RecallField {...props} />}
-      </RowGroup>
-    </FieldFrame>
+    <>
+      <FieldFrame label="What comes next">
+        <RowGroup>
+          {planVisit?.isLastVisit && <CompletePlanField {...props} />}
+          <BookNextVisitField {...props} />
+          {deskFile && <RecallField {...props} />}
+        </RowGroup>
+      </FieldFrame>
+      <RecallDateChips {...props} />
+    </>
   );
 }
 

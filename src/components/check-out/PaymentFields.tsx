@@ -30,7 +30,7 @@ export function PaymentFields(props: CheckOutFieldProps): ReactNode {
         <AmountField
           control={control}
           name="amount"
-          label="Payment received"
+          label="Payment received (optional)"
           returnKeyType="done"
           style={styles.amountInput}
         />
@@ -61,7 +61,7 @@ function usePaymentDraft({ form, checkOut }: CheckOutFieldProps): PaymentDraft {
 function SuggestedAmounts({ form, checkOut }: CheckOutFieldProps): ReactNode {
   const { locale, formatMoney } = useFormatters();
   const draft = usePaymentDraft({ form, checkOut });
-  const suggestions = listSuggestedAmounts(checkOut.service, draft.quote);
+  const suggestions = listSuggestedAmounts(checkOut, draft.quote);
   if (suggestions.length === 0) return null;
 
   function toggleAmount(amount: Money): void {
