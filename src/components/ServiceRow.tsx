@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '../domain/format/timeFormatters';
 import type { Service } from '../domain/schemas/service';
@@ -7,6 +8,7 @@ import { Badge } from '../ui/Badge';
 import { useFormatters } from '../ui/FormattersContext';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { SPACING } from '../ui/theme/metrics';
 
 interface ServiceRowProps {
   service: Service;
@@ -23,13 +25,19 @@ export const ServiceRow = memo(function ServiceRow({
       title={service.name}
       subtitle={formatFeeRange(service, formatMoney)}
       isSample={service.isSample}
-      summary={!service.active && <Badge label="Inactive" tone="gray" />}
-      trailing={
-        <Text variant="secondary" weight="medium" isTabular>
-          {formatDuration(service.durationMin)}
-        </Text>
+      summary={
+        <View style={styles.summary}>
+          {!service.active && <Badge label="Inactive" tone="gray" />}
+          <Text variant="secondary" weight="medium" isTabular>
+            {formatDuration(service.durationMin)}
+          </Text>
+        </View>
       }
       onPress={() => onPress(service)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
