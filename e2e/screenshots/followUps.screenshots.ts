@@ -12,6 +12,12 @@ test('follow-up list', async ({ app }) => {
   await captureScreen(app, 'FollowUpsScreen', 'done');
 });
 
+test('due follow-ups', async ({ app }) => {
+  await app.openApp(adaptToVariant(PRACTICE));
+  await app.tapButton(/^Open follow-ups/);
+  await captureScreen(app, 'FollowUpsScreen', 'filtered');
+});
+
 test('follow-up editor', async ({ app }) => {
   await app.openApp(adaptToVariant(PRACTICE));
   await app.openMoreItem('Follow-ups');

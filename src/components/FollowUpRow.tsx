@@ -8,12 +8,10 @@ import { useCurrentDate } from '../device/CurrentTimeProvider';
 import { getDeskFileTitle } from '../domain/deskFileLabels';
 import { formatFollowUpDate } from '../domain/followUpLabels';
 import type { FollowUp } from '../domain/schemas/followUp';
-import { CheckMark } from '../ui/CheckMark';
+import { Checkbox } from '../ui/Checkbox';
 import { useFormatters } from '../ui/FormattersContext';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { MIN_TOUCH_TARGET } from '../ui/theme/metrics';
-import { Touchable } from '../ui/Touchable';
 import { useRunCommand } from '../ui/useRunCommand';
 
 interface FollowUpRowProps {
@@ -74,25 +72,7 @@ function DoneCheckbox({ followUp }: { followUp: FollowUp }): ReactNode {
       : runCommand(markDone, { message: 'Follow-up done', undoCommand: markOpen });
   }
 
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={title}
-      aria-checked={done}
-      onPress={toggleDone}
-      style={styles.checkbox}
-    >
-      <CheckMark isChecked={done} />
-    </Touchable>
-  );
+  return <Checkbox label={title} isChecked={done} onPress={toggleDone} />;
 }
 
-const styles = StyleSheet.create({
-  doneTitle: { textDecorationLine: 'line-through' },
-  checkbox: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const styles = StyleSheet.create({ doneTitle: { textDecorationLine: 'line-through' } });

@@ -1,11 +1,10 @@
 import { sortBy } from 'remeda';
 
+import { filterByTitleOrDeskFile } from './filterByTitleOrDeskFile';
 import { listOpenFollowUps } from './followUpQueries';
-import { createSearchTextGetter, getDeskFileIdentityText } from './searchTextCache';
 import type { LocalDate } from '../../domain/localDate';
 import type { FollowUp } from '../../domain/schemas/followUp';
-import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
-import { findRecord, type Records } from '../records/Records';
+import type { Records } from '../records/Records';
 
 export interface FollowUpCriteria {
   /** Matches the title, the note, and the desk file's name and code. */
@@ -24,48 +23,41 @@ export interface FollowUpSections {
   doneCount: number;
 }
 
-const getFollowUpSearchText = createSearchTextGetter<FollowUp>(({ title, note }) => [title, note]);
+type FollowUpFilter = (followUps: readonly FollowUp[]) => FollowUp[];
 
 /** Reads whole days, latest first, until it has `limit` matches. */
 function listLatestDone(
-  { indexes: { followUps } }: Records,
-  isMatch: (followUp: FollowUp) => boolean,
+  records: Records,
+  filterMatches: FollowUpFilter,
   limit: number,
 ): FollowUp[] {
+  const { byDoneDate } = records.indexes.followUps;
   const matches: FollowUp[] = [];
-  for (const date of [...followUps.byDoneDate.getSortedKeys()].reverse()) {
+  for (const date of [...byDoneDate.getSortedKeys()].reverse()) {
     if (matches.length >= limit) break;
-    for (const followUp of followUps.byDoneDate.get(date)) {
-      if (isMatch(followUp)) matches.push(followUp);
-    }
+    for (const followUp of filterMatches(byDoneDate.get(date))) matches.push(followUp);
   }
   return sortBy(matches, [({ doneAt, dueDate }) => doneAt ?? dueDate, 'desc']).slice(0, limit);
 }
 
-/** Without a query or a desk file, reads only the done follow-ups of the latest days. */
 export function getFollowUpSections(
   records: Records,
   { query, deskFileId, maxDueDate }: FollowUpCriteria,
   doneLimit: number,
 ): FollowUpSections {
-  const terms = parseSearchTerms(query);
+  const filterMatches: FollowUpFilter = (followUps) =>
+    filterByTitleOrDeskFile(
+      records,
+      deskFileId ? followUps.filter((followUp) => followUp.deskFileId === deskFileId) : followUps,
+      query,
+    );
 
-  function isMatch(followUp: FollowUp): boolean {
-    if (deskFileId !== undefined && followUp.deskFileId !== deskFileId) return false;
-    if (terms.length === 0) return true;
-    const deskFile = findRecord(records, 'deskFiles', followUp.deskFileId);
-    const searchText = `${getFollowUpSearchText(followUp)}\n${getDeskFileIdentityText(deskFile)}`;
-    return matchesSearchTerms(searchText, terms);
-  }
-
-  const allDone = records.indexes.followUps.byState.get('done');
-  const isFiltered = terms.length > 0 || deskFileId !== undefined;
-  const doneCount = isFiltered ? allDone.filter(isMatch).length : allDone.length;
+  const doneCount = filterMatches(records.indexes.followUps.byState.get('done')).length;
   return {
-    openFollowUps: listOpenFollowUps(records).filter(
-      (followUp) => isMatch(followUp) && (!maxDueDate || followUp.dueDate <= maxDueDate),
+    openFollowUps: filterMatches(listOpenFollowUps(records)).filter(
+      ({ dueDate }) => !maxDueDate || dueDate <= maxDueDate,
     ),
-    doneFollowUps: listLatestDone(records, isMatch, Math.min(doneLimit, doneCount)),
+    doneFollowUps: listLatestDone(records, filterMatches, Math.min(doneLimit, doneCount)),
     doneCount,
   };
 }

@@ -42,7 +42,12 @@ export function FollowUpList({
     switch (item.kind) {
       case 'header':
         return (
-          <View style={{ paddingTop: index === 0 ? 0 : SPACING.md }}>
+          <View
+            accessible
+            role="heading"
+            aria-label={`${item.title}: ${formatNumber(item.count)}`}
+            style={{ paddingTop: index === 0 ? 0 : SPACING.md }}
+          >
             <SectionHeader title={item.title} detail={formatNumber(item.count)} />
           </View>
         );
