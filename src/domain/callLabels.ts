@@ -10,9 +10,9 @@ export function getCallTitle(call: Call): string {
   return getDeskFileTitle(call.deskFile);
 }
 
-/** The visit's title, unless `getCallTitle` returns it. */
+/** The visit's title or a recall's file code, unless `getCallTitle` returns it. */
 export function getCallSubject(call: Call): string | null {
-  if (call.reason === 'Recall') return null;
+  if (call.reason === 'Recall') return call.deskFile.name && call.deskFile.fileCode;
   return call.deskFile ? call.appointment.title : getDeskFileTitle(undefined);
 }
 

@@ -1,4 +1,4 @@
-import { sumBy, takeWhile } from 'remeda';
+import { sortedLastIndex, sumBy } from 'remeda';
 
 import { hasBookedVisit } from './deskFileQueries';
 import { isMissedStatus, OPEN_STATUSES } from '../../domain/appointmentStatus';
@@ -12,15 +12,16 @@ import {
   type LocalDateTime,
 } from '../../domain/localDate';
 import { findNextOpenDay } from '../../domain/openingHours';
-import type { Appointment } from '../../domain/schemas/appointment';
-import type { DeskFile } from '../../domain/schemas/deskFile';
+import { RESCHEDULABLE_STATUSES } from '../../domain/rescheduling';
+import { APPOINTMENT_STATUSES, type Appointment } from '../../domain/schemas/appointment';
+import type { Recall } from '../records/recallIndex';
 import type { Records } from '../records/Records';
 
 const REBOOK_DAY_COUNT = 90;
 const PENDING_CALL_REASONS: readonly CallReason[] = ['Confirm', 'Recall', 'Rebook'];
 
 function isUpcomingVisit({ status, start }: Appointment, now: LocalDateTime): boolean {
-  return (status === 'Scheduled' || status === 'Confirmed') && start > now;
+  return RESCHEDULABLE_STATUSES.includes(status) && start > now;
 }
 
 /** Returns the Scheduled and Confirmed visits from `now` through the next open day, unordered. */
@@ -32,25 +33,20 @@ export function findConfirmationVisits(records: Records, now: LocalDateTime): Ap
     .filter((appointment) => isUpcomingVisit(appointment, now));
 }
 
-/** Returns the files whose recall date has come, with no visit since and none booked. */
-export function findRecallFiles(records: Records, today: LocalDate): DeskFile[] {
-  const { deskFiles, appointments } = records.indexes;
-  const dueDates = takeWhile(deskFiles.byRecallDate.getSortedKeys(), (date) => date <= today);
-  return dueDates.flatMap((recallDate) =>
-    deskFiles.byRecallDate.get(recallDate).filter(({ id }) => {
-      const hasVisitedSince = appointments.byDeskFile
-        .get(id)
-        .some(({ status, start }) => status === 'Completed' && start >= recallDate);
-      return !hasVisitedSince && !hasBookedVisit(records, id, today);
-    }),
-  );
+/** Returns the due recalls with no visit since and none booked: one group per date, ascending. */
+export function findRecallGroups(records: Records, today: LocalDate): (readonly Recall[])[] {
+  const callDateIndex = records.indexes.deskFiles.recalls.getCallDateIndex();
+  const callDates = callDateIndex.getSortedKeys();
+  return callDates.slice(0, sortedLastIndex(callDates, today)).map(callDateIndex.get);
 }
 
 /** Returns each file's latest visit of the last 90 days, if it was missed and none is booked. */
 export function findRebookVisits(records: Records, today: LocalDate): Appointment[] {
-  const { byMissedDate, byDeskFile } = records.indexes.appointments;
-  const startDate = addDays(today, 1 - REBOOK_DAY_COUNT);
-  const missedVisits = listDates(startDate, REBOOK_DAY_COUNT).flatMap(byMissedDate.get);
+  const { byStatusAndDate, byDeskFile } = records.indexes.appointments;
+  const dates = listDates(addDays(today, 1 - REBOOK_DAY_COUNT), REBOOK_DAY_COUNT);
+  const missedVisits = APPOINTMENT_STATUSES.filter(isMissedStatus).flatMap((status) =>
+    dates.flatMap(byStatusAndDate.getDateIndex(status).get),
+  );
 
   const latestVisitsByFileId = new Map<string, Appointment>();
   for (const visit of missedVisits) {
@@ -84,7 +80,7 @@ export function countCalls(records: Records, reason: CallReason, now: LocalDateT
       return findConfirmationVisits(records, now).filter(({ status }) => status === 'Scheduled')
         .length;
     case 'Recall':
-      return findRecallFiles(records, getDatePart(now)).length;
+      return sumBy(findRecallGroups(records, getDatePart(now)), ({ length }) => length);
     case 'Rebook':
       return findRebookVisits(records, getDatePart(now)).length;
     case 'Wants earlier':

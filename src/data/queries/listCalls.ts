@@ -3,7 +3,7 @@ import { sortBy } from 'remeda';
 import {
   findConfirmationVisits,
   findRebookVisits,
-  findRecallFiles,
+  findRecallGroups,
   findWaitlistedVisits,
 } from './callListQueries';
 import type { AppointmentCall, Call, CallReason } from '../../domain/call';
@@ -33,13 +33,10 @@ function listAppointmentCalls(
 }
 
 function listRecallCalls(records: Records, today: LocalDate): Call[] {
-  return findRecallFiles(records, today)
+  return findRecallGroups(records, today)
     .reverse()
-    .map((deskFile) => ({
-      reason: 'Recall',
-      deskFile,
-      recallDate: deskFile.nextFollowUp ?? today,
-    }));
+    .flatMap((recalls) => sortBy(recalls, ({ deskFile }) => deskFile.fileCode))
+    .map(({ deskFile, recallDate }) => ({ reason: 'Recall', deskFile, recallDate }));
 }
 
 function listRebookCalls(records: Records, today: LocalDate): Call[] {

@@ -30,7 +30,7 @@ export function buildReceiptDocument(
   const body = [
     renderSummary(
       {
-        title: 'Payment received',
+        title: 'Payment received (optional)',
         subtitle: deskFile && `From ${getDeskFileLabel(deskFile)}`,
         label: 'Amount paid',
         amount: payment.amount,

@@ -10,10 +10,12 @@ import { NoCallsState } from './NoCallsState';
 import { RescheduleSheet } from '../../components/RescheduleSheet';
 import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
 import { useRecords } from '../../data/hooks';
+import { buildRebookingPrefill } from '../../data/queries/appointmentFormQueries';
 import { countCalls } from '../../data/queries/callListQueries';
 import { listCalls } from '../../data/queries/listCalls';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { CALL_REASONS, type Call } from '../../domain/call';
+import { getDatePart, type LocalDate } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { ScreenProps } from '../../navigation/routes';
 import { CardSegment } from '../../ui/CardSegment';
@@ -22,13 +24,14 @@ import { useFormatters } from '../../ui/FormattersContext';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { SPACING } from '../../ui/theme/metrics';
 import { VirtualList } from '../../ui/VirtualList';
 
 export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNode {
   const records = useRecords();
   const now = useCurrentTime();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatRelativeDate } = useFormatters();
   const changeStatus = useAppointmentStatusChange();
   const [selectedCall, setSelectedCall] = useState<Call | null>(null);
   const [movingAppointment, setMovingAppointment] = useState<Appointment | null>(null);
@@ -40,10 +43,10 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
   const [reason, setReason] = useState(
     () => CALL_REASONS.find((option) => callCounts[option] > 0) ?? 'Confirm',
   );
-  const items = useMemo(
-    () => buildCallListItems(reason, listCalls(records, reason, now)),
-    [records, reason, now],
-  );
+  const items = useMemo(() => {
+    const formatDay = (date: LocalDate): string => formatRelativeDate(date, getDatePart(now));
+    return buildCallListItems(reason, listCalls(records, reason, now), formatDay);
+  }, [records, reason, now, formatRelativeDate]);
 
   const runMainAction = useCallback(
     (call: Call) => {
@@ -51,14 +54,12 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
         case 'Confirm':
           return changeStatus(call.appointment, 'Confirmed');
         case 'Recall':
-          return navigation.navigate('AppointmentEditor', { deskFileId: call.deskFile.id });
-        case 'Rebook':
           return navigation.navigate('AppointmentEditor', {
             deskFileId: call.deskFile.id,
-            title: call.appointment.title,
-            serviceId: call.appointment.serviceId ?? undefined,
-            planId: call.appointment.planId ?? undefined,
+            title: 'Recall visit',
           });
+        case 'Rebook':
+          return navigation.navigate('AppointmentEditor', buildRebookingPrefill(call.appointment));
         case 'Wants earlier':
           return setMovingAppointment(call.appointment);
       }
@@ -67,14 +68,20 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
   );
 
   function renderItem({ item }: { item: CallListItem }): ReactElement {
-    if (item.kind === 'dayHeader') return <ConfirmationDayHeader {...item.progress} />;
-    return (
-      <View style={{ paddingBottom: item.isLast ? SPACING.md : 0 }}>
-        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <CallRow {...item.call} onPress={setSelectedCall} onMainAction={runMainAction} />
-        </CardSegment>
-      </View>
-    );
+    switch (item.kind) {
+      case 'header':
+        return <SectionHeader title={item.title} trailing={item.detail} />;
+      case 'dayHeader':
+        return <ConfirmationDayHeader {...item.progress} />;
+      case 'row':
+        return (
+          <View style={{ paddingBottom: item.isLast ? SPACING.md : 0 }}>
+            <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+              <CallRow {...item.call} onPress={setSelectedCall} onMainAction={runMainAction} />
+            </CardSegment>
+          </View>
+        );
+    }
   }
 
   return (

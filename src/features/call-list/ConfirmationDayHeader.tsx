@@ -37,5 +37,5 @@ export function ConfirmationDayHeader({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
+  bar: { padding: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -1,17 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { CallReason } from '../../domain/call';
+import type { StackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 
 const EMPTY_STATES: Record<CallReason, ComponentProps<typeof EmptyState>> = {
   Confirm: {
     icon: CalendarCheck,
     title: 'No visits to confirm',
-    message: 'Scheduled visits show up here from the open day before.',
+    message: 'Visits for today and the next open day show up here.',
   },
   Recall: {
     icon: Bell,
@@ -31,5 +35,15 @@ const EMPTY_STATES: Record<CallReason, ComponentProps<typeof EmptyState>> = {
 };
 
 export function NoCallsState({ reason }: { reason: CallReason }): ReactNode {
-  return <EmptyState {...EMPTY_STATES[reason]} />;
+  const { navigate } = useNavigation<StackNavigation>();
+  return (
+    <EmptyState {...EMPTY_STATES[reason]}>
+      <Button
+        label="Add appointment"
+        icon={Plus}
+        variant="soft"
+        onPress={() => navigate('AppointmentEditor')}
+      />
+    </EmptyState>
+  );
 }

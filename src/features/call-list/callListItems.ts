@@ -16,9 +16,12 @@ export interface DayProgress {
 }
 
 export type CallListItem = { key: string } & (
+  | { kind: 'header'; title: string; detail: string }
   | { kind: 'dayHeader'; progress: DayProgress }
   | { kind: 'row'; call: Call; isFirst: boolean; isLast: boolean }
 );
+
+type DayFormatter = (date: LocalDate) => string;
 
 function buildRowItems(calls: readonly Call[]): CallListItem[] {
   return calls.map((call, index) => ({
@@ -30,21 +33,40 @@ function buildRowItems(calls: readonly Call[]): CallListItem[] {
   }));
 }
 
-function buildDayItems(date: LocalDate, calls: readonly Call[]): CallListItem[] {
-  const [confirmedCalls, pendingCalls] = partition(calls, isConfirmedCall);
-  const progress = { date, confirmedCount: confirmedCalls.length, visitCount: calls.length };
-  return [
-    { key: date, kind: 'dayHeader', progress },
-    ...buildRowItems(pendingCalls),
-    ...buildRowItems(confirmedCalls),
-  ];
+function buildSectionItems(title: string, detail: string, calls: readonly Call[]): CallListItem[] {
+  if (calls.length === 0) return [];
+  return [{ key: `${title}/${detail}`, kind: 'header', title, detail }, ...buildRowItems(calls)];
 }
 
-/** Confirm has a header and two cards per day. Every other reason has one card. */
-export function buildCallListItems(reason: CallReason, calls: readonly Call[]): CallListItem[] {
-  if (reason !== 'Confirm') return buildRowItems(calls);
+// The confirmed visits follow the last day, so that they never push a pending call out of view.
+function buildConfirmationItems(calls: readonly Call[], formatDay: DayFormatter): CallListItem[] {
   const callsByDate = groupBy(calls.filter(isAppointmentCall), ({ appointment }) =>
     getDatePart(appointment.start),
   );
-  return entries(callsByDate).flatMap(([date, dayCalls]) => buildDayItems(date, dayCalls));
+  const pendingItems: CallListItem[] = [];
+  const confirmedItems: CallListItem[] = [];
+  for (const [date, dayCalls] of entries(callsByDate)) {
+    const [confirmedCalls, pendingCalls] = partition(dayCalls, isConfirmedCall);
+    const progress = { date, confirmedCount: confirmedCalls.length, visitCount: dayCalls.length };
+    pendingItems.push({ key: date, kind: 'dayHeader', progress }, ...buildRowItems(pendingCalls));
+    confirmedItems.push(...buildSectionItems('Already confirmed', formatDay(date), confirmedCalls));
+  }
+  return [...pendingItems, ...confirmedItems];
+}
+
+export function buildCallListItems(
+  reason: CallReason,
+  calls: readonly Call[],
+  formatDay: DayFormatter,
+): CallListItem[] {
+  switch (reason) {
+    case 'Confirm':
+      return buildConfirmationItems(calls, formatDay);
+    case 'Recall':
+      return buildSectionItems('Due for a visit', 'None booked', calls);
+    case 'Rebook':
+      return buildSectionItems('Missed visits', 'Last 90 days', calls);
+    case 'Wants earlier':
+      return buildSectionItems('Waiting for a gap', 'By booked time', calls);
+  }
 }
