@@ -4,7 +4,7 @@ import { createRecallIndex, type RecallIndex } from './recallIndex';
 import type { RecordIndex } from './RecordIndex';
 import { createStatusDateIndex, type StatusDateIndex } from './statusDateIndex';
 import { createTitleSearchIndex, type TitleSearchIndex } from './titleSearchIndex';
-import { isMissedStatus, isOpenStatus } from '../../domain/appointmentStatus';
+import { isOpenStatus } from '../../domain/appointmentStatus';
 import { getFileCodeKey } from '../../domain/fileCode';
 import { getDatePart, type LocalDate, type LocalTimestamp } from '../../domain/localDate';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
@@ -19,7 +19,6 @@ import type { Quote, QuoteStatus } from '../../domain/schemas/quote';
 export type Indexes = {
   deskFiles: {
     byCodeKey: GroupIndex<DeskFile>;
-    byRecallDate: GroupIndex<DeskFile, LocalDate>;
     recalls: RecallIndex;
     search: DeskFileSearchIndex;
   };
@@ -32,8 +31,6 @@ export type Indexes = {
     recallListener: RecordIndex<Appointment>;
     /** Has groups for OPEN_STATUSES only. */
     byOpenStatus: GroupIndex<Appointment, AppointmentStatus>;
-    /** Has Cancelled and No Show appointments only. */
-    byMissedDate: GroupIndex<Appointment, LocalDate>;
     /** Has only the appointments that end on a later date than they start. */
     overnightByEndDate: GroupIndex<Appointment, LocalDate>;
   };
@@ -70,7 +67,6 @@ export function createIndexes(): Indexes {
   return {
     deskFiles: {
       byCodeKey: createGroupIndex(({ fileCode }) => getFileCodeKey(fileCode)),
-      byRecallDate: createGroupIndex(({ nextFollowUp }) => nextFollowUp),
       recalls,
       search: createDeskFileSearchIndex(),
     },
@@ -84,9 +80,6 @@ export function createIndexes(): Indexes {
       byOpenStatus: createGroupIndex(({ status }) => (isOpenStatus(status) ? status : null)),
       overnightByEndDate: createGroupIndex(({ start, end }) =>
         end.startsWith(getDatePart(start)) ? null : getDatePart(end),
-      ),
-      byMissedDate: createGroupIndex(({ status, start }) =>
-        isMissedStatus(status) ? getDatePart(start) : null,
       ),
     },
     plans: {
