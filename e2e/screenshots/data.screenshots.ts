@@ -114,6 +114,12 @@ test('the app lock', async ({ app, page }) => {
   await app.tapControl('switch', 'App lock');
   await captureScreen(app, 'AppLockScreen', 'done');
 
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await captureScreen(app, 'PrivacyCover', 'default');
+
   await page.addInitScript(() => {
     window.confirm = () => false;
   });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildAppointment, buildDeskFile } from '../support/builders';
 import {
@@ -121,6 +122,18 @@ describe('on return', () => {
     await leaveAndReturn(absence);
 
     expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
+  });
+
+  test('consumes the back button while locked, and leaves the app', async () => {
+    const { leaveAndReturn } = await renderWithLock();
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+    await leaveAndReturn({ wallOffsetMs: TIMEOUT_MS });
+
+    const isConsumed = addEventListener.mock.lastCall![1]();
+
+    expect(isConsumed).toBe(true);
+    expect(exitApp).toHaveBeenCalled();
   });
 
   test('keeps a half-filled form through a lock', async () => {

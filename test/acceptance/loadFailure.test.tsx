@@ -113,7 +113,7 @@ describe('Restore a backup', () => {
   });
 
   test.each([
-    ['uses the stored key after authentication', true, /^Restore the backup from/],
+    ['uses the stored key after authentication', true, 'Restore this backup?'],
     ['asks for the key if authentication fails', false, 'Enter your recovery key'],
   ])('%s', async (_title, isAuthenticated, expectedHeading) => {
     const { adapters } = await launchWithBackupFile();

@@ -60,7 +60,7 @@ test("shows the backup's date and counts before replacing anything", async () =>
 
   await pickBackup(app);
 
-  expect(screen.getByText('Restore the backup from Jan 8, 2027, 5:30 PM?')).toBeOnTheScreen();
+  expect(screen.getByText('Made Jan 8, 2027, 5:30 PM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Desk files: 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Appointments: 2')).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ const BEHAVIORS = [
   {
     icon: EyeOff,
     title: 'Covers your records',
-    subtitle: 'They are hidden as soon as you leave the app',
+    subtitle: 'As soon as you leave the app',
   },
 ];
 

@@ -7,6 +7,7 @@ import type { Backup } from '../../data/backup/backupCodec';
 import { useDatabase, useRecords } from '../../data/hooks';
 import { getDatePart, getTimePart } from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
+import { ListRow } from '../../ui/ListRow';
 import { ConfirmSheet } from '../../ui/sheet/ConfirmSheet';
 
 interface ConfirmRestoreSheetProps {
@@ -34,13 +35,16 @@ export function ConfirmRestoreSheet({ backup, ...handlers }: ConfirmRestoreSheet
 
   return (
     <ConfirmSheet
-      title={`Restore the backup from ${dateText}, ${timeText}?`}
+      title="Restore this backup?"
       message={describeConsequence()}
       confirmLabel="Replace and restore"
       cancelLabel="Cancel"
       {...handlers}
     >
-      <RecordCounts countByTable={{ deskFiles: 0, appointments: 0, ...countByTable }} />
+      <RecordCounts
+        header={<ListRow title={`Made ${dateText}, ${timeText}`} />}
+        countByTable={{ deskFiles: 0, appointments: 0, ...countByTable }}
+      />
     </ConfirmSheet>
   );
 }

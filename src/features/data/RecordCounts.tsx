@@ -22,13 +22,16 @@ const COUNTED_TABLES = [
 ] as const;
 
 interface RecordCountsProps {
+  /** A row above the counts. */
+  header?: ReactNode;
   /** A table without an entry has no row. */
   countByTable: Partial<Record<TableName, number>>;
 }
 
-export function RecordCounts({ countByTable }: RecordCountsProps): ReactNode {
+export function RecordCounts({ header, countByTable }: RecordCountsProps): ReactNode {
   return (
     <RowGroup>
+      {header}
       {COUNTED_TABLES.map(({ tableName, ...row }) => {
         const count = countByTable[tableName];
         return count !== undefined && <CountRow key={tableName} {...row} count={count} />;

@@ -13,6 +13,7 @@ import { useDevice } from '../../device/DeviceContext';
 import type { BackupContainer } from '../../domain/backup/backupContainer';
 import { BackupError, type BackupErrorReason } from '../../domain/backup/BackupError';
 import type { RecoveryKey } from '../../domain/backup/recoveryKey';
+import type { Progress } from '../../domain/batches';
 import { FieldError } from '../../domain/FieldError';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 import { useSubmission } from '../../ui/useSubmission';
@@ -94,10 +95,16 @@ export function useRestoreFlow(): RestoreFlow {
     if (!(await recoveryKeyStore.readKey())) await recoveryKeyStore.writeKey(recoveryKey);
   }
 
+  function showWriteProgress(progress: Progress): void {
+    // The reload that follows the last row reports no progress.
+    const isWritten = progress.completedCount === progress.totalCount;
+    showProgress(isWritten ? 'Opening your records' : RESTORING_TITLE, progress);
+  }
+
   async function confirmRestore(backup: Backup, recoveryKey: RecoveryKey): Promise<void> {
     showProgress(RESTORING_TITLE);
     try {
-      await restoreBackup(database, backup, (progress) => showProgress(RESTORING_TITLE, progress));
+      await restoreBackup(database, backup, showWriteProgress);
     } catch {
       return setStep({ kind: 'failure', reason: 'writeFailed' });
     }
