@@ -28,6 +28,8 @@ test.each([
   ['tomas', ['linked']],
   ['b-21', ['linked']],
   ['rivera crown tomás', ['linked']],
+  ['crown riv', ['linked']],
+  ['prep crown', ['linked']],
   ['r', ['linked', 'unlinked']],
   ['rivera controle', []],
   ['mornings', []],
@@ -53,8 +55,8 @@ test('returns upcoming matches earliest first, then past ones latest first', asy
   expect(searchIds(records, 'cleaning')).toEqual(expectedStarts);
 });
 
-test('returns the most recent matches of a term with more than 2,000 candidates', async () => {
-  const appointments = range(1, 2100).map((ageDays) =>
+test('returns the most recent matches of a term with more than 1,000 candidates', async () => {
+  const appointments = range(1, 1100).map((ageDays) =>
     buildAppointment({
       id: `age-${ageDays}`,
       title: ageDays === 2 ? 'Filling' : 'Cleaning',
