@@ -15,6 +15,14 @@ test('stores a check-in before the history has loaded', async () => {
   expect(screen.getByLabelText('To call: loading')).toBeOnTheScreen();
 });
 
+test("lists today's visits before the history has loaded", async () => {
+  await renderWhileLoading({ appointments: [buildAppointment()] });
+
+  await pressButton('Visits today: 1');
+
+  expect(screen.getByText('1 appointment')).toBeOnTheScreen();
+});
+
 test('shows skeletons instead of the figures that need the history', async () => {
   await renderWhileLoading({ appointments: [buildAppointment()], payments: [buildPayment()] });
 

@@ -72,7 +72,9 @@ test.each([
 ] as const)('replaces Check in for a %s visit tomorrow with %s', async (status, expectedLabel) => {
   await renderWithAppointment({ start: '2027-01-13T09:00', status });
 
-  expect(screen.getByText(/^(Check in|Confirm|View appointment)$/)).toHaveTextContent(expectedLabel);
+  expect(screen.getByText(/^(Check in|Confirm|View appointment)$/)).toHaveTextContent(
+    expectedLabel,
+  );
 });
 
 test('opens the dialer from Call', async () => {
@@ -90,13 +92,16 @@ test('says that nothing is coming up when every appointment is past', async () =
   expect(screen.queryByText('No appointments yet')).not.toBeOnTheScreen();
 });
 
-test.each(['06:00', '23:50'])('shows a sample appointment on a first launch at %s', async (time) => {
-  await launchApp(undefined, { now: `${TODAY}T${time}` });
+test.each(['06:00', '23:50'])(
+  'shows a sample appointment on a first launch at %s',
+  async (time) => {
+    await launchApp(undefined, { now: `${TODAY}T${time}` });
 
-  expect(getNextAppointment()).toHaveTextContent(/Sample/);
-});
+    expect(getNextAppointment()).toHaveTextContent(/Sample/);
+  },
+);
 
-test('keeps one Search and an unlabelled Add appointment after scrolling', async () => {
+test('keeps one Search and an icon-only Add appointment after scrolling', async () => {
   await renderWithAppointment();
 
   fireEvent.scroll(screen.getByText('Up next'), { nativeEvent: { contentOffset: { y: 300 } } });

@@ -32,7 +32,7 @@ test('moves the next appointment to a row when its start arrives', async () => {
 
 test.each([
   ['Check in', `${TODAY}T09:30`, 'Checked In'],
-  ['No show', '2027-01-11T09:00', 'No Show'],
+  ['Mark no-show', '2027-01-11T09:00', 'No Show'],
 ])('%s on the row of a visit at %s stores %s', async (label, start, expectedStatus) => {
   const { readStoredRecords } = await renderWithVisits({ start });
 
@@ -63,7 +63,7 @@ test('lists the checked-in visits behind their tile', async () => {
 
 describe.each([
   { start: `${TODAY}T09:30`, action: 'Check in', rowCount: 6, link: 'See all 9 visits' },
-  { start: '2027-01-11T09:00', action: 'No show', rowCount: 3, link: 'See all: Still open' },
+  { start: '2027-01-11T09:00', action: 'Mark no-show', rowCount: 3, link: 'See all: Still open' },
 ])('with nine open visits at $start', ({ start, action, rowCount, link }) => {
   test(`mounts ${rowCount} rows`, async () => {
     await renderWithVisits({ start }, 9);

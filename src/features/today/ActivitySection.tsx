@@ -13,31 +13,31 @@ import { DASHBOARD_RANGES, type DashboardRange } from '../../domain/schemas/sett
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { useRunCommand } from '../../ui/useRunCommand';
 
-const CARD_HEIGHTS = [134, 198, 192];
+const CARD_HEIGHTS = [134, 194, 180];
 
 export function ActivitySection(): ReactNode {
   const database = useDatabase();
   const runCommand = useRunCommand();
   const range = useSettings().dashboardRange;
+  const isNarrow = useIsNarrowLayout();
   const hasLoadedHistory = useHasLoaded('history');
 
   return (
     <View style={styles.section}>
-      <SectionHeader
-        title="Activity"
-        trailing={
-          <SegmentedControl
-            options={DASHBOARD_RANGES}
-            value={range}
-            getLabel={(dayCount) => `${dayCount} days`}
-            onChange={(dashboardRange) =>
-              runCommand(() => saveSettings(database, { dashboardRange }))
-            }
-          />
-        }
-      />
+      <View style={!isNarrow && styles.inlineHeader}>
+        <SectionHeader title="Activity" />
+        <SegmentedControl
+          options={DASHBOARD_RANGES}
+          value={range}
+          getLabel={(dayCount) => `${dayCount} days`}
+          onChange={(dashboardRange) =>
+            runCommand(() => saveSettings(database, { dashboardRange }))
+          }
+        />
+      </View>
       <View style={styles.cards}>
         {hasLoadedHistory ? (
           <ActivityCards range={range} />
@@ -67,5 +67,6 @@ function ActivityCards({ range }: { range: DashboardRange }): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: 10, paddingTop: SPACING.sm },
+  inlineHeader: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   cards: { gap: SPACING.md },
 });

@@ -3,6 +3,8 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { useHasLoaded } from '../../data/hooks';
+import type { LoadStage } from '../../data/records/Records';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { StackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -13,6 +15,7 @@ import { useFormatters } from '../../ui/FormattersContext';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { SkeletonRows } from '../../ui/SkeletonRows';
 import { VirtualList } from '../../ui/VirtualList';
 
 interface AppointmentListLayoutProps {
@@ -22,6 +25,8 @@ interface AppointmentListLayoutProps {
   emptyMessage: string;
   appointments: readonly Appointment[];
   renderRow: (appointment: Appointment) => ReactNode;
+  /** A skeleton replaces the list until this stage has loaded. */
+  requiredStage: LoadStage;
   /** Prefills a new appointment. */
   deskFileId?: string;
 }
@@ -32,17 +37,19 @@ export function AppointmentListLayout({
   emptyMessage,
   appointments,
   renderRow,
+  requiredStage,
   deskFileId,
 }: AppointmentListLayoutProps): ReactNode {
   const { navigate } = useNavigation<StackNavigation>();
   const { formatCount } = useFormatters();
+  const hasLoaded = useHasLoaded(requiredStage);
   const openEditor = (): void => navigate('AppointmentEditor', { deskFileId });
 
   return (
     <Screen>
       <StackHeader title={title} />
       <VirtualList
-        data={appointments}
+        data={hasLoaded ? appointments : []}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === appointments.length - 1}>
@@ -50,7 +57,7 @@ export function AppointmentListLayout({
           </CardSegment>
         )}
         ListHeaderComponent={
-          appointments.length > 0 ? (
+          hasLoaded && appointments.length > 0 ? (
             <SectionHeader
               title={heading}
               trailing={formatCount(appointments.length, 'appointment')}
@@ -58,9 +65,13 @@ export function AppointmentListLayout({
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState icon={CalendarCheck} title="No appointments" message={emptyMessage}>
-            <Button label="Add appointment" icon={Plus} onPress={openEditor} />
-          </EmptyState>
+          hasLoaded ? (
+            <EmptyState icon={CalendarCheck} title="No appointments" message={emptyMessage}>
+              <Button label="Add appointment" icon={Plus} onPress={openEditor} />
+            </EmptyState>
+          ) : (
+            <SkeletonRows rowCount={6} />
+          )
         }
       />
       <FloatingAddButton label="New appointment" onPress={openEditor} />

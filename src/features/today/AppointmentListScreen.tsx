@@ -54,6 +54,7 @@ function DeskFileAppointmentList({ deskFileId }: { deskFileId: string }): ReactN
       heading={getDeskFileTitle(deskFile)}
       emptyMessage="Nothing has been booked on this desk file."
       appointments={links.appointments}
+      requiredStage="history"
       deskFileId={deskFileId}
       renderRow={(visit) => (
         <AppointmentRow
@@ -78,6 +79,7 @@ function OpenVisitList({ group }: { group: keyof typeof GROUP_TEXTS }): ReactNod
       <AppointmentListLayout
         {...GROUP_TEXTS[group]}
         appointments={overview[group]}
+        requiredStage="schedule"
         renderRow={(visit) => <OpenVisitRow appointment={visit} onCheckOut={openCheckOutSheet} />}
       />
       {checkOutSheet}
@@ -111,6 +113,7 @@ function RangeAppointmentList({
           : `There were none in the last ${dayCount} days.`
       }
       appointments={appointments}
+      requiredStage={isSingleDay ? 'schedule' : 'history'}
       renderRow={(visit) => (
         <AppointmentRow
           appointment={visit}

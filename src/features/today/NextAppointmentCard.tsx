@@ -42,17 +42,25 @@ export const NextAppointmentCard = memo(function NextAppointmentCard({
             <Text variant="secondary" weight="medium" color="onHeroMuted">
               Next appointment
             </Text>
-            {isSample && <SampleTag />}
+            {isSample && <SampleTag isOnHero />}
           </View>
           <Countdown start={start} />
         </View>
-        <Text variant="display" color="onHero" isTabular style={styles.time}>
-          {clockTime}
-          <Text variant="heading" weight="medium" color="onHeroMuted" isTabular>
+        <View style={styles.time}>
+          <Text variant="display" color="onHero" isTabular>
+            {clockTime}
+          </Text>
+          <Text
+            variant="heading"
+            weight="medium"
+            color="onHeroMuted"
+            isTabular
+            style={styles.timeSuffix}
+          >
             {formatTimeRange(start, end).slice(clockTime.length)}
           </Text>
-        </Text>
-        <Text variant="heading" color="onHero" numberOfLines={2}>
+        </View>
+        <Text variant="heading" color="onHero">
           {joinDetails(title, deskFile && getDeskFileTitle(deskFile))}
         </Text>
         <Text variant="secondary" color="onHeroMuted" numberOfLines={2}>
@@ -97,5 +105,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.full,
     backgroundColor: colors.heroMuted,
   },
-  time: { marginTop: SPACING.xs, marginBottom: 10 },
+  time: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xxs,
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.sm,
+  },
+  timeSuffix: { flexShrink: 1 },
 }));

@@ -54,7 +54,7 @@ export const OpenVisitRow = memo(function OpenVisitRow({
     }
     if (phase === 'unresolved') {
       return {
-        label: 'No show',
+        label: 'Mark no-show',
         variant: 'secondary',
         onPress: () => changeStatus(appointment, 'No Show'),
       };
@@ -63,7 +63,14 @@ export const OpenVisitRow = memo(function OpenVisitRow({
   }
 
   const action = getAction();
-  const button = <Button {...action} accessibilityLabel={`${action.label} ${subject}`} isCompact />;
+  const button = (
+    <Button
+      {...action}
+      accessibilityLabel={`${action.label} ${subject}`}
+      isCompact
+      style={styles.action}
+    />
+  );
 
   return (
     <>
@@ -94,5 +101,6 @@ export const OpenVisitRow = memo(function OpenVisitRow({
 });
 
 const styles = StyleSheet.create({
+  action: { minWidth: 98 },
   stackedAction: { padding: SPACING.lg, paddingTop: SPACING.xxs },
 });

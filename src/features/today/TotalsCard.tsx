@@ -40,13 +40,13 @@ export function TotalsCard({ metrics }: { metrics: TodayMetrics }): ReactNode {
       </Touchable>
       <View style={styles.counts}>
         <OpenCount
-          label="Open quotes"
+          singularLabel="Open quote"
           count={openQuoteCount}
           onPress={() => navigate('Quotes', { filter: 'Open' })}
         />
         <View style={styles.separator} />
         <OpenCount
-          label="Open follow-ups"
+          singularLabel="Open follow-up"
           count={openFollowUpCount}
           onPress={() => navigate('FollowUps', { filter: 'Due' })}
         />
@@ -56,18 +56,19 @@ export function TotalsCard({ metrics }: { metrics: TodayMetrics }): ReactNode {
 }
 
 interface OpenCountProps {
-  label: string;
+  singularLabel: string;
   count: number;
   onPress: () => void;
 }
 
-function OpenCount({ label, count, onPress }: OpenCountProps): ReactNode {
+function OpenCount({ singularLabel, count, onPress }: OpenCountProps): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
+  const pluralLabel = `${singularLabel}s`;
   const countText = useFormatters().formatNumber(count);
   return (
     <Touchable
-      aria-label={`${label}: ${countText}`}
+      aria-label={`${pluralLabel}: ${countText}`}
       onPress={onPress}
       style={[styles.count, !isNarrow && styles.inlineCount]}
     >
@@ -75,7 +76,7 @@ function OpenCount({ label, count, onPress }: OpenCountProps): ReactNode {
         {countText}
       </Text>
       <Text variant="secondary" color="textMuted">
-        {label}
+        {count === 1 ? singularLabel : pluralLabel}
       </Text>
     </Touchable>
   );

@@ -7,5 +7,5 @@ import type { ScreenRegistry } from '../ScreenRegistry';
 export const todayScreens: ScreenRegistry<keyof TodayParams> = {
   Today: { component: TodayScreen, requiredStage: 'schedule' },
   Search: { component: SearchScreen },
-  AppointmentList: { component: AppointmentListScreen },
+  AppointmentList: { component: AppointmentListScreen, requiredStage: 'schedule' },
 };
