@@ -5,6 +5,7 @@ import { listAppointmentsDuring } from './overlapQueries';
 import { listActiveServices } from './serviceQueries';
 import { DEFAULT_DURATION_MINUTES } from '../../domain/appointmentEdit';
 import { getSearchStartDate, roundUpToGrid } from '../../domain/findFreeTimes';
+import { isOpenPlan } from '../../domain/isOpenPlan';
 import {
   addDays,
   addMinutes,
@@ -117,10 +118,8 @@ export function listSuggestedServices(records: Records, today: LocalDate): Servi
   );
 }
 
-/** Returns the plans of the desk file that can take another visit, newest first. */
+/** Returns the desk file's open plans, newest first. */
 export function listOpenPlans(records: Records, deskFileId: string): CarePlan[] {
-  const openPlans = records.indexes.plans.byDeskFile
-    .get(deskFileId)
-    .filter(({ status }) => status !== 'Completed' && status !== 'Cancelled');
+  const openPlans = records.indexes.plans.byDeskFile.get(deskFileId).filter(isOpenPlan);
   return sortBy(openPlans, [({ createdAt }) => createdAt, 'desc']);
 }

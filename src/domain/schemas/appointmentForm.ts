@@ -4,7 +4,7 @@ import { APPOINTMENT_STATUSES } from './appointment';
 import { dateTimeSchema, linkSchema, nameSchema } from './fields';
 import { notesInputSchema, titleInputSchema } from './inputs';
 
-const valuesSchema = v.pipe(
+export const appointmentFormSchema = v.pipe(
   v.object({
     deskFileId: linkSchema,
     serviceId: linkSchema,
@@ -24,8 +24,5 @@ const valuesSchema = v.pipe(
     ['end'],
   ),
 );
-
-// The resolver's default, abortPipeEarly, would skip the end's check while the title is blank.
-export const appointmentFormSchema = v.config(valuesSchema, { abortPipeEarly: false });
 
 export type AppointmentFormValues = v.InferOutput<typeof appointmentFormSchema>;
