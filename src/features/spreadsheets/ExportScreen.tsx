@@ -29,7 +29,7 @@ export function ExportScreen(): ReactNode {
         />
         <Banner
           kind="warning"
-          message="The file isn’t encrypted. Anyone who gets it can read everything in it."
+          message="The file isn’t encrypted. Anyone who gets it can read it."
         />
         <RowGroup>
           {EXPORT_TABLE_NAMES.map((tableName) => {

@@ -16,6 +16,7 @@ import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Section } from '../../ui/Section';
 import { StatTile } from '../../ui/StatTile';
+import { Text } from '../../ui/Text';
 import { TileRow } from '../../ui/TileRow';
 
 export interface ImportFileProps {
@@ -72,7 +73,14 @@ export function ImportReview<Fields>({
         ) : (
           <Banner kind="warning" message={missingColumnsMessage} />
         )}
-        <Section title="Columns" trailing={file.name}>
+        <Section
+          title="Columns"
+          trailing={
+            <Text variant="secondary" color="textMuted" numberOfLines={1} style={{ flexShrink: 1 }}>
+              {file.name}
+            </Text>
+          }
+        >
           {children}
         </Section>
         {isMapped && (

@@ -62,7 +62,7 @@ export function ImportStart({ errorMessage, onPickFile }: ImportStartProps): Rea
         </RowGroup>
       </Section>
       <Text variant="secondary" color="textMuted" style={[styles.hint, { marginBottom: bottom }]}>
-        In Excel, choose File › Save As › CSV UTF-8. A file can have up to 50,000 rows and 20 MB.
+        In Excel, choose Save As › CSV UTF-8. The limit is 50,000 rows and 20 MB.
       </Text>
     </ScrollContent>
   );
