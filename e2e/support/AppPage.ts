@@ -1,10 +1,23 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { times } from 'remeda';
 
 import { createPageDriver } from './previewDatabase';
-import { NOW, type SeedData } from '../../test/support/builders';
+import { BATCH_SIZE } from '../../src/domain/batches';
+import { buildDeskFile, NOW, type SeedData } from '../../test/support/builders';
 import { readStoredRecords, seedDatabase } from '../../test/support/testDatabase';
 
 type Name = string | RegExp;
+
+/** Runs in the page. Drops each zero-delay timer whose callback is a promise's `resolve`. */
+function dropEventLoopYields() {
+  window.setTimeout = new Proxy(window.setTimeout, {
+    apply(target, thisArgument, argumentList) {
+      const [callback, delay] = argumentList;
+      const isYield = delay === 0 && !callback.name && String(callback).includes('[native code]');
+      return isYield ? 0 : Reflect.apply(target, thisArgument, argumentList);
+    },
+  });
+}
 
 /** Drives the preview as a user does, and counts the taps. */
 export class AppPage {
@@ -27,20 +40,45 @@ export class AppPage {
     await this.page.goto('/blank');
   }
 
-  /** Starts the app on whatever is stored. With nothing stored, this is a first launch. */
-  async launchApp(now = NOW) {
+  private async storeSeedData(seedData: SeedData) {
+    await this.openBlankPage();
+    const database = await seedDatabase(createPageDriver(this.page), seedData);
+    await database.closeConnection();
+  }
+
+  private async openPreview(now: string) {
     await this.page.clock.setSystemTime(`${now}:00Z`);
     await this.page.goto('/');
     await expect(this.page.getByRole('heading').first()).toBeVisible();
+  }
+
+  /** Starts the app on whatever is stored. With nothing stored, this is a first launch. */
+  async launchApp(now = NOW) {
+    await this.openPreview(now);
     await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   }
 
   /** Starts the app with `seedData` stored, and without sample data. */
   async openApp(seedData: SeedData = {}, now = NOW) {
-    await this.openBlankPage();
-    const database = await seedDatabase(createPageDriver(this.page), seedData);
-    await database.closeConnection();
+    await this.storeSeedData(seedData);
     await this.launchApp(now);
+  }
+
+  /** Like `openApp`, but loading stops after the `schedule` stage. */
+  async launchAppWithoutHistory(seedData: SeedData = {}, now = NOW) {
+    // A full page of desk files makes the loader call yieldToEventLoop in the next stage.
+    const paddingDeskFiles = times(BATCH_SIZE, (index) =>
+      buildDeskFile({ id: `padding-${index}`, fileCode: `PAD-${index}` }),
+    );
+    await this.storeSeedData({
+      ...seedData,
+      deskFiles: [...(seedData.deskFiles ?? []), ...paddingDeskFiles],
+    });
+    // The clock replaces setTimeout, so it is installed before the script below wraps it.
+    await this.page.clock.install();
+    await this.page.addInitScript(dropEventLoopYields);
+    await this.openPreview(now);
+    await expect(this.getVisibleText('Opening your records…')).toHaveCount(0);
   }
 
   readStoredRecords() {
