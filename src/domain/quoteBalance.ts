@@ -26,7 +26,7 @@ export function calculateQuoteBalance(
 }
 
 /** Returns null unless `paid` exceeds `total`. */
-export function getOverpayment({ total, paid }: QuoteBalance): Money | null {
+function getOverpayment({ total, paid }: QuoteBalance): Money | null {
   return isGreaterAmount(paid, total) ? subtractMoney(paid, total) : null;
 }
 
