@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { AgendaItem } from './agendaItems';
+import { useAddAppointment } from './useAddAppointment';
 import { useOpenAppointment } from './useOpenAppointment';
 import { AppointmentRow } from '../../components/AppointmentRow';
 import { useSettings } from '../../data/hooks';
@@ -14,7 +14,6 @@ import { getRelativeDayName } from '../../domain/format/dateFormatters';
 import type { LocalDate } from '../../domain/localDate';
 import { isOpenDay } from '../../domain/openingHours';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
-import type { StackNavigation } from '../../navigation/routes';
 import { CardSegment } from '../../ui/CardSegment';
 import { useFormatters } from '../../ui/FormattersContext';
 import { IconTile } from '../../ui/IconTile';
@@ -77,7 +76,7 @@ function DayHeader({ date, visitCount }: { date: LocalDate; visitCount: number }
 }
 
 function UnbookedDayRow({ date }: { date: LocalDate }): ReactNode {
-  const navigation = useNavigation<StackNavigation>();
+  const addAppointment = useAddAppointment();
   const isOpen = isOpenDay(useSettings(), date);
   return (
     <ListRow
@@ -86,7 +85,7 @@ function UnbookedDayRow({ date }: { date: LocalDate }): ReactNode {
       leading={
         isOpen ? <IconTile icon={CalendarPlus} tone="teal" /> : <IconTile icon={CalendarOff} />
       }
-      onPress={() => navigation.navigate('AppointmentEditor', { date })}
+      onPress={() => addAppointment(date)}
     />
   );
 }

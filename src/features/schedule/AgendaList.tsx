@@ -1,8 +1,8 @@
-import type { ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem, ViewToken } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { getAgendaItemKey, type AgendaItem } from './agendaItems';
+import { findTrailingHeaderIndex, getAgendaItemKey, type AgendaItem } from './agendaItems';
 import { AgendaItemView } from './AgendaItemView';
 import { useAgendaItems } from './useAgendaItems';
 import type { LocalDate } from '../../domain/localDate';
@@ -17,17 +17,23 @@ const ANCHORED_CONTENT = { disabled: false };
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 60 };
 /** A day's header and one row. */
 const MIN_DAY_HEIGHT = 108;
+const TRAILING_ITEM_COUNT = 6;
 
 interface AgendaListProps {
   /** Read on mount only. */
   initialDate: LocalDate;
   status: AppointmentStatus | undefined;
+  height: number;
   onScrollToDate: (date: LocalDate) => void;
 }
 
-export function AgendaList({ initialDate, status, onScrollToDate }: AgendaListProps): ReactNode {
+export function AgendaList({
+  initialDate,
+  status,
+  height,
+  onScrollToDate,
+}: AgendaListProps): ReactNode {
   const [anchorDate] = useState(initialDate);
-  const [listHeight, setListHeight] = useState(useWindowDimensions().height);
   const { items, hasLaterDays, loadEarlierDays, loadLaterDays } = useAgendaItems(
     anchorDate,
     status,
@@ -37,48 +43,53 @@ export function AgendaList({ initialDate, status, onScrollToDate }: AgendaListPr
     [status],
   );
 
+  // If every match is before the anchor date, the list opens with the latest ones in view.
+  const hasOnlyEarlierMatches = status !== undefined && items.at(-1)?.kind === 'emptyDay';
+  const initialScrollIndex = hasOnlyEarlierMatches
+    ? findTrailingHeaderIndex(items, TRAILING_ITEM_COUNT)
+    : items.findIndex(({ date }) => date === anchorDate);
+
+  // FlashList delays its report, so an `item` is undefined if the list has since become shorter.
+  function reportVisibleDate([firstToken]: ViewToken<AgendaItem | undefined>[]): void {
+    if (!firstToken?.item) return;
+    const isAnchorKept =
+      hasOnlyEarlierMatches && items.includes(firstToken.item, initialScrollIndex);
+    onScrollToDate(isAnchorKept ? anchorDate : firstToken.item.date);
+  }
+
   // The footer is tall enough for the last day to scroll to the top of the list.
-  const footerHeight = listHeight - FLOATING_BUTTON_CLEARANCE - MIN_DAY_HEIGHT;
+  const footerHeight = height - FLOATING_BUTTON_CLEARANCE - MIN_DAY_HEIGHT;
 
   return (
-    <View
-      style={styles.list}
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height || listHeight)}
-    >
-      <VirtualList
-        testID="agenda-list"
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getAgendaItemKey}
-        getItemType={({ kind }) => kind}
-        initialScrollIndex={items.findIndex(({ date }) => date === anchorDate)}
-        maintainVisibleContentPosition={ANCHORED_CONTENT}
-        onStartReached={loadEarlierDays}
-        onStartReachedThreshold={1.5}
-        onEndReached={loadLaterDays}
-        onEndReachedThreshold={1.5}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems: [firstToken] }) => {
-          // The report is delayed, so `item` is undefined if the list has since become shorter.
-          if (firstToken?.item) onScrollToDate(firstToken.item.date);
-        }}
-        showsVerticalScrollIndicator={false}
-        ListFooterComponent={
-          <View style={[styles.footer, { minHeight: footerHeight }]}>
-            {!hasLaterDays && (
-              <Text variant="secondary" color="textMuted" style={styles.footerText}>
-                {status ? `Nothing later under “${status}”` : 'No later appointments'}
-              </Text>
-            )}
-          </View>
-        }
-      />
-    </View>
+    <VirtualList
+      testID="agenda-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getAgendaItemKey}
+      getItemType={({ kind }) => kind}
+      initialScrollIndex={initialScrollIndex}
+      maintainVisibleContentPosition={ANCHORED_CONTENT}
+      onStartReached={loadEarlierDays}
+      onStartReachedThreshold={1.5}
+      onEndReached={loadLaterDays}
+      onEndReachedThreshold={1.5}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) => reportVisibleDate(viewableItems)}
+      showsVerticalScrollIndicator={false}
+      ListFooterComponent={
+        <View style={[styles.footer, { minHeight: footerHeight }]}>
+          {!hasLaterDays && (
+            <Text variant="secondary" color="textMuted" style={styles.footerText}>
+              {status ? 'No later matches' : 'No later appointments'}
+            </Text>
+          )}
+        </View>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   footer: { paddingTop: SPACING.xxl },
   footerText: { textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AgendaList } from './AgendaList';
 import { useHasLoaded, useRecordsSelector } from '../../data/hooks';
@@ -36,6 +36,7 @@ export function AgendaView({
 }: AgendaViewProps): ReactNode {
   const today = useCurrentDate();
   const [filter, setFilter] = useState<(typeof STATUS_FILTERS)[number]>('All');
+  const [listHeight, setListHeight] = useState(useWindowDimensions().height);
   const status = filter === 'All' ? undefined : filter;
   const hasLoadedHistory = useHasLoaded('history');
   const isDateLoaded = useRecordsSelector((records) => hasLoadedDate(records, date, today));
@@ -50,7 +51,7 @@ export function AgendaView({
         <EmptyState
           icon={CalendarPlus}
           title="No appointments yet"
-          message="Every visit you book is listed here, day by day."
+          message="Booked visits appear here, day by day."
         >
           <Button label="Add appointment" icon={Plus} onPress={onAddAppointment} />
         </EmptyState>
@@ -64,12 +65,21 @@ export function AgendaView({
         <ChoiceChips options={STATUS_FILTERS} value={filter} onChange={setFilter} />
       </View>
       {isDateLoaded && !hasNoMatch ? (
-        <AgendaList
-          key={`${jumpCount}/${filter}`}
-          initialDate={date}
-          status={status}
-          onScrollToDate={onScrollToDate}
-        />
+        <View
+          style={styles.list}
+          onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+        >
+          {/* In a container of height 0, FlashList mounts every row and loses its position. */}
+          {listHeight > 0 && (
+            <AgendaList
+              key={`${jumpCount}/${filter}`}
+              initialDate={date}
+              status={status}
+              height={listHeight}
+              onScrollToDate={onScrollToDate}
+            />
+          )}
+        </View>
       ) : (
         <ScrollContent hasFloatingButton>
           {hasNoMatch ? (
@@ -85,4 +95,5 @@ export function AgendaView({
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  list: { flex: 1 },
 });

@@ -37,6 +37,7 @@ export function ChairColumn({ column }: { column: DayColumn }): ReactNode {
             appointment={appointment}
             chairLabel={chairLabel}
             height={height - 2 * BLOCK_INSET}
+            isNarrow={laneCount > 1}
             onPress={openAppointment}
           />
         </View>

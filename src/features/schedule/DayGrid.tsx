@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ChairColumn } from './ChairColumn';
 import { CurrentTimeLine } from './CurrentTimeLine';
-import { BLOCK_INSET, GRID_INSETS } from './dayDimensions';
+import { BLOCK_INSET, GRID_INSETS, TIME_LABEL_HEIGHT } from './dayDimensions';
 import type { DayColumn, DayLayout } from '../../domain/day-layout/calculateDayLayout';
 import type { LocalTime } from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -11,8 +11,6 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { createStylesHook } from '../../ui/theme/useTheme';
-
-const LABEL_HEIGHT = 20;
 
 interface DayGridProps {
   layout: DayLayout;
@@ -26,7 +24,7 @@ export function DayGrid({ layout, columns }: DayGridProps): ReactNode {
   const { height, hourMarks, closedBands, nowTop } = layout;
   const formatHour = (time: LocalTime): string => formatTime(time).replace(':00 ', ' ');
   const isCoveredByNow = (top: number): boolean =>
-    nowTop !== null && Math.abs(top - nowTop) < LABEL_HEIGHT;
+    nowTop !== null && Math.abs(top - nowTop) < TIME_LABEL_HEIGHT;
 
   return (
     <View style={[styles.grid, { height }]}>
@@ -48,7 +46,7 @@ export function DayGrid({ layout, columns }: DayGridProps): ReactNode {
           <View style={[styles.bandFrame, extent]}>
             <View style={styles.band} />
           </View>
-          {labelExtent && labelExtent.height >= LABEL_HEIGHT && (
+          {labelExtent && labelExtent.height >= TIME_LABEL_HEIGHT && (
             <View style={[styles.bandFrame, styles.bandLabel, labelExtent]}>
               <Text variant="caption" color="textMuted">
                 {kind}
@@ -57,24 +55,24 @@ export function DayGrid({ layout, columns }: DayGridProps): ReactNode {
           )}
         </Fragment>
       ))}
+      {nowTop !== null && <CurrentTimeLine top={nowTop} />}
       <View style={styles.columns}>
         {columns.map((column, columnIndex) => (
           <ChairColumn key={columnIndex} column={column} />
         ))}
       </View>
-      {nowTop !== null && <CurrentTimeLine top={nowTop} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  grid: { marginTop: LABEL_HEIGHT / 2 },
+  grid: { marginTop: TIME_LABEL_HEIGHT / 2 },
   hourMark: {
     position: 'absolute',
     left: 0,
     right: 0,
-    height: LABEL_HEIGHT,
-    marginTop: -LABEL_HEIGHT / 2,
+    height: TIME_LABEL_HEIGHT,
+    marginTop: -TIME_LABEL_HEIGHT / 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

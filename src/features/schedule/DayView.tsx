@@ -47,7 +47,7 @@ export function DayView({ date, jumpCount, onSelectDate }: DayViewProps): ReactN
     const y = Math.max(0, (layout?.focusTop ?? 0) - FOCUS_MARGIN);
     scrollViewRef.current?.scrollTo({ y, animated: false });
   });
-  useEffect(() => scrollToFocus(), [jumpCount, isMeasured]);
+  useEffect(() => scrollToFocus(), [jumpCount, isMeasured, isLoaded]);
 
   return (
     <>

@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LocalDate } from '../../domain/localDate';
+import { Button } from '../../ui/Button';
 import { DatePickerSheet } from '../../ui/DatePickerSheet';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { TabHeader } from '../../ui/screen/TabHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
@@ -83,10 +83,12 @@ function ViewSwitch({ view, onChangeView }: ViewSwitchProps): ReactNode {
 
   const otherView = view === 'Agenda' ? 'Day' : 'Agenda';
   return (
-    <IconButton
+    <Button
+      label={otherView}
       accessibilityLabel={`Switch to ${otherView}`}
       icon={otherView === 'Day' ? Columns2 : List}
-      variant="surface"
+      variant="secondary"
+      isCompact
       onPress={() => onChangeView(otherView)}
     />
   );

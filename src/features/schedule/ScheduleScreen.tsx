@@ -5,6 +5,7 @@ import { AgendaView } from './AgendaView';
 import { DayView } from './DayView';
 import { ScheduleHeader, type ScheduleView } from './ScheduleHeader';
 import { TodayButton } from './TodayButton';
+import { useAddAppointment } from './useAddAppointment';
 import { useScheduleDate } from './useScheduleDate';
 import { WeekStrip } from '../../components/WeekStrip';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
@@ -15,6 +16,7 @@ import { Toolbar } from '../../ui/screen/Toolbar';
 
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactNode {
   const today = useCurrentDate();
+  const addAppointment = useAddAppointment();
   const [view, setView] = useState<ScheduleView>('Agenda');
   const { selectedDate, jumpCount, jumpToDate, followScroll } = useScheduleDate(route.params);
 
@@ -25,7 +27,11 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): 
   );
   useScrollToTop(scrollTargetRef);
 
-  const openEditor = (): void => navigation.navigate('AppointmentEditor', { date: selectedDate });
+  // Today is selected by default, so it means the first free time even if the practice is closed.
+  const openEditor = (): void =>
+    selectedDate === today
+      ? navigation.navigate('AppointmentEditor')
+      : addAppointment(selectedDate);
 
   return (
     <Screen>

@@ -10,8 +10,10 @@ import { useGridScale } from './dayDimensions';
 import { STATUS_TONES } from '../../components/StatusBadge';
 import { useRecord } from '../../data/hooks';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
+import { getTimePart } from '../../domain/localDate';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import { joinDetails } from '../../domain/text';
+import { getDurationMinutes } from '../../domain/timeSlot';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -22,6 +24,8 @@ import { Touchable } from '../../ui/Touchable';
 
 const VERTICAL_PADDING = 5;
 const LINE_GAP = 1;
+// The time axis is stretched under a shorter visit, so its position does not show its start.
+const MIN_UNSTRETCHED_MINUTES = 30;
 
 // Replaces the status line in a card that is too low for it.
 const STATUS_ICONS: Partial<Record<AppointmentStatus, LucideIcon>> = {
@@ -35,6 +39,8 @@ interface VisitCardProps {
   appointment: Appointment;
   chairLabel: string | null;
   height: number;
+  /** Gives the line of the time to the name. */
+  isNarrow: boolean;
   onPress: (appointmentId: string) => void;
 }
 
@@ -43,12 +49,15 @@ export const VisitCard = memo(function VisitCard({
   appointment,
   chairLabel,
   height,
+  isNarrow,
   onPress,
 }: VisitCardProps): ReactNode {
   const { id, title, start, end, status, isSample } = appointment;
   const { tones } = useTheme();
   const deskFile = useRecord('deskFiles', appointment.deskFileId);
-  const timeText = useFormatters().formatTimeRange(start, end);
+  const { formatTimeParts, formatTimeRange } = useFormatters();
+  const timeText = formatTimeRange(start, end);
+  const isStretched = getDurationMinutes(appointment) < MIN_UNSTRETCHED_MINUTES;
   const lineHeight = TEXT_STYLES.caption.lineHeight * useGridScale() + LINE_GAP;
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
   const tone = STATUS_TONES[status];
@@ -62,11 +71,17 @@ export const VisitCard = memo(function VisitCard({
       onPress={() => onPress(id)}
       style={[styles.card, { backgroundColor: tones[tone].soft }]}
     >
-      <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.heading}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        numberOfLines={isNarrow && lineCount >= 4 ? 2 : 1}
+        style={styles.heading}
+      >
         {heading}
       </Text>
       <View style={styles.subheadingLine}>
         <Text variant="caption" tone={tone} numberOfLines={1} style={styles.subheading}>
+          {isStretched && `${formatTimeParts(getTimePart(start)).clockTime} `}
           {subheading}
         </Text>
         {statusIcon && <Icon icon={statusIcon} size={13} tone={tone} />}
@@ -76,7 +91,7 @@ export const VisitCard = memo(function VisitCard({
           {joinDetails(status, isSample && 'Sample')}
         </Text>
       )}
-      {lineCount >= 4 && (
+      {lineCount >= 4 && !isNarrow && (
         <Text variant="caption" weight="regular" tone={tone} numberOfLines={lineCount - 3}>
           {timeText}
         </Text>

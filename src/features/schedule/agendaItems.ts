@@ -1,3 +1,5 @@
+import { findLastIndex } from 'remeda';
+
 import type { AgendaDay } from '../../data/queries/agendaQueries';
 import type { LocalDate } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
@@ -28,4 +30,13 @@ export function buildDayItems({ date, appointments }: AgendaDay): AgendaItem[] {
 // follow a rescheduled appointment to another day.
 export function getAgendaItemKey(item: AgendaItem): string {
   return `${item.date}/${item.kind === 'appointment' ? item.appointment.id : item.kind}`;
+}
+
+/** Returns the index of the last header that has at least `itemCount` items from it to the end. */
+export function findTrailingHeaderIndex(items: readonly AgendaItem[], itemCount: number): number {
+  const headerIndex = findLastIndex(
+    items,
+    ({ kind }, index) => kind === 'header' && index <= items.length - itemCount,
+  );
+  return Math.max(0, headerIndex);
 }

@@ -9,6 +9,8 @@ import { MAX_FONT_SCALE } from '../../ui/theme/typography';
 /** The margins of the chair columns. The hour labels are in the left one. */
 export const GRID_INSETS = { left: 58, right: SPACING.lg };
 
+export const TIME_LABEL_HEIGHT = 20;
+
 /** Half of the space between two blocks. */
 export const BLOCK_INSET = 1.5;
 

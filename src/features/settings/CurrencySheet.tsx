@@ -28,7 +28,7 @@ export function CurrencySheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet
       title="Currency"
-      subtitle="Only the symbol changes. Amounts are not converted."
+      subtitle="Changing it does not convert any amounts."
       isFullHeight
       onClose={onClose}
     >

@@ -33,7 +33,7 @@ export function PracticeLocationScreen(): ReactNode {
               {hasAddress ? (practiceName ?? 'Your practice') : 'No address yet'}
             </Text>
             <Text color="textMuted" selectable={hasAddress}>
-              {hasAddress ? practiceAddress : 'Add it to have it at hand when a caller asks.'}
+              {hasAddress ? practiceAddress : 'Keep it at hand for callers who ask.'}
             </Text>
           </View>
         </Card>

@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import Coins from 'lucide-react-native/icons/coins';
+import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 
 import { CurrencySheet } from './CurrencySheet';
@@ -19,10 +20,17 @@ export function PracticeSection(): ReactNode {
     <>
       <RowGroup>
         <MenuRow
-          title="Practice name and phone"
-          subtitle={joinDetails(practiceName, practicePhone) || 'For quotes and receipts'}
+          title="Practice name"
+          subtitle={practiceName ?? 'Add it for quotes and receipts'}
           icon={Building}
           tone="teal"
+          onPress={() => setOpenSheet('practice')}
+        />
+        <MenuRow
+          title="Practice phone"
+          subtitle={practicePhone ?? 'Not set'}
+          icon={Phone}
+          tone="blue"
           onPress={() => setOpenSheet('practice')}
         />
         <MenuRow
