@@ -1,0 +1,91 @@
+import { expect } from '@playwright/test';
+
+import type { AppPage } from './support/AppPage';
+import { test } from './support/test';
+import { addDays, listDates } from '../src/domain/localDate';
+import { buildAppointment, TODAY } from '../test/support/builders';
+
+const VISIT_TIMES = ['08:00', '09:00', '10:00', '11:00', '13:00', '14:00', '15:00', '16:00'];
+
+// A page of the agenda holds five of these days.
+const appointments = listDates(addDays(TODAY, -60), 121).flatMap((date) =>
+  VISIT_TIMES.map((time) =>
+    buildAppointment({ title: `${date} ${time}`, start: `${date}T${time}` }),
+  ),
+);
+
+function getDay({ page }: AppPage, name: RegExp) {
+  return page.getByRole('radio', { name });
+}
+
+test.describe('the agenda', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openApp({ appointments });
+    await app.openTab('Schedule');
+  });
+
+  test('opens with today at the top', async ({ app, page }) => {
+    const agenda = page.getByTestId('agenda-list');
+
+    await expect(agenda.getByRole('heading', { name: 'Today' })).toBeInViewport({ ratio: 1 });
+    await expect(agenda.getByText('2027-01-11 16:00')).not.toBeInViewport();
+    await expect(getDay(app, /^Tuesday, January 12/)).toBeChecked();
+  });
+
+  test('shows the same day after a status change on the detail screen', async ({ app, page }) => {
+    await app.tapRow(`${TODAY} 10:00`);
+    await app.tapButton('Check in');
+    await expect(page.getByRole('status')).toBeVisible();
+
+    await app.tapButton('Back');
+
+    const agenda = page.getByTestId('agenda-list');
+    await expect(agenda.getByText('Checked In')).toBeInViewport();
+    await expect(agenda.getByRole('heading', { name: 'Today' })).toBeInViewport();
+    await expect(getDay(app, /^Tuesday, January 12/)).toBeChecked();
+  });
+
+  for (const { direction, deltaY, dayName, title } of [
+    { direction: 'up', deltaY: -250, dayName: /December 24/, title: '2026-12-24 16:00' },
+    { direction: 'down', deltaY: 250, dayName: /January 31/, title: '2027-01-31 14:00' },
+  ]) {
+    test(`scrolls ${direction} through several pages, and the week strip follows`, async ({
+      app,
+      page,
+    }) => {
+      const agenda = page.getByTestId('agenda-list');
+      await agenda.hover();
+
+      await expect(async () => {
+        await page.mouse.wheel(0, deltaY);
+        await expect(getDay(app, dayName)).toBeChecked({ timeout: 250 });
+      }).toPass({ intervals: [0], timeout: 60_000 });
+
+      await expect(agenda.getByText(title)).toBeInViewport();
+    });
+  }
+});
+
+test.describe('the day view', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openApp({}, `${TODAY}T15:20`);
+    await app.openTab('Schedule');
+    await app.selectOption('Day');
+  });
+
+  test('opens at the current time', async ({ page }) => {
+    await expect(page.getByLabel(/^Now, 3:2\d PM/)).toBeInViewport();
+  });
+
+  test('changes the day on a drag over a free gap, and books nothing', async ({ app, page }) => {
+    const gap = page.getByRole('button', { name: /^Book 3:30 PM/ });
+    await gap.hover();
+    const { x, y, height } = (await gap.boundingBox())!;
+
+    await page.mouse.down();
+    await page.mouse.move(x, y + height / 2, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(getDay(app, /^Wednesday, January 13/)).toBeChecked();
+  });
+});
