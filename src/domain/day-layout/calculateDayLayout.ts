@@ -39,7 +39,7 @@ export interface DayDimensions extends AxisScale {
 }
 
 export type VisitBlock = LaneAssignment & Extent;
-export type FreeBlock = FreeSlot & Extent;
+type FreeBlock = FreeSlot & Extent;
 
 export interface DayColumn {
   chair: Chair;
