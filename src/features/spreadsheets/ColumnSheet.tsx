@@ -4,10 +4,9 @@ import { ColumnOptionRow } from './ColumnOptionRow';
 import type { ColumnSelection } from './useColumnMapping';
 import type { ColumnDescription } from '../../domain/csv/csvTable';
 import { Button } from '../../ui/Button';
-import { CardSegment } from '../../ui/CardSegment';
+import { CardList } from '../../ui/CardList';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { VirtualList } from '../../ui/VirtualList';
 
 const MAX_SHORT_LIST_LENGTH = 12;
 
@@ -73,14 +72,10 @@ export function ColumnSheet({
       }
     >
       {isLongList ? (
-        <VirtualList
+        <CardList
           data={options}
           keyExtractor={({ columnIndex }) => String(columnIndex)}
-          renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
-              {renderOption(item)}
-            </CardSegment>
-          )}
+          renderRow={renderOption}
         />
       ) : (
         <RowGroup>{options.map(renderOption)}</RowGroup>

@@ -3,13 +3,12 @@ import { useState, type ReactNode } from 'react';
 
 import { IssueRow } from './IssueRow';
 import { RESULT_GROUP_NAMES, type ResultGroupName, type ResultGroups } from './resultGroups';
-import { CardSegment } from '../../ui/CardSegment';
+import { CardList } from '../../ui/CardList';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { VirtualList } from '../../ui/VirtualList';
 
 const GROUP_TEXTS = {
   New: { subtitle: 'These will be added.', emptyMessage: 'This file adds nothing.' },
@@ -51,19 +50,17 @@ export function ImportRowsSheet<Fields>({
           onChange={setGroupName}
         />
       </Toolbar>
-      <VirtualList
+      <CardList
         key={groupName}
         data={results}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === results.length - 1}>
-            {groupName === 'To check' || item.status === 'skipped' ? (
-              <IssueRow result={item} />
-            ) : (
-              renderRecord(item.fields)
-            )}
-          </CardSegment>
-        )}
+        renderRow={(result) =>
+          groupName === 'To check' || result.status === 'skipped' ? (
+            <IssueRow result={result} />
+          ) : (
+            renderRecord(result.fields)
+          )
+        }
         ListEmptyComponent={<EmptyState icon={Check} title="No rows" message={emptyMessage} />}
       />
     </Sheet>
