@@ -6,7 +6,7 @@ import { useRecord, useRecords } from '../data/hooks';
 import { listQuotes, QUOTE_FILTERS, type QuoteFilter } from '../data/queries/quoteQueries';
 import { getDeskFileTitle } from '../domain/deskFileLabels';
 import { joinDetails } from '../domain/text';
-import { CardSegment } from '../ui/CardSegment';
+import { CardList } from '../ui/CardList';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { EmptyState } from '../ui/EmptyState';
 import { NoMatchState } from '../ui/NoMatchState';
@@ -15,7 +15,6 @@ import { Toolbar } from '../ui/screen/Toolbar';
 import { SearchField } from '../ui/SearchField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
-import { VirtualList } from '../ui/VirtualList';
 
 interface QuoteListProps {
   initialFilter?: QuoteFilter;
@@ -78,14 +77,12 @@ export function QuoteList({
         />
         <ChoiceChips options={QUOTE_FILTERS} value={filter} onChange={setFilter} />
       </Toolbar>
-      <VirtualList
+      <CardList
         data={quotes}
         scrollResetKey={`${filter}/${query}`}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === quotes.length - 1}>
-            <QuoteRow quote={item} isDeskFileHidden={deskFile !== undefined} onPress={onPress} />
-          </CardSegment>
+        renderRow={(quote) => (
+          <QuoteRow quote={quote} isDeskFileHidden={deskFile !== undefined} onPress={onPress} />
         )}
         ListHeaderComponent={
           deskFileTitle ? (
