@@ -2,25 +2,21 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { AgendaItem } from './agendaItems';
 import { useAddAppointment } from './useAddAppointment';
 import { useOpenAppointment } from './useOpenAppointment';
 import { AppointmentRow } from '../../components/AppointmentRow';
 import { useSettings } from '../../data/hooks';
-import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { getRelativeDayName } from '../../domain/format/dateFormatters';
 import type { LocalDate } from '../../domain/localDate';
 import { isOpenDay } from '../../domain/openingHours';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 import { CardSegment } from '../../ui/CardSegment';
+import { DayHeader } from '../../ui/DayHeader';
 import { useFormatters } from '../../ui/FormattersContext';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { SectionHeader } from '../../ui/SectionHeader';
 import { SkeletonRows } from '../../ui/SkeletonRows';
-import { SPACING } from '../../ui/theme/metrics';
 
 interface AgendaItemViewProps {
   item: AgendaItem;
@@ -30,12 +26,18 @@ interface AgendaItemViewProps {
 
 export function AgendaItemView({ item, status }: AgendaItemViewProps): ReactNode {
   const openAppointment = useOpenAppointment();
+  const { formatCount } = useFormatters();
 
   switch (item.kind) {
     case 'skeleton':
       return <SkeletonRows rowCount={6} />;
     case 'header':
-      return <DayHeader date={item.date} visitCount={item.visitCount} />;
+      return (
+        <DayHeader
+          date={item.date}
+          trailing={item.visitCount > 0 && formatCount(item.visitCount, 'visit')}
+        />
+      );
     case 'emptyDay':
       return (
         <CardSegment isFirst isLast>
@@ -57,22 +59,6 @@ export function AgendaItemView({ item, status }: AgendaItemViewProps): ReactNode
         </CardSegment>
       );
   }
-}
-
-function DayHeader({ date, visitCount }: { date: LocalDate; visitCount: number }): ReactNode {
-  const today = useCurrentDate();
-  const { formatCount, formatWeekdayDate } = useFormatters();
-  const dayName = getRelativeDayName(date, today);
-  const dateText = formatWeekdayDate(date, today);
-  return (
-    <View style={{ paddingTop: SPACING.sm }}>
-      <SectionHeader
-        title={dayName ?? dateText}
-        detail={dayName && dateText}
-        trailing={visitCount > 0 && formatCount(visitCount, 'visit')}
-      />
-    </View>
-  );
 }
 
 function UnbookedDayRow({ date }: { date: LocalDate }): ReactNode {
