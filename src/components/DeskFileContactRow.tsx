@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CallButton } from './CallButton';
 import { DeskFileAvatar } from './DeskFileAvatar';
-import { getDeskFileTitle } from '../domain/deskFileLabels';
+import { formatInlinePhone, getDeskFileTitle } from '../domain/deskFileLabels';
 import type { DeskFile } from '../domain/schemas/deskFile';
 import { joinDetails } from '../domain/text';
 import { ListRow } from '../ui/ListRow';
@@ -19,10 +19,11 @@ export function DeskFileContactRow({
   hasCallButton,
   onPress,
 }: DeskFileContactRowProps): ReactNode {
+  const { name, fileCode, phone } = deskFile;
   return (
     <ListRow
       title={getDeskFileTitle(deskFile)}
-      subtitle={joinDetails(deskFile.name && deskFile.fileCode, deskFile.phone)}
+      subtitle={joinDetails(name && fileCode, phone && formatInlinePhone(phone))}
       isSample={deskFile.isSample}
       leading={<DeskFileAvatar deskFile={deskFile} />}
       trailingControls={hasCallButton && <CallButton deskFile={deskFile} />}

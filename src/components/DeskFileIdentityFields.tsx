@@ -6,9 +6,15 @@ import { TextField } from '../ui/form/TextField';
 
 interface DeskFileIdentityFieldsProps {
   control: Control<DeskFileFormValues, unknown, DeskFileFields>;
+  isNameFocused?: boolean;
+  phoneReturnKeyType?: 'next' | 'done';
 }
 
-export function DeskFileIdentityFields({ control }: DeskFileIdentityFieldsProps): ReactNode {
+export function DeskFileIdentityFields({
+  control,
+  isNameFocused,
+  phoneReturnKeyType = 'next',
+}: DeskFileIdentityFieldsProps): ReactNode {
   return (
     <>
       <TextField
@@ -23,9 +29,16 @@ export function DeskFileIdentityFields({ control }: DeskFileIdentityFieldsProps)
         name="name"
         label="Name (optional)"
         autoCapitalize="words"
+        autoFocus={isNameFocused}
         autoCorrect={false}
       />
-      <TextField control={control} name="phone" label="Phone (optional)" keyboardType="phone-pad" />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone (optional)"
+        keyboardType="phone-pad"
+        returnKeyType={phoneReturnKeyType}
+      />
     </>
   );
 }

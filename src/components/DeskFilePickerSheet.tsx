@@ -7,13 +7,12 @@ import { NoDeskFilesState } from './NoDeskFilesState';
 import { useHasLoaded, useRecords } from '../data/hooks';
 import { searchDeskFiles } from '../data/queries/deskFileQueries';
 import { Button } from '../ui/Button';
-import { CardSegment } from '../ui/CardSegment';
+import { CardList } from '../ui/CardList';
 import { NoMatchState } from '../ui/NoMatchState';
 import { Toolbar } from '../ui/screen/Toolbar';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/sheet/Sheet';
 import { SkeletonRows } from '../ui/SkeletonRows';
-import { VirtualList } from '../ui/VirtualList';
 
 interface DeskFilePickerSheetProps {
   onSelect: (deskFileId: string) => void;
@@ -63,15 +62,11 @@ function DeskFileSearch({ onSelect }: Pick<DeskFilePickerSheetProps, 'onSelect'>
           onPress={() => setIsCreating(true)}
         />
       </Toolbar>
-      <VirtualList
+      <CardList
         data={deskFiles}
         scrollResetKey={deferredQuery}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === deskFiles.length - 1}>
-            <DeskFileContactRow deskFile={item} onPress={onSelect} />
-          </CardSegment>
-        )}
+        renderRow={(deskFile) => <DeskFileContactRow deskFile={deskFile} onPress={onSelect} />}
         ListEmptyComponent={
           records.deskFiles.size === 0 ? (
             <NoDeskFilesState />

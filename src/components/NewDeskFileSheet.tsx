@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { capitalize } from 'remeda';
 
 import { DeskFileIdentityFields } from './DeskFileIdentityFields';
 import { useDeskFileForm } from './useDeskFileForm';
@@ -13,9 +14,11 @@ interface NewDeskFileSheetProps {
   onClose: () => void;
 }
 
+// Capitalizes as each field's keyboard would; the search field's keyboard does not.
 function getPrefilledFields(query: string): Partial<DeskFile> {
   if (parsePhoneQuery(query) !== null) return { phone: query };
-  return /\d/.test(query) ? { fileCode: query } : { name: query };
+  if (/\d/.test(query)) return { fileCode: query.toUpperCase() };
+  return { name: query.replace(/\S+/g, (word) => capitalize(word)) };
 }
 
 export function NewDeskFileSheet({ query, onCreate, onClose }: NewDeskFileSheetProps): ReactNode {
@@ -34,7 +37,7 @@ export function NewDeskFileSheet({ query, onCreate, onClose }: NewDeskFileSheetP
       onSave={createDeskFile}
       onClose={onClose}
     >
-      <DeskFileIdentityFields control={form.control} />
+      <DeskFileIdentityFields control={form.control} phoneReturnKeyType="done" />
     </FormSheet>
   );
 }

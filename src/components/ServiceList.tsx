@@ -4,11 +4,10 @@ import { ServiceRow } from './ServiceRow';
 import { useRecords } from '../data/hooks';
 import { filterServices, listActiveServices, listServices } from '../data/queries/serviceQueries';
 import type { Service } from '../domain/schemas/service';
-import { CardSegment } from '../ui/CardSegment';
+import { CardList } from '../ui/CardList';
 import { NoMatchState } from '../ui/NoMatchState';
 import { Toolbar } from '../ui/screen/Toolbar';
 import { SearchField } from '../ui/SearchField';
-import { VirtualList } from '../ui/VirtualList';
 
 interface ServiceListProps {
   isActiveOnly?: boolean;
@@ -36,15 +35,11 @@ export function ServiceList({ isActiveOnly, onSelect }: ServiceListProps): React
           onChangeText={setTypedQuery}
         />
       </Toolbar>
-      <VirtualList
+      <CardList
         data={services}
         scrollResetKey={query}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === services.length - 1}>
-            <ServiceRow service={item} onPress={onSelect} />
-          </CardSegment>
-        )}
+        renderRow={(service) => <ServiceRow service={service} onPress={onSelect} />}
         ListEmptyComponent={<NoMatchState query={query} onClear={() => setTypedQuery('')} />}
       />
     </>

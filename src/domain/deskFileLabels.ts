@@ -21,3 +21,8 @@ export function getDeskFileInitials({ name, fileCode }: DeskFileIdentity): strin
   const [firstInitial = '', ...otherInitials] = name.split(/\s+/).map((word) => [...word][0]);
   return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
 }
+
+/** Replaces spaces and hyphens with their non-breaking forms, so that `phone` stays on one line. */
+export function formatInlinePhone(phone: string): string {
+  return phone.replace(/ /g, '\u00A0').replace(/-/g, '\u2011');
+}

@@ -89,6 +89,20 @@ test('creates a desk file from the picker without losing the form', async () => 
   expect((await readStoredRecords()).deskFiles.get(deskFileId!)?.name).toBe('Ben Okoro');
 });
 
+test.each([
+  ['ben okoro', 'Name (optional)', 'Ben Okoro'],
+  ['c-17', 'File code', 'C-17'],
+  ['555 0177', 'Phone (optional)', '555 0177'],
+])('prefills a new desk file from the query "%s"', async (query, label, expectedValue) => {
+  await openNewAppointment();
+  await pressButton(/^Desk file:/);
+  await typeText('Search desk files', query);
+
+  await pressButton('New desk file');
+
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedValue);
+});
+
 describe('plan', () => {
   const seedData = {
     deskFiles: [buildDeskFile({ id: 'ben', name: 'Ben Okoro' })],

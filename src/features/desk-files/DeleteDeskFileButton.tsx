@@ -1,19 +1,13 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import FileText from 'lucide-react-native/icons/file-text';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { sumBy } from 'remeda';
+import { mapValues, pickBy, sumBy, values } from 'remeda';
 
+import { RecordCounts } from '../../components/RecordCounts';
 import { deleteDeskFile } from '../../data/commands/deskFileCommands';
 import { useDatabase } from '../../data/hooks';
 import type { DeskFileLinks } from '../../data/queries/deskFileLinks';
 import type { DeskFile } from '../../domain/schemas/deskFile';
-import { CountRow } from '../../ui/CountRow';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { useFormatters } from '../../ui/FormattersContext';
-import { RowGroup } from '../../ui/RowGroup';
 
 interface DeleteDeskFileButtonProps {
   deskFile: DeskFile;
@@ -23,14 +17,11 @@ interface DeleteDeskFileButtonProps {
 export function DeleteDeskFileButton({ deskFile, links }: DeleteDeskFileButtonProps): ReactNode {
   const database = useDatabase();
   const { formatCount } = useFormatters();
-  const linkCounts = [
-    { label: 'Appointments', icon: CalendarDays, count: links.appointments.length },
-    { label: 'Plans', icon: ClipboardList, count: links.plans.length },
-    { label: 'Quotes', icon: FileText, count: links.quotes.length },
-    { label: 'Payments', icon: Banknote, count: links.payments.length },
-    { label: 'Follow-ups', icon: ListChecks, count: links.followUps.length },
-  ].filter(({ count }) => count > 0);
-  const linkedRecordCount = sumBy(linkCounts, ({ count }) => count);
+  const countByTable = pickBy(
+    mapValues(links, ({ length }) => length),
+    (count) => count > 0,
+  );
+  const linkedRecordCount = sumBy(values(links), ({ length }) => length);
 
   return (
     <DeleteButton
@@ -43,13 +34,7 @@ export function DeleteDeskFileButton({ deskFile, links }: DeleteDeskFileButtonPr
       }
       onDelete={() => deleteDeskFile(database, deskFile.id)}
     >
-      {linkedRecordCount > 0 && (
-        <RowGroup>
-          {linkCounts.map((linkCount) => (
-            <CountRow key={linkCount.label} {...linkCount} />
-          ))}
-        </RowGroup>
-      )}
+      {linkedRecordCount > 0 && <RecordCounts countByTable={countByTable} />}
     </DeleteButton>
   );
 }

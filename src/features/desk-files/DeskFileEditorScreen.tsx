@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { LastVisitRow } from './LastVisitRow';
-import { NextFollowUpField } from './NextFollowUpField';
 import { DeskFileIdentityFields } from '../../components/DeskFileIdentityFields';
 import { useDeskFileForm } from '../../components/useDeskFileForm';
 import { useRecord } from '../../data/hooks';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { addCalendarMonths, addDays, DAYS_PER_WEEK } from '../../domain/localDate';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import type { ScreenProps, StackNavigation } from '../../navigation/routes';
+import { DateChipsField } from '../../ui/form/DateChipsField';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { NotesField } from '../../ui/form/NotesField';
 import { TextField } from '../../ui/form/TextField';
@@ -22,6 +24,7 @@ export function DeskFileEditorScreen({ route }: ScreenProps<'DeskFileEditor'>): 
 
 function DeskFileForm({ deskFile }: { deskFile: DeskFile | undefined }): ReactNode {
   const navigation = useNavigation<StackNavigation>();
+  const today = useCurrentDate();
   const { deskFileId, form, saveFields } = useDeskFileForm(deskFile);
   const { control } = form;
 
@@ -36,7 +39,7 @@ function DeskFileForm({ deskFile }: { deskFile: DeskFile | undefined }): ReactNo
       onSave={saveFields}
       onSaved={deskFile ? undefined : openNewDeskFile}
     >
-      <DeskFileIdentityFields control={control} />
+      <DeskFileIdentityFields control={control} isNameFocused={!deskFile} />
       <TextField
         control={control}
         name="email"
@@ -46,7 +49,16 @@ function DeskFileForm({ deskFile }: { deskFile: DeskFile | undefined }): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <NextFollowUpField control={control} />
+      <DateChipsField
+        control={control}
+        name="nextFollowUp"
+        label="Next follow-up"
+        presets={[
+          { label: 'None', date: null },
+          { label: '1 week', date: addDays(today, DAYS_PER_WEEK) },
+          { label: '6 months', date: addCalendarMonths(today, 6) },
+        ]}
+      />
       <NotesField control={control} name="notes" label="Notes" />
       {deskFile && <LastVisitRow deskFileId={deskFile.id} />}
     </FormScreen>

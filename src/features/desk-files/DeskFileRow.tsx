@@ -6,6 +6,7 @@ import { useHasLoaded, useRecordsSelector } from '../../data/hooks';
 import { getLastVisit, getNextFollowUpDate } from '../../data/queries/deskFileQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
+import { formatInlineDate } from '../../domain/format/formatInlineDate';
 import { getDatePart } from '../../domain/localDate';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { joinDetails } from '../../domain/text';
@@ -25,11 +26,11 @@ export const DeskFileRow = memo(function DeskFileRow({
   onPress,
 }: DeskFileRowProps): ReactNode {
   const today = useCurrentDate();
-  const { formatShortDate } = useFormatters();
+  const formatters = useFormatters();
   const hasLoadedHistory = useHasLoaded('history');
   const lastVisit = useRecordsSelector((records) => getLastVisit(records, deskFile.id));
   const lastVisitText = lastVisit
-    ? `Last visit ${formatShortDate(getDatePart(lastVisit), today)}`
+    ? `Last visit ${formatInlineDate(getDatePart(lastVisit), today, formatters)}`
     : 'No visits yet';
 
   return (

@@ -16,7 +16,7 @@ import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { CardSegment } from '../../ui/CardSegment';
+import { CardList } from '../../ui/CardList';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { FloatingAddButton } from '../../ui/FloatingAddButton';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -27,7 +27,7 @@ import { TabHeader } from '../../ui/screen/TabHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { SearchField } from '../../ui/SearchField';
 import { SkeletonRows } from '../../ui/SkeletonRows';
-import { VirtualList } from '../../ui/VirtualList';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 export function DeskFilesScreen({ navigation }: ScreenProps<'DeskFiles'>): ReactNode {
   const { formatCount } = useFormatters();
@@ -65,6 +65,7 @@ export function DeskFilesScreen({ navigation }: ScreenProps<'DeskFiles'>): React
 function DeskFileList({ onOpenDeskFile }: { onOpenDeskFile: (id: string) => void }): ReactNode {
   const records = useRecords();
   const today = useCurrentDate();
+  const isNarrow = useIsNarrowLayout();
   const [typedQuery, setTypedQuery] = useState('');
   const [filter, setFilter] = useState<DeskFileFilter>('All');
   const listRef = useRef<FlashListRef<DeskFile>>(null);
@@ -88,22 +89,18 @@ function DeskFileList({ onOpenDeskFile }: { onOpenDeskFile: (id: string) => void
       <Toolbar>
         <SearchField
           accessibilityLabel="Search desk files"
-          placeholder="Code, name, phone, email or notes"
+          placeholder={isNarrow ? 'Name, code or phone' : 'Code, name, phone, email or notes'}
           value={typedQuery}
           onChangeText={setTypedQuery}
         />
         <ChoiceChips options={DESK_FILE_FILTERS} value={filter} onChange={setFilter} />
       </Toolbar>
-      <VirtualList
+      <CardList
         ref={listRef}
         data={deskFiles}
         scrollResetKey={`${filter}/${query}`}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === deskFiles.length - 1}>
-            <DeskFileRow deskFile={item} onPress={onOpenDeskFile} />
-          </CardSegment>
-        )}
+        renderRow={(deskFile) => <DeskFileRow deskFile={deskFile} onPress={onOpenDeskFile} />}
         ListEmptyComponent={
           isLoading ? (
             <SkeletonRows rowCount={6} />

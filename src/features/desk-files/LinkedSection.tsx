@@ -1,60 +1,62 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Card } from '../../ui/Card';
+import { LINK_ROUTES } from './linkRoutes';
+import { RECORD_KINDS } from '../../components/recordKinds';
+import type { DeskFileLinks } from '../../data/queries/deskFileLinks';
+import type { StackNavigation } from '../../navigation/routes';
 import { useFormatters } from '../../ui/FormattersContext';
+import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 
 const MAX_PREVIEW_ROW_COUNT = 3;
 
-export function takePreviewRows<Item>(items: readonly Item[]): Item[] {
-  return items.slice(0, MAX_PREVIEW_ROW_COUNT);
+interface LinkedSectionProps<Item> {
+  tableName: keyof DeskFileLinks;
+  deskFileId: string;
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
 }
 
-interface LinkedSectionProps {
-  title: string;
-  /** A lowercase singular noun. */
-  recordKind: string;
-  recordCount: number;
-  children: ReactNode;
-  onAdd: () => void;
-  /** Offered when `recordCount` exceeds MAX_PREVIEW_ROW_COUNT. */
-  onSeeAll?: () => void;
-}
-
-export function LinkedSection({
-  title,
-  recordKind,
-  recordCount,
-  children,
-  onAdd,
-  onSeeAll,
-}: LinkedSectionProps): ReactNode {
+/** Shows the first items, or all of them if the table has no `listRoute`. */
+export function LinkedSection<Item>({
+  tableName,
+  deskFileId,
+  items,
+  renderItem,
+}: LinkedSectionProps<Item>): ReactNode {
+  const { push } = useNavigation<StackNavigation>();
   const { formatNumber } = useFormatters();
+  const { title, noun } = RECORD_KINDS[tableName];
+  const { editorRoute, listRoute } = LINK_ROUTES[tableName];
+  if (items.length === 0) return null;
+
   return (
     <Section
       title={title}
-      detail={recordCount > 0 ? formatNumber(recordCount) : undefined}
+      detail={formatNumber(items.length)}
       trailing={
         <>
-          {onSeeAll && recordCount > MAX_PREVIEW_ROW_COUNT && (
+          {listRoute && items.length > MAX_PREVIEW_ROW_COUNT && (
             <TextButton
               label="See all"
-              accessibilityLabel={`See all ${recordKind}s`}
-              onPress={onSeeAll}
+              accessibilityLabel={`See all ${noun}s`}
+              onPress={() => push(listRoute, { deskFileId })}
             />
           )}
-          <TextButton label="Add" accessibilityLabel={`Add ${recordKind}`} onPress={onAdd} />
+          <TextButton
+            label="Add"
+            accessibilityLabel={`Add ${noun}`}
+            onPress={() => push(editorRoute, { deskFileId })}
+          />
         </>
       }
     >
-      {recordCount > 0 ? (
-        children
+      {listRoute ? (
+        <RowGroup>{items.slice(0, MAX_PREVIEW_ROW_COUNT).map(renderItem)}</RowGroup>
       ) : (
-        <Card>
-          <Text variant="secondary" color="textMuted">{`No ${recordKind}s on this file`}</Text>
-        </Card>
+        items.map(renderItem)
       )}
     </Section>
   );
