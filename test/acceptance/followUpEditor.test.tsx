@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDeskFile, buildFollowUp, TODAY, type SeedData } from '../support/builders';
+import { buildDeskFile, buildFollowUp, NOW, TODAY, type SeedData } from '../support/builders';
 import {
   confirmPickerValue,
   openMoreItem,
   pressButton,
+  pressControl,
   selectOption,
   typeText,
 } from '../support/interactions';
@@ -95,6 +96,19 @@ test('keeps an edited follow-up done, and clears isSample', async () => {
   await pressButton('Save');
 
   expect(await readFollowUps()).toEqual([{ ...followUp, note: 'Left a message', isSample: false }]);
+});
+
+test.each([
+  [false, { done: true, doneAt: `${NOW}:00` }],
+  [true, { done: false, doneAt: null }],
+])('the Done switch changes done from %s to %j', async (done, expected) => {
+  const followUp = buildFollowUp({ done });
+  const { readFollowUps } = await openEditor(followUp.title, { followUps: [followUp] });
+  await pressControl('switch', 'Done');
+
+  await pressButton('Save');
+
+  expect(await readFollowUps()).toMatchObject([expected]);
 });
 
 test('deletes the follow-up after a confirmation', async () => {

@@ -4,15 +4,15 @@ import { putRecord, removeRecord } from '../changes';
 import { requireRecord } from '../records/Records';
 import type { Database } from '../storage/database';
 
-/** Creates an open follow-up, or updates one without changing `done`. */
+/** Creates or updates a follow-up. One that stays done keeps its `doneAt`. */
 export function saveFollowUp(
   database: Database,
   id: string,
   fields: FollowUpFields,
 ): Promise<void> {
-  return database.commitChanges((records) => {
-    const base = records.followUps.get(id) ?? { id, done: false, doneAt: null };
-    return [putRecord('followUps', { ...base, ...fields, isSample: false })];
+  return database.commitChanges((records, { now }) => {
+    const doneAt = fields.done ? (records.followUps.get(id)?.doneAt ?? now) : null;
+    return [putRecord('followUps', { ...fields, id, doneAt, isSample: false })];
   });
 }
 

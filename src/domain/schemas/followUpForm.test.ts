@@ -2,7 +2,13 @@ import * as v from 'valibot';
 
 import { followUpFormSchema } from './followUpForm';
 
-const VALID_VALUES = { title: 'Call back', dueDate: '2027-01-12', deskFileId: null, note: '' };
+const VALID_VALUES = {
+  title: 'Call back',
+  dueDate: '2027-01-12',
+  deskFileId: null,
+  note: '',
+  done: false,
+};
 
 test.each([
   ['title', 0, false],

@@ -8,6 +8,7 @@ export const followUpFormSchema = v.object({
   dueDate: dateSchema,
   deskFileId: linkSchema,
   note: notesInputSchema,
+  done: v.boolean(),
 });
 
 export type FollowUpFields = v.InferOutput<typeof followUpFormSchema>;

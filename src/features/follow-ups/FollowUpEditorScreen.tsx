@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 
-import { DueDateField } from './DueDateField';
 import { DeskFileField } from '../../components/DeskFileField';
 import { deleteFollowUp, saveFollowUp } from '../../data/commands/followUpCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { useRecordId } from '../../device/useRecordId';
+import { addDays, DAYS_PER_WEEK } from '../../domain/localDate';
 import type { FollowUp } from '../../domain/schemas/followUp';
 import { followUpFormSchema } from '../../domain/schemas/followUpForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeleteButton } from '../../ui/DeleteButton';
+import { DateChipsField } from '../../ui/form/DateChipsField';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { NotesField } from '../../ui/form/NotesField';
+import { SwitchField } from '../../ui/form/SwitchField';
 import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/useAppForm';
+import { RowGroup } from '../../ui/RowGroup';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 
 export function FollowUpEditorScreen({ route }: ScreenProps<'FollowUpEditor'>): ReactNode {
@@ -37,6 +40,7 @@ function FollowUpForm({ followUp, defaultDeskFileId }: FollowUpFormProps): React
     dueDate: followUp?.dueDate ?? today,
     deskFileId: followUp ? followUp.deskFileId : defaultDeskFileId,
     note: followUp?.note ?? '',
+    done: followUp?.done ?? false,
   });
   const { control } = form;
 
@@ -55,9 +59,23 @@ function FollowUpForm({ followUp, defaultDeskFileId }: FollowUpFormProps): React
         returnKeyType="done"
         autoFocus={!followUp}
       />
-      <DueDateField control={control} />
+      <DateChipsField
+        control={control}
+        name="dueDate"
+        label="Due date"
+        presets={[
+          { label: 'Today', date: today },
+          { label: 'Tomorrow', date: addDays(today, 1) },
+          { label: '1 week', date: addDays(today, DAYS_PER_WEEK) },
+        ]}
+      />
       <DeskFileField control={control} name="deskFileId" />
       <NotesField control={control} name="note" label="Note" />
+      {followUp && (
+        <RowGroup>
+          <SwitchField control={control} name="done" label="Done" />
+        </RowGroup>
+      )}
       {followUp && (
         <DeleteButton
           recordKind="follow-up"
