@@ -7,7 +7,7 @@ import { NoFreeTimesCard } from './NoFreeTimesCard';
 import { WeekNavigationBar } from './WeekNavigationBar';
 import { WeekStrip } from './WeekStrip';
 import { useRecords } from '../data/hooks';
-import { listFreeTimes } from '../data/queries/freeTimeQueries';
+import { findFirstFreeTime, listFreeTimes } from '../data/queries/freeTimeQueries';
 import { useCurrentTime } from '../device/CurrentTimeProvider';
 import { getSearchStartDate, type FreeTimeCriteria } from '../domain/findFreeTimes';
 import { formatDuration } from '../domain/format/timeFormatters';
@@ -34,7 +34,7 @@ interface FreeTimeSheetProps {
   criteria: FreeTimeCriteria;
   /** The start that the choice replaces. The sheet does not offer it. */
   currentStart: LocalDateTime;
-  /** Default: the date of `currentStart`. A past date opens the sheet on today. */
+  /** The sheet opens on the first day with a free time from this date, or from `currentStart`. */
   initialDate?: LocalDate;
   /** The owner unmounts the sheet when it has accepted the slot. */
   onSelect: (slot: TimeSlot) => void;
@@ -51,7 +51,11 @@ export function FreeTimeSheet({
 }: FreeTimeSheetProps): ReactNode {
   const records = useRecords();
   const now = useCurrentTime();
-  const [date, setDate] = useState(getSearchStartDate(initialDate, now));
+  const [date, setDate] = useState(() => {
+    const startDate = getSearchStartDate(initialDate, now);
+    const freeTime = findFirstFreeTime(records, { ...criteria, startDate, now });
+    return freeTime ? getDatePart(freeTime.start) : startDate;
+  });
   const [isEnteringTime, setIsEnteringTime] = useState(false);
   // The grid never shrinks, so that changing the day does not move the week strip.
   const [gridHeight, setGridHeight] = useState(estimateGridHeight(criteria.durationMinutes));

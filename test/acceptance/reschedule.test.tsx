@@ -70,6 +70,12 @@ test('opens on today for a visit that wants an earlier time', async () => {
   expect(screen.getByRole('radio', { name: /Tuesday, January 12/ })).toBeChecked();
 });
 
+test('opens on the next day with a free time if today has none', async () => {
+  await openRescheduleSheet({ start: '2027-01-05T10:00' }, { settings: { closedDates: [TODAY] } });
+
+  expect(screen.getByRole('radio', { name: /Wednesday, January 13/ })).toBeChecked();
+});
+
 test('leads from a closed day to the next day with a free time', async () => {
   await openRescheduleSheet();
   await selectOption(/^Saturday, January 16/);
