@@ -8,11 +8,11 @@ import { useDatabase, useHasLoaded, useRecords } from '../data/hooks';
 import { getCheckOut } from '../data/queries/checkOutQueries';
 import { useCurrentDate } from '../device/CurrentTimeProvider';
 import { useRecordId } from '../device/useRecordId';
+import type { AppointmentPrefill } from '../domain/AppointmentPrefill';
 import {
   getCheckOutDefaults,
-  getNextVisitParams,
+  buildNextVisitPrefill,
   type CheckOut,
-  type NextVisitParams,
   type PlanVisit,
 } from '../domain/checkOut';
 import { getDeskFileTitle } from '../domain/deskFileLabels';
@@ -27,7 +27,7 @@ import { useRunCommand } from '../ui/useRunCommand';
 
 interface CheckOutCallbacks {
   /** Called after the commit, and before `onClose`. */
-  onBookNextVisit: (editorParams: NextVisitParams) => void;
+  onBookNextVisit: (prefill: AppointmentPrefill) => void;
   onClose: () => void;
 }
 
@@ -85,7 +85,7 @@ function CheckOutForm({
       },
     });
     if (fields.isBookingNextVisit)
-      onBookNextVisit(getNextVisitParams(checkOut, fields.recallDate, today));
+      onBookNextVisit(buildNextVisitPrefill(checkOut, fields.recallDate, today));
   }
 
   return (

@@ -34,11 +34,16 @@ export function getContactRecord(call: Call): Appointment | DeskFile {
   return isAppointmentCall(call) ? call.appointment : call.deskFile;
 }
 
+function getFirstListedDate(call: DeskFileCall): LocalDate {
+  if (call.reason === 'Recall') return call.recallDate;
+  // A visit that is cancelled in advance is listed from its cancellation.
+  const { start, updatedAt } = call.appointment;
+  return getDatePart(updatedAt < start ? updatedAt : start);
+}
+
 /** Ignores a desk file's attempt that is older than the reason for `call`. */
 export function getLastContactAttempt(call: Call): LocalTimestamp | null {
   const attemptAt = getContactRecord(call).lastContactAttemptAt;
   if (attemptAt === null || isAppointmentCall(call)) return attemptAt;
-  const listedSince =
-    call.reason === 'Recall' ? call.recallDate : getDatePart(call.appointment.start);
-  return attemptAt >= listedSince ? attemptAt : null;
+  return attemptAt >= getFirstListedDate(call) ? attemptAt : null;
 }

@@ -14,7 +14,11 @@ describe.each([
   [`${TODAY}T09:12:30`, 'No answer at 9:12 AM'],
 ])('the contact attempt %s', (lastContactAttemptAt, expectedText) => {
   const deskFile = buildDeskFile({ lastContactAttemptAt });
-  const appointment = buildAppointment({ start: '2027-01-08T10:00', status: 'Cancelled' });
+  const appointment = buildAppointment({
+    start: '2027-01-08T10:00',
+    status: 'Cancelled',
+    updatedAt: '2027-01-08T08:00:00',
+  });
 
   test.each<Call>([
     { reason: 'Recall', deskFile, recallDate: '2027-01-08' },

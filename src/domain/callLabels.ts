@@ -16,7 +16,7 @@ export function getCallSubject(call: Call): string | null {
   return call.deskFile ? call.appointment.title : getDeskFileTitle(undefined);
 }
 
-/** `8:30 AM`, `Due Jan 8`, `No Show Jan 6`, `Jan 26, 9:00 AM` */
+/** `8:30 AM`, `Due Jan 8`, `No Show Jan 6`, `Cancelled for Feb 1`, `Jan 26, 9:00 AM` */
 export function formatCallTime(call: Call, today: LocalDate, formatters: Formatters): string {
   if (call.reason === 'Recall')
     return `Due ${formatInlineDate(call.recallDate, today, formatters)}`;
@@ -25,8 +25,10 @@ export function formatCallTime(call: Call, today: LocalDate, formatters: Formatt
   switch (call.reason) {
     case 'Confirm':
       return formatters.formatTime(getTimePart(start));
-    case 'Rebook':
-      return `${status} ${formatInlineDate(getDatePart(start), today, formatters)}`;
+    case 'Rebook': {
+      const dateText = formatInlineDate(getDatePart(start), today, formatters);
+      return getDatePart(start) > today ? `${status} for ${dateText}` : `${status} ${dateText}`;
+    }
     case 'Wants earlier':
       return formatters.formatRelativeDateTime(start, today);
   }

@@ -1,6 +1,6 @@
 import {
   getCheckOutDefaults,
-  getNextVisitParams,
+  buildNextVisitPrefill,
   listSuggestedAmounts,
   type CheckOut,
 } from './checkOut';
@@ -89,9 +89,9 @@ test.each([
   expect(suggestions.map(({ amount }) => amount)).toEqual(expected);
 });
 
-describe('getNextVisitParams', () => {
+describe('buildNextVisitPrefill', () => {
   test('repeats the visit a week later', () => {
-    expect(getNextVisitParams(checkOut, null, TODAY)).toEqual({
+    expect(buildNextVisitPrefill(checkOut, null, TODAY)).toEqual({
       deskFileId: 'file',
       serviceId: 'service',
       title: 'Cleaning',
@@ -101,11 +101,11 @@ describe('getNextVisitParams', () => {
   });
 
   test('starts at the recall date', () => {
-    expect(getNextVisitParams(checkOut, '2027-07-12', TODAY).date).toBe('2027-07-12');
+    expect(buildNextVisitPrefill(checkOut, '2027-07-12', TODAY).date).toBe('2027-07-12');
   });
 
   test('continues a plan a week later, whatever the recall date', () => {
-    expect(getNextVisitParams({ ...checkOut, planVisit }, '2027-07-12', TODAY)).toEqual({
+    expect(buildNextVisitPrefill({ ...checkOut, planVisit }, '2027-07-12', TODAY)).toEqual({
       deskFileId: 'file',
       planId: 'plan',
       title: 'Crown',
@@ -117,6 +117,6 @@ describe('getNextVisitParams', () => {
   test('omits an inactive service', () => {
     const service = buildService({ active: false });
 
-    expect(getNextVisitParams({ ...checkOut, service }, null, TODAY).serviceId).toBeUndefined();
+    expect(buildNextVisitPrefill({ ...checkOut, service }, null, TODAY).serviceId).toBeUndefined();
   });
 });

@@ -2,7 +2,8 @@ import Big from 'big.js';
 import { uniqueBy } from 'remeda';
 import * as v from 'valibot';
 
-import { addDays, DAYS_PER_WEEK, type LocalDate } from './localDate';
+import type { AppointmentPrefill } from './AppointmentPrefill';
+import { addDays, DAYS_PER_WEEK, getDatePart, type LocalDate } from './localDate';
 import { isGreaterAmount, toMoney, type Money } from './money';
 import type { Appointment } from './schemas/appointment';
 import type { CheckOutFormValues } from './schemas/checkOutForm';
@@ -41,22 +42,12 @@ export interface CheckOut {
   nextAppointment: Appointment | undefined;
 }
 
-/** The route parameters of the appointment editor. */
-export interface NextVisitParams {
-  deskFileId?: string;
-  planId?: string;
-  serviceId?: string;
-  title: string;
-  durationMinutes: number;
-  date: LocalDate;
-}
-
 interface SuggestedAmount {
   label: string;
   amount: Money;
 }
 
-/** The defaults complete the visit and store nothing else. */
+/** The defaults record no payment, set no recall and leave the plan's status unchanged. */
 export function getCheckOutDefaults({ planVisit, payableQuotes }: CheckOut): CheckOutFormValues {
   // A quote has no link to a plan, but one that was created from a plan has its title.
   const planQuote = payableQuotes.find(({ title }) => title === planVisit?.plan.title);
@@ -110,24 +101,34 @@ export function listSuggestedAmounts(
 }
 
 /** Continues a plan that has visits to book. Otherwise repeats the visit, from `recallDate` if set. */
-export function getNextVisitParams(
+export function buildNextVisitPrefill(
   { appointment, deskFile, service, planVisit }: CheckOut,
   recallDate: LocalDate | null,
   today: LocalDate,
-): NextVisitParams {
-  const sharedParams = {
+): AppointmentPrefill & { date: LocalDate } {
+  const sharedFields = {
     deskFileId: deskFile?.id,
     durationMinutes: getDurationMinutes(appointment),
   };
   const nextWeekDate = addDays(today, DAYS_PER_WEEK);
   if (planVisit && planVisit.toBookCount > 0) {
     const { id: planId, title } = planVisit.plan;
-    return { ...sharedParams, planId, title, date: nextWeekDate };
+    return { ...sharedFields, planId, title, date: nextWeekDate };
   }
   return {
-    ...sharedParams,
+    ...sharedFields,
     serviceId: service?.active ? service.id : undefined,
     title: appointment.title,
     date: recallDate ?? nextWeekDate,
   };
+}
+
+/** Without a `newDate`, keeps `storedDate` only if it is after the day of `visit`. */
+export function getRecallDateAfterVisit(
+  visit: Appointment,
+  storedDate: LocalDate | null,
+  newDate: LocalDate | null,
+): LocalDate | null {
+  const isStillPending = storedDate !== null && storedDate > getDatePart(visit.start);
+  return newDate ?? (isStillPending ? storedDate : null);
 }

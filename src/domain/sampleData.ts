@@ -1,5 +1,6 @@
 import { mapValues, values } from 'remeda';
 
+import { createAppointment } from './createAppointment';
 import {
   addDays,
   addMinutes,
@@ -24,15 +25,6 @@ import type { LineItem } from './schemas/lineItem';
 import { DEFAULT_SETTINGS } from './schemas/settings';
 import type { RecordLists } from './schemas/tables';
 
-const STATUS_HISTORIES: Record<AppointmentStatus, AppointmentStatus[]> = {
-  Scheduled: [],
-  Confirmed: ['Scheduled'],
-  'Checked In': ['Scheduled', 'Confirmed'],
-  Completed: ['Scheduled', 'Confirmed', 'Checked In'],
-  Cancelled: ['Scheduled'],
-  'No Show': ['Scheduled'],
-};
-
 /** Counts only the days that are open by default. An offset of 0 returns `date`, open or not. */
 function addOpenDays(date: LocalDate, openDayOffset: number): LocalDate {
   let result = date;
@@ -52,7 +44,7 @@ function getStatusAt(now: LocalTimestamp, start: string, end: string): Appointme
 /** Returns the records of a first launch, dated relative to `now`. It has no payments. */
 export function buildSampleData(now: LocalTimestamp, createId: () => string): RecordLists {
   const today = getDatePart(now);
-  const common = { notes: '', isSample: true, createdAt: now, updatedAt: now };
+  const commonFields = { notes: '', isSample: true, createdAt: now, updatedAt: now };
 
   const services = mapValues(SAMPLE_SERVICES, ({ feeMin, feeMax, ...service }) => ({
     ...service,
@@ -64,7 +56,7 @@ export function buildSampleData(now: LocalTimestamp, createId: () => string): Re
   }));
 
   const deskFiles = mapValues(SAMPLE_DESK_FILES, ({ name, notes, recallDayOffset }, digits) => ({
-    ...common,
+    ...commonFields,
     id: createId(),
     fileCode: `Desk File ${digits}`,
     name,
@@ -85,17 +77,21 @@ export function buildSampleData(now: LocalTimestamp, createId: () => string): Re
   }
 
   const planGroups = mapValues(SAMPLE_PLANS, (sample) => {
-    const shared = { ...common, title: sample.title, deskFileId: deskFiles[sample.deskFileKey].id };
+    const sharedFields = {
+      ...commonFields,
+      title: sample.title,
+      deskFileId: deskFiles[sample.deskFileKey].id,
+    };
     const lines = buildLines(sample.serviceKeys);
     const plan = {
-      ...shared,
+      ...sharedFields,
       id: createId(),
       plannedVisits: sample.plannedVisits,
       status: 'Active' as const,
       estimatedFee: calculateTotal(lines),
       feeOverridden: false,
     };
-    const quote = { ...shared, id: createId(), status: sample.quoteStatus };
+    const quote = { ...sharedFields, id: createId(), status: sample.quoteStatus };
     return {
       plan,
       quote,
@@ -109,23 +105,18 @@ export function buildSampleData(now: LocalTimestamp, createId: () => string): Re
     const service = services[serviceKey];
     const start = joinDateTime(addOpenDays(today, openDayOffset), time);
     const end = addMinutes(start, service.durationMin);
-    const status = options.status ?? getStatusAt(now, start, end);
-    return {
-      ...common,
-      id: createId(),
+    const fields = {
       title: service.name,
       deskFileId: deskFiles[deskFileKey].id,
       serviceId: service.id,
       serviceLabel: service.name,
       planId: options.planKey ? planGroups[options.planKey].plan.id : null,
-      chairId: null,
       start,
       end,
-      status,
-      statusHistory: STATUS_HISTORIES[status],
+      status: options.status ?? getStatusAt(now, start, end),
       isWaitlisted: options.isWaitlisted ?? false,
-      lastContactAttemptAt: null,
     };
+    return { ...createAppointment(createId(), fields, now), isSample: true };
   }
 
   return {

@@ -137,3 +137,22 @@ test('clears isSample when a sample appointment is saved', async () => {
 
   expect(await readAppointment()).toMatchObject({ isSample: false });
 });
+
+test.each(['Visit title', 'Desk notes'])(
+  're-renders only %s on a keystroke in it',
+  async (label) => {
+    const listTextProps = () => screen.getAllByText(/./).map(({ props }) => props);
+    await openNewAppointment();
+    await typeText(label, 'a');
+    // A render creates a new props object.
+    const initialProps = new Set(listTextProps());
+
+    await typeText(label, 'ab');
+
+    expect(
+      listTextProps()
+        .filter((props) => !initialProps.has(props))
+        .map(({ children }) => children),
+    ).toEqual([label]);
+  },
+);

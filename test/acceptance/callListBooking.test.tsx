@@ -93,6 +93,27 @@ test('Rebook books the title and the duration of the missed visit again', async 
   expect(screen.getByText('No one to rebook')).toBeOnTheScreen();
 });
 
+describe('a cancelled future visit', () => {
+  const appointments = [
+    buildAppointment({ deskFileId: 'ana', start: '2027-02-01T09:00', status: 'Cancelled' }),
+  ];
+
+  test('is listed under Rebook before its date', async () => {
+    await openCallList({ appointments });
+
+    expect(screen.getByText('Cancelled for Feb 1 · Cleaning')).toBeOnTheScreen();
+  });
+
+  test('shows No answer before its date', async () => {
+    await openCallList({ appointments });
+    await pressButton('Ana Silva');
+
+    await pressButton('No answer');
+
+    expect(screen.getByText('No answer at 9:41 AM')).toBeOnTheScreen();
+  });
+});
+
 describe('Wants earlier', () => {
   const visit = buildAppointment({
     deskFileId: 'ana',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDeskFile, buildPlan, NOW } from '../support/builders';
+import { buildDeskFile, buildPlan, NOW, TODAY } from '../support/builders';
 import { buildCheckedInVisit, openCheckOut } from '../support/checkOutFixtures';
 import {
   confirmPickerValue,
@@ -29,13 +29,25 @@ function openPlanCheckOut(plannedVisits: number) {
 }
 
 describe('the recall', () => {
-  test('keeps its stored date unless it is checked', async () => {
-    const deskFiles = [buildDeskFile({ id: 'file', nextFollowUp: '2027-03-01' })];
-    const app = await openCheckOut({ deskFiles });
+  test.each([
+    ['2027-01-13', '2027-01-13'],
+    [TODAY, null],
+  ])('changes from %s to %s while it is unchecked', async (nextFollowUp, expectedDate) => {
+    const app = await openCheckOut({ deskFiles: [buildDeskFile({ id: 'file', nextFollowUp })] });
 
     await pressButton('Complete visit');
 
-    expect(await readRecallDate(app)).toBe('2027-03-01');
+    expect(await readRecallDate(app)).toBe(expectedDate);
+  });
+
+  test('is due again after Undo', async () => {
+    const deskFiles = [buildDeskFile({ id: 'file', nextFollowUp: TODAY })];
+    const app = await openCheckOut({ deskFiles });
+    await pressButton('Complete visit');
+
+    await pressButton('Undo');
+
+    expect(await readRecallDate(app)).toBe(TODAY);
   });
 
   test.each([

@@ -105,17 +105,29 @@ test('stores one payment on a double tap', async () => {
   expect(await readPayments()).toHaveLength(1);
 });
 
-test('stores one payment on a retry after a failed write', async () => {
-  const { driver, readPayments } = await openCheckOut();
-  await typeText('Payment received (optional)', '95');
-  driver.isDiskFull = true;
-  await pressButton('Complete visit');
-  expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save — try again");
-  driver.isDiskFull = false;
+describe('on a full disk', () => {
+  async function failToSave() {
+    const app = await openCheckOut();
+    await typeText('Payment received (optional)', '95');
+    app.driver.isDiskFull = true;
+    await pressButton('Complete visit');
+    return app;
+  }
 
-  await pressButton('Complete visit');
+  test('shows the save error', async () => {
+    await failToSave();
 
-  expect(await readPayments()).toMatchObject([{ amount: '95.00' }]);
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save — try again");
+  });
+
+  test('stores one payment on a retry', async () => {
+    const { driver, readPayments } = await failToSave();
+    driver.isDiskFull = false;
+
+    await pressButton('Complete visit');
+
+    expect(await readPayments()).toMatchObject([{ amount: '95.00' }]);
+  });
 });
 
 test('Undo reopens the visit and removes its payment', async () => {

@@ -7,7 +7,7 @@ import type { CheckOutFieldProps } from './CheckOutFieldProps';
 import { NextStepRow } from './NextStepRow';
 import { RecallDateChips, RecallField } from './RecallField';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { getNextVisitParams } from '../../domain/checkOut';
+import { buildNextVisitPrefill } from '../../domain/checkOut';
 import { getDatePart } from '../../domain/localDate';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -54,7 +54,7 @@ function BookNextVisitField({ form: { control }, checkOut }: CheckOutFieldProps)
       return `${formatCount(planVisit.toBookCount, 'plan visit')} still to book`;
     if (nextAppointment)
       return `Already has one on ${formatShortDate(getDatePart(nextAppointment.start), today)}`;
-    const { date } = getNextVisitParams(checkOut, recallDate, today);
+    const { date } = buildNextVisitPrefill(checkOut, recallDate, today);
     return `Free times from ${formatShortDate(date, today)}`;
   }
 

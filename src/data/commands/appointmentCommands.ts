@@ -1,6 +1,7 @@
 import { updateAppointment } from './updateAppointment';
 import { applyAppointmentEdit } from '../../domain/appointmentEdit';
 import { createAppointment } from '../../domain/createAppointment';
+import type { Appointment } from '../../domain/schemas/appointment';
 import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
 import { putRecord, removeRecord } from '../changes';
 import type { Database } from '../storage/database';
@@ -27,6 +28,14 @@ export function editAppointment(
   return updateAppointment(database, id, (appointment) =>
     applyAppointmentEdit(appointment, values),
   );
+}
+
+export function setAppointmentFields(
+  database: Database,
+  id: string,
+  fields: Partial<Pick<Appointment, 'isWaitlisted' | 'lastContactAttemptAt'>>,
+): Promise<void> {
+  return updateAppointment(database, id, (appointment) => ({ ...appointment, ...fields }));
 }
 
 export function deleteAppointment(database: Database, id: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { applyStatusMove, revertStatusMove } from '../../domain/appointmentStatus';
-import type { CheckOut } from '../../domain/checkOut';
-import { getDatePart } from '../../domain/localDate';
+import { getRecallDateAfterVisit, type CheckOut } from '../../domain/checkOut';
+import { getDatePart, type LocalDate, type LocalTimestamp } from '../../domain/localDate';
 import type { CheckOutFields } from '../../domain/schemas/checkOutForm';
+import type { DeskFile } from '../../domain/schemas/deskFile';
 import { putRecord, removeRecord, type Change } from '../changes';
 import { findRecord, requireRecord } from '../records/Records';
 import type { Database } from '../storage/database';
@@ -16,6 +17,15 @@ export interface CheckOutRequest {
 
 // A request refers only to records that have loaded, so its commit need not wait for the others.
 const COMMIT_OPTIONS = { requiredStage: 'schedule' } as const;
+
+function buildRecallChanges(
+  deskFile: DeskFile,
+  nextFollowUp: LocalDate | null,
+  now: LocalTimestamp,
+): Change[] {
+  if (nextFollowUp === deskFile.nextFollowUp) return [];
+  return [putRecord('deskFiles', { ...deskFile, nextFollowUp, updatedAt: now })];
+}
 
 /** Completes a Checked In visit, with its payment, recall date and plan status, in one commit. */
 export function checkOutAppointment(
@@ -39,10 +49,9 @@ export function checkOutAppointment(
       const payment = { id: paymentId, amount, method, quoteId, deskFileId, note: '' };
       changes.push(putRecord('payments', { ...payment, date: getDatePart(now), createdAt: now }));
     }
-    if (deskFile && recallDate !== null) {
-      changes.push(
-        putRecord('deskFiles', { ...deskFile, nextFollowUp: recallDate, updatedAt: now }),
-      );
+    if (deskFile) {
+      const date = getRecallDateAfterVisit(appointment, deskFile.nextFollowUp, recallDate);
+      changes.push(...buildRecallChanges(deskFile, date, now));
     }
     if (plan && isCompletingPlan) {
       changes.push(putRecord('plans', { ...plan, status: 'Completed', updatedAt: now }));
@@ -66,10 +75,9 @@ export function undoCheckOut(
       changes.push(putRecord('appointments', { ...revertStatusMove(appointment), updatedAt: now }));
     }
     if (fields.amount !== null) changes.push(removeRecord('payments', paymentId));
-    if (previousDeskFile && fields.recallDate !== null) {
-      const { id, nextFollowUp } = previousDeskFile;
-      const deskFile = requireRecord(records, 'deskFiles', id);
-      changes.push(putRecord('deskFiles', { ...deskFile, nextFollowUp, updatedAt: now }));
+    if (previousDeskFile) {
+      const deskFile = requireRecord(records, 'deskFiles', previousDeskFile.id);
+      changes.push(...buildRecallChanges(deskFile, previousDeskFile.nextFollowUp, now));
     }
     if (planVisit && fields.isCompletingPlan) {
       const { id, status } = planVisit.plan;

@@ -1,7 +1,8 @@
 import { FieldError } from '../../domain/FieldError';
-import type { DeskFileFields } from '../../domain/schemas/deskFile';
+import type { DeskFile, DeskFileFields } from '../../domain/schemas/deskFile';
 import { putRecord, removeRecord } from '../changes';
 import { getFileCodeConflictMessage } from '../queries/deskFileQueries';
+import { requireRecord } from '../records/Records';
 import type { Database } from '../storage/database';
 
 /** Creates or updates a desk file. Rejects with a FieldError if another file has its code. */
@@ -17,6 +18,21 @@ export function saveDeskFile(
 
       const base = records.deskFiles.get(id) ?? { id, lastContactAttemptAt: null, createdAt: now };
       return [putRecord('deskFiles', { ...base, ...fields, isSample: false, updatedAt: now })];
+    },
+    { requiredStage: 'deskFiles' },
+  );
+}
+
+/** Unlike `saveDeskFile`, keeps `isSample`. */
+export function setDeskFileFields(
+  database: Database,
+  id: string,
+  fields: Partial<Pick<DeskFile, 'nextFollowUp' | 'lastContactAttemptAt'>>,
+): Promise<void> {
+  return database.commitChanges(
+    (records, { now }) => {
+      const deskFile = requireRecord(records, 'deskFiles', id);
+      return [putRecord('deskFiles', { ...deskFile, ...fields, updatedAt: now })];
     },
     { requiredStage: 'deskFiles' },
   );

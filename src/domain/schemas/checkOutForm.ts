@@ -11,7 +11,7 @@ export interface CheckOutFields {
   amount: Money | null;
   method: PaymentMethod;
   quoteId: string | null;
-  /** Null leaves the desk file's recall date unchanged. */
+  /** Null sets no new recall date. */
   recallDate: LocalDate | null;
   isBookingNextVisit: boolean;
   isCompletingPlan: boolean;

@@ -12,16 +12,14 @@ import { useAppointmentStatusChange } from '../../components/useAppointmentStatu
 import { useOverlapWarning } from '../../components/useOverlapWarning';
 import { deleteAppointment } from '../../data/commands/appointmentCommands';
 import { useDatabase, useRecords } from '../../data/hooks';
-import {
-  buildRebookingPrefill,
-  type AppointmentPrefill,
-} from '../../data/queries/appointmentFormQueries';
 import { listChairs } from '../../data/queries/chairQueries';
 import { listWaitlistOffers } from '../../data/queries/waitlistQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
+import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
 import { isOpenStatus } from '../../domain/appointmentStatus';
 import { getChairLabel } from '../../domain/chairs';
 import { getDatePart } from '../../domain/localDate';
+import { buildRebookingPrefill } from '../../domain/rebooking';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import { joinDetails } from '../../domain/text';
 import { formatVisitTimeRange } from '../../domain/visitTimeLabels';
@@ -52,7 +50,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
     getChairLabel(listChairs(records), appointment.chairId),
   );
   const closeSheet = (): void => setOpenSheet(null);
-  const openEditor = (prefill?: AppointmentPrefill): void => navigate('AppointmentEditor', prefill);
+  const openEditor = (prefill: AppointmentPrefill): void => navigate('AppointmentEditor', prefill);
 
   async function moveToStatus(target: AppointmentStatus): Promise<void> {
     if (target === 'Completed') return setOpenSheet('checkOut');

@@ -4,13 +4,11 @@ import { pick } from 'remeda';
 import { setFormValues, type AppointmentForm } from './appointmentForm';
 import { useTimeSelection, type TimeSelection } from './useTimeSelection';
 import { useDatabase } from '../../data/hooks';
-import {
-  buildNewAppointmentValues,
-  type AppointmentPrefill,
-} from '../../data/queries/appointmentFormQueries';
+import { buildNewAppointmentValues } from '../../data/queries/appointmentFormQueries';
 import { findRecord } from '../../data/records/Records';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { canLinkPlan } from '../../domain/appointmentEdit';
+import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
 import { addMinutes } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
 import {

@@ -2,10 +2,10 @@ import { useRef, useState } from 'react';
 
 import { setFormValues, type AppointmentForm } from './appointmentForm';
 import { useDatabase } from '../../data/hooks';
-import type { AppointmentPrefill } from '../../data/queries/appointmentFormQueries';
 import { findFirstFreeTime } from '../../data/queries/freeTimeQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { getValidDurationMinutes } from '../../domain/appointmentEdit';
+import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
 import { getSearchStartDate } from '../../domain/findFreeTimes';
 import type { LocalDate } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';

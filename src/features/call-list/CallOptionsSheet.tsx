@@ -14,6 +14,7 @@ import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { isConfirmedCall, type Call } from '../../domain/call';
 import { formatCallTime, getCallSubject, getCallTitle } from '../../domain/callLabels';
 import { buildCallMessage } from '../../domain/callMessage';
+import { formatInlinePhone } from '../../domain/deskFileLabels';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { joinDetails } from '../../domain/text';
 import type { StackNavigation } from '../../navigation/routes';
@@ -69,7 +70,7 @@ export function CallOptionsSheet({
             icon={PhoneMissed}
             tone="amber"
             title="No answer"
-            subtitle="Notes the time of this try"
+            subtitle="Notes the time of this call"
             onPress={() => closeAndRun(() => recordNoAnswer(call))}
           />
         )}
@@ -104,7 +105,10 @@ export function CallOptionsSheet({
           <MenuRow
             icon={FolderOpen}
             title="Open desk file"
-            subtitle={joinDetails(deskFile.fileCode, phone ?? 'No phone number')}
+            subtitle={joinDetails(
+              deskFile.fileCode,
+              phone ? formatInlinePhone(phone) : 'No phone number',
+            )}
             onPress={() =>
               closeAndRun(() => navigate('DeskFileDetail', { deskFileId: deskFile.id }))
             }

@@ -65,7 +65,7 @@ export function buildCallListItems(
     case 'Recall':
       return buildSectionItems('Due for a visit', 'None booked', calls);
     case 'Rebook':
-      return buildSectionItems('Missed visits', 'Last 90 days', calls);
+      return buildSectionItems('Missed or cancelled', 'None booked', calls);
     case 'Wants earlier':
       return buildSectionItems('Waiting for a gap', 'By booked time', calls);
   }

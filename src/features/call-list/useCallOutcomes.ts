@@ -1,13 +1,15 @@
-import {
-  setLastContactAttempt,
-  setRecallDate,
-  setWaitlisted,
-} from '../../data/commands/callCommands';
+import { setAppointmentFields } from '../../data/commands/appointmentCommands';
+import { setDeskFileFields } from '../../data/commands/deskFileCommands';
 import { useDatabase } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { useDevice } from '../../device/DeviceContext';
-import { getContactRecord, type Call } from '../../domain/call';
-import { addCalendarMonths, toLocalTimestamp, type LocalDate } from '../../domain/localDate';
+import { getContactRecord, isAppointmentCall, type Call } from '../../domain/call';
+import {
+  addCalendarMonths,
+  toLocalTimestamp,
+  type LocalDate,
+  type LocalTimestamp,
+} from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
 import { useRunCommand } from '../../ui/useRunCommand';
 
@@ -26,22 +28,30 @@ export function useCallOutcomes(): CallOutcomes {
   const { formatShortDate } = useFormatters();
   const postponedDate = addCalendarMonths(today, 1);
 
+  function setContactAttempt(
+    call: Call,
+    lastContactAttemptAt: LocalTimestamp | null,
+  ): Promise<void> {
+    return isAppointmentCall(call)
+      ? setAppointmentFields(database, call.appointment.id, { lastContactAttemptAt })
+      : setDeskFileFields(database, call.deskFile.id, { lastContactAttemptAt });
+  }
+
   return {
     recordNoAnswer: (call) =>
-      runCommand(() => setLastContactAttempt(database, call, toLocalTimestamp(getCurrentTime())), {
+      runCommand(() => setContactAttempt(call, toLocalTimestamp(getCurrentTime())), {
         message: 'No answer noted',
-        undoCommand: () =>
-          setLastContactAttempt(database, call, getContactRecord(call).lastContactAttemptAt),
+        undoCommand: () => setContactAttempt(call, getContactRecord(call).lastContactAttemptAt),
       }),
     postponeRecall: (deskFileId, recallDate) =>
-      runCommand(() => setRecallDate(database, deskFileId, postponedDate), {
+      runCommand(() => setDeskFileFields(database, deskFileId, { nextFollowUp: postponedDate }), {
         message: `Recall moved to ${formatShortDate(postponedDate, today)}`,
-        undoCommand: () => setRecallDate(database, deskFileId, recallDate),
+        undoCommand: () => setDeskFileFields(database, deskFileId, { nextFollowUp: recallDate }),
       }),
     removeFromWaitlist: (appointmentId) =>
-      runCommand(() => setWaitlisted(database, appointmentId, false), {
+      runCommand(() => setAppointmentFields(database, appointmentId, { isWaitlisted: false }), {
         message: 'Removed from the list',
-        undoCommand: () => setWaitlisted(database, appointmentId, true),
+        undoCommand: () => setAppointmentFields(database, appointmentId, { isWaitlisted: true }),
       }),
   };
 }
