@@ -49,7 +49,7 @@ const restrictedImportPaths = [
   { name: 'expo/fetch', message: 'The app makes no network calls.' },
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.profile.tsx'];
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results'] },
