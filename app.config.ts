@@ -8,6 +8,7 @@ const applicationId = isDevelopmentVariant ? 'app.dentaldesk.dev' : 'app.dentald
 const blockedPermissions = [
   ...(isDevelopmentVariant ? [] : ['android.permission.INTERNET']),
   'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
@@ -42,6 +43,8 @@ const config: ExpoConfig = {
     './plugins/withoutRecentsScreenshot.ts',
     ['./plugins/withQueriedSchemes.ts', ['tel', 'sms', 'mailto', 'maps', 'geo']],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your records.' }],
+    // The text is English, so the layout must not mirror on a phone with a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {

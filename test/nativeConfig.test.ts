@@ -57,11 +57,10 @@ beforeAll(() => {
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 describe('the Android release', () => {
-  test('requests only the permissions of the app lock and of haptics', () => {
+  test('requests only the permissions of the app lock', () => {
     expect(listPermissions('production', 'requested')).toEqual([
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
-      'VIBRATE',
     ]);
   });
 
@@ -70,6 +69,7 @@ describe('the Android release', () => {
       'INTERNET',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
   });
@@ -88,6 +88,12 @@ describe('the Android release', () => {
     const section = rules.slice(rules.indexOf(`<${tag}>`), rules.indexOf(`</${tag}>`));
 
     expect(section).toContain('<exclude domain="file" path="." />');
+  });
+
+  test('disables the right-to-left layout', () => {
+    const strings = readGeneratedFile('android/app/src/main/res/values/strings.xml');
+
+    expect(strings).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
   });
 
   test('disables the screenshot in the recent-apps list', () => {

@@ -1,11 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import * as Haptics from 'expo-haptics';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
-import { doNothing } from 'remeda';
 
-import type { DeviceAdapters, HapticKind } from '../DeviceAdapters';
+import type { DeviceAdapters } from '../DeviceAdapters';
 import { createExpoDatabaseDriver } from './expoDatabaseDriver';
 import { expoEncryption } from './expoEncryption';
 import { expoFiles } from './expoFiles';
@@ -13,15 +11,10 @@ import { createExpoPrinter } from './expoPrinter';
 import { getDeviceLocale } from './getDeviceLocale';
 import { nativeDatePicker } from './nativeDatePicker';
 import { openExternalUrl } from './openExternalUrl';
+import { playDeviceHaptic } from './playDeviceHaptic';
 
 const RECOVERY_KEY_ITEM = 'recoveryKey';
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
-
-const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
-  selection: () => Haptics.selectionAsync(),
-  success: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
-  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
-};
 
 export function createExpoAdapters(): DeviceAdapters {
   return {
@@ -44,7 +37,7 @@ export function createExpoAdapters(): DeviceAdapters {
     createId: randomUUID,
     getLocale: getDeviceLocale,
     openUrl: openExternalUrl,
-    playHaptic: (kind) => void HAPTIC_PLAYERS[kind]().catch(doNothing()),
+    playHaptic: playDeviceHaptic,
     hideSplashScreen: SplashScreen.hide,
   };
 }
