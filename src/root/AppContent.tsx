@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { LoadErrorScreen } from './LoadErrorScreen';
 import { RenderErrorScreen } from './RenderErrorScreen';
 import { TabNavigator } from './TabNavigator';
-import { useDatabase } from '../data/hooks';
+import { useDatabase, useRecordsSelector } from '../data/hooks';
 import { startDatabase } from '../data/startDatabase';
 import { useDevice } from '../device/DeviceContext';
 
@@ -13,6 +13,8 @@ export function AppContent(): ReactNode {
   const database = useDatabase();
   const { getLocale, hideSplashScreen, files } = useDevice();
   const loadError = useSyncExternalStore(database.subscribe, database.getLoadError);
+  const isSeeded = useRecordsSelector(({ settings }) => settings.sampleSeeded);
+  const [hasStarted, setHasStarted] = useState(false);
 
   const loadDatabase = useCallback(
     () => startDatabase(database, getLocale().currencyCode),
@@ -20,10 +22,15 @@ export function AppContent(): ReactNode {
   );
 
   useEffect(() => {
-    void loadDatabase();
+    void loadDatabase().then(() => setHasStarted(true));
     void files.deleteTemporaryFiles();
-    hideSplashScreen();
-  }, [loadDatabase, files, hideSplashScreen]);
+  }, [loadDatabase, files]);
+
+  // The settings arrive with Today's records. A first launch also waits for the samples' commit.
+  const hasContent = isSeeded || hasStarted;
+  useEffect(() => {
+    if (hasContent) hideSplashScreen();
+  }, [hasContent, hideSplashScreen]);
 
   if (loadError) return <LoadErrorScreen error={loadError} onRetry={loadDatabase} />;
   return (

@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { zip } from 'remeda';
 
 import { SCREENS } from './screens';
@@ -10,6 +11,7 @@ import type { RouteName } from '../navigation/routes';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { RADII, SPACING, TAB_BAR_HEIGHT } from '../ui/theme/metrics';
+import { FADE_TRANSITIONS } from '../ui/theme/transitions';
 import { MAX_COMPACT_FONT_SCALE } from '../ui/theme/typography';
 import { createStylesHook } from '../ui/theme/useTheme';
 import { Touchable } from '../ui/Touchable';
@@ -19,6 +21,7 @@ function isEditorFocused(tabRoute: Route<string> | undefined): boolean {
   return routeName !== undefined && SCREENS[routeName].isEditor === true;
 }
 
+/** Overlays the screens, so that hiding it does not resize them during a transition. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   if (isEditorFocused(state.routes[state.index])) return null;
@@ -30,7 +33,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Animated.View
+      role="tablist"
+      exiting={FADE_TRANSITIONS.exiting}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {zip(state.routes, TABS).map(([route, { label, icon }], index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textMuted';
@@ -39,6 +46,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            // React Native maps the tab role to no iOS trait.
+            aria-valuetext={Platform.select({ ios: `tab, ${index + 1} of ${TABS.length}` })}
             onPress={() => selectTab(route, isSelected)}
             style={styles.tab}
           >
@@ -58,12 +67,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, tones }) => ({
   bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
     borderTopWidth: 1,

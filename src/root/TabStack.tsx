@@ -1,11 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { entries } from 'remeda';
 
 import { LoadingScreen } from './LoadingScreen';
 import { SCREENS } from './screens';
 import { useHasLoaded } from '../data/hooks';
 import type { RouteName, StackParamList, TabRootName } from '../navigation/routes';
+import { TAB_BAR_HEIGHT } from '../ui/theme/metrics';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -19,10 +21,14 @@ function LoadStageGate({
 
 /** Every tab renders this stack, so any screen can open any other without leaving its tab. */
 export function TabStack({ initialRouteName }: { initialRouteName: TabRootName }): ReactNode {
+  const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        contentStyle: { paddingBottom: SCREENS[route.name].isEditor ? 0 : tabBarHeight },
+      })}
       screenLayout={({ route, children }) => (
         <LoadStageGate routeName={route.name}>{children}</LoadStageGate>
       )}
