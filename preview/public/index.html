@@ -24,6 +24,10 @@
         display: flex;
         overflow: clip;
       }
+      /* A browser scrolls an overflow: hidden ancestor to an input that is focused while its sheet opens. */
+      div:has([role='dialog']) {
+        overflow: clip !important;
+      }
       input,
       textarea {
         outline: none;

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADII, SPACING } from './theme/metrics';
 import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 
 const MIN_TILE_WIDTH = 60;
 
@@ -19,7 +19,7 @@ interface ActionTileProps {
 
 export function ActionTile({ icon, label, isDisabled, onPress }: ActionTileProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Touchable
       disabled={isDisabled}

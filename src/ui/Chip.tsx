@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useDevice } from '../device/DeviceContext';
 import { getHitSlop, MIN_TOUCH_TARGET, RADII } from './theme/metrics';
 import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';
@@ -28,21 +27,15 @@ export function Chip({
   onPress,
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const { playHaptic } = useDevice();
   const color = isSelected ? 'onPrimary' : 'text';
-
-  function selectChip(): void {
-    playHaptic('selection');
-    onPress();
-  }
-
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       hitSlop={getHitSlop(CHIP_HEIGHT)}
-      onPress={selectChip}
+      hasHaptic
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}

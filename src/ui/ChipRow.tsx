@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.xs,
   },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  // A chip's hitSlop does not extend past the bounds of its parent.
+  // A chip's hitSlop does not extend past the bounds of the scroll view.
   item: { paddingVertical: SPACING.xs },
 });

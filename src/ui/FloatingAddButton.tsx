@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { RADII, SHADOWS, SPACING } from './theme/metrics';
+import { RADII, SHADOWS, SPACING, TAB_BAR_HEIGHT } from './theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from './theme/typography';
 import { createStylesHook } from './theme/useTheme';
+import { useToastClearance } from './toast/useToastClearance';
 import { Touchable } from './Touchable';
 
 const BUTTON_SIZE = 56;
@@ -25,6 +26,7 @@ export function FloatingAddButton({
   onPress,
 }: FloatingAddButtonProps): ReactNode {
   const styles = useStyles();
+  useToastClearance(TAB_BAR_HEIGHT + SPACING.lg + BUTTON_SIZE);
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon icon={Plus} size={24} color="onPrimary" />

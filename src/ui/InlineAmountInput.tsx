@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { clamp } from 'remeda';
 
 import { useFormatters } from './FormattersContext';
@@ -7,8 +7,9 @@ import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { formatAmountInput, ZERO_MONEY } from '../domain/money';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from './theme/metrics';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from './theme/typography';
+import { FONT_FAMILIES } from './theme/typography';
 import { createStylesHook } from './theme/useTheme';
+import { useFontScale } from './useFontScale';
 
 const CHARACTER_WIDTH = 10;
 const VISIBLE_CHARACTER_RANGE = { min: 6, max: 12 };
@@ -20,12 +21,12 @@ export function InlineAmountInput({
 }: TextInputProps & { value: string; hasError?: boolean }): ReactNode {
   const styles = useStyles();
   const { locale, currencySymbol } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const characterCount = clamp(
     (props.value || props.placeholder || '').length,
     VISIBLE_CHARACTER_RANGE,
   );
-  const textWidth = characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const textWidth = characterCount * CHARACTER_WIDTH * fontScale;
 
   return (
     <View style={[styles.box, hasError && styles.invalid]}>
@@ -47,7 +48,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xxs,
+    gap: SPACING.xs,
     paddingLeft: SPACING.md,
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceMuted,

@@ -20,7 +20,7 @@ export function OptionRow({
   ...content
 }: OptionRowProps): ReactNode {
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={onPress}>
+    <Touchable role={role} aria-checked={isSelected} hasHaptic onPress={onPress}>
       <ListRow {...content} trailing={<CheckMark isChecked={isSelected} />} />
     </Touchable>
   );

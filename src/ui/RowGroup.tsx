@@ -1,20 +1,13 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
-import Animated, {
-  FadeIn,
-  FadeOut,
-  LayoutAnimationConfig,
-  LinearTransition,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { ANIMATION_DURATION_MS } from './theme/metrics';
+import { FADE_TRANSITIONS } from './theme/transitions';
 
-const ROW_TRANSITIONS = {
-  entering: FadeIn.duration(ANIMATION_DURATION_MS),
-  exiting: FadeOut.duration(ANIMATION_DURATION_MS),
-  layout: LinearTransition.duration(ANIMATION_DURATION_MS),
-};
+const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
 
 interface RowGroupProps extends PropsWithChildren {
   /** Animates the rows that are added or removed after the first render. */
@@ -24,16 +17,21 @@ interface RowGroupProps extends PropsWithChildren {
 /** A card of a few rows, with a divider between them. A long list uses VirtualList. */
 export function RowGroup({ children, isAnimated }: RowGroupProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
+  const Row = isAnimated ? AnimatedRow : View;
   return (
-    <LayoutAnimationConfig skipEntering skipExiting>
+    <LayoutAnimationConfig skipEntering skipExiting={isAnimated}>
       <Card style={{ padding: 0, overflow: 'hidden' }}>
         {rows.map((row, index) => (
-          <Animated.View key={row.key} {...(isAnimated && ROW_TRANSITIONS)}>
+          <Row key={row.key}>
             {index > 0 && <Divider />}
             {row}
-          </Animated.View>
+          </Row>
         ))}
       </Card>
     </LayoutAnimationConfig>
   );
+}
+
+function AnimatedRow(props: PropsWithChildren): ReactNode {
+  return <Animated.View {...FADE_TRANSITIONS} layout={ROW_TRANSITION} {...props} />;
 }

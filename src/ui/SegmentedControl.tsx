@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import type { ChoiceProps } from './ChoiceChips';
 import { Text } from './Text';
-import { useDevice } from '../device/DeviceContext';
 import { getHitSlop, MIN_TOUCH_TARGET, RADII, SHADOWS, SPACING } from './theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from './theme/typography';
 import { createStylesHook } from './theme/useTheme';
@@ -18,13 +17,6 @@ export function SegmentedControl<Option extends string | number>({
   getLabel = String,
 }: ChoiceProps<Option>): ReactNode {
   const styles = useStyles();
-  const { playHaptic } = useDevice();
-
-  function selectOption(option: Option): void {
-    playHaptic('selection');
-    onChange(option);
-  }
-
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map((option) => (
@@ -33,7 +25,8 @@ export function SegmentedControl<Option extends string | number>({
           role="radio"
           aria-checked={option === value}
           hitSlop={getHitSlop(SEGMENT_HEIGHT)}
-          onPress={() => selectOption(option)}
+          hasHaptic
+          onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.selected]}
         >
           <Text

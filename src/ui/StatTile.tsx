@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from './FormattersContext';
 import { Skeleton } from './Skeleton';
@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { RADII, SPACING } from './theme/metrics';
 import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 
 const MIN_TILE_WIDTH = 84;
 
@@ -20,7 +21,7 @@ interface StatTileProps {
 export function StatTile({ label, count, onPress }: StatTileProps): ReactNode {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tileProps = {
     'aria-label': `${label}: ${count === null ? 'loading' : formatNumber(count)}`,
     style: [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }],

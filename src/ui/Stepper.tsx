@@ -1,15 +1,16 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode, Ref } from 'react';
-import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
+import { View, type TextInput as NativeTextInput } from 'react-native';
 import { clamp } from 'remeda';
 
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 import { useDevice } from '../device/DeviceContext';
 import { MIN_TOUCH_TARGET, RADII } from './theme/metrics';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from './theme/typography';
+import { FONT_FAMILIES } from './theme/typography';
 import { createStylesHook } from './theme/useTheme';
+import { useFontScale } from './useFontScale';
 import type { IntegerRange } from '../domain/schemas/fields';
 import { parseInteger } from '../domain/schemas/inputs';
 
@@ -37,7 +38,7 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const styles = useStyles();
   const { playHaptic } = useDevice();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const numericValue = parseInteger(value);
 
   function changeValueBy(delta: number): void {
@@ -63,10 +64,7 @@ export function Stepper({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
-        style={[
-          styles.input,
-          { width: MIN_TOUCH_TARGET * clamp(fontScale, { min: 1, max: MAX_FONT_SCALE }) },
-        ]}
+        style={[styles.input, { width: MIN_TOUCH_TARGET * fontScale }]}
       />
       <IconButton
         icon={Plus}

@@ -29,6 +29,7 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
+      hasHaptic
       onPress={() => onChange(!value)}
       style={styles.row}
     >

@@ -30,7 +30,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
       placeholderTextColor={colors.textMuted}
       {...(props.returnKeyType === 'next' && NEXT_FIELD_PROPS)}
       {...props}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[styles.input, { color: colors.text }, style, !props.value && styles.empty]}
     />
   );
 }
@@ -42,4 +42,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_STYLES.body.fontSize,
   },
+  // In a heavier font, a placeholder looks like an entered value.
+  empty: { fontFamily: FONT_FAMILIES.regular },
 });

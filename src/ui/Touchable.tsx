@@ -7,18 +7,26 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDevice } from '../device/DeviceContext';
+
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** Plays the selection haptic. A control whose action shows a toast gets one from that. */
+  hasHaptic?: boolean;
   onPress: () => void;
 }
 
 /** The base of every control: the button role, and the pressed and disabled states. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, hasHaptic, onPress, ...props }: TouchableProps): ReactNode {
+  const { playHaptic } = useDevice();
   return (
     <Pressable
       role="button"
       {...props}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (hasHaptic) playHaptic('selection');
+        onPress();
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

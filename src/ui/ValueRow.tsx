@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { SPACING } from './theme/metrics';
+import { useFontScale } from './useFontScale';
+
+const MIN_WRAPPED_LABEL_WIDTH = 88;
 
 interface ValueRowProps {
   label: string;
@@ -12,6 +15,8 @@ interface ValueRowProps {
 
 /** A label with its value at the end of the line, or below it if both do not fit. */
 export function ValueRow({ label, children }: ValueRowProps): ReactNode {
+  // A label of several words wraps beside its control before the control moves below it.
+  const wrappingStyle = { flexGrow: 1, flexBasis: MIN_WRAPPED_LABEL_WIDTH * useFontScale() };
   return (
     <View style={styles.row}>
       {typeof children === 'string' ? (
@@ -25,7 +30,7 @@ export function ValueRow({ label, children }: ValueRowProps): ReactNode {
         </>
       ) : (
         <>
-          <Text style={styles.shrinkable}>{label}</Text>
+          <Text style={[styles.shrinkable, label.includes(' ') && wrappingStyle]}>{label}</Text>
           <View style={styles.controls}>{children}</View>
         </>
       )}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
 import { SPACING } from './theme/metrics';
@@ -22,6 +22,10 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactNode {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? ownRef;
+  // The keyboard covers the window without resizing it.
+  const paddingBottom = useKeyboardState(({ height }) =>
+    Math.max(height, FLOATING_BUTTON_CLEARANCE),
+  );
 
   useEffect(() => {
     if (scrollResetKey !== undefined)
@@ -31,7 +35,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       ref={listRef}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED_CONTENT}
@@ -39,7 +43,3 @@ export function VirtualList<Item>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-});

@@ -28,6 +28,7 @@ export function WaitlistSheet({ freedTimeLabel, offers, onClose }: WaitlistSheet
     <Sheet
       title="Fill this time?"
       subtitle={freedTimeLabel}
+      isToastKept
       onClose={onClose}
       footer={<Button label="Leave it free" variant="secondary" onPress={onClose} />}
     >

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { Screen } from '../screen/Screen';
 import { ScreenFooter } from '../screen/ScreenFooter';
 import { StackHeader } from '../screen/StackHeader';
-import { useShowToast } from '../toast/ToastProvider';
+import { useToastControls } from '../toast/ToastProvider';
 import { SAVE_ERROR_MESSAGE } from '../useSubmission';
 import { FormScrollView } from './FormScrollView';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
@@ -43,7 +43,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   onSaved,
 }: FormScreenProps<Input, Output>): ReactNode {
   const navigation = useNavigation();
-  const showToast = useShowToast();
+  const { showToast, removeToastAction } = useToastControls();
   const [isSaved, setIsSaved] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -53,6 +53,9 @@ export function FormScreen<Input extends FieldValues, Output>({
     if (savedMessage) showToast({ message: savedMessage });
     setIsSaved(true);
   });
+
+  // An Undo could change a record after the form has read its default values from it.
+  useEffect(removeToastAction, [removeToastAction]);
 
   // Navigation waits for the render that disables the guard.
   const leaveScreen = useEffectEvent(onSaved ?? navigation.goBack);
@@ -64,7 +67,7 @@ export function FormScreen<Input extends FieldValues, Output>({
     <Screen>
       {typeof header === 'string' ? <StackHeader title={header} backControl="cancel" /> : header}
       <FormScrollView footerHeight={footerHeight}>{children}</FormScrollView>
-      <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      <ScreenFooter onHeightChange={setFooterHeight}>
         {footer}
         {hasFailed && <Banner kind="error" message={SAVE_ERROR_MESSAGE} />}
         <Button

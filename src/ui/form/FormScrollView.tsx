@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -6,10 +6,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { doNothing } from 'remeda';
 
+import { useFieldScroll, type ScrollToField } from './useFieldScroll';
 import { SPACING } from '../theme/metrics';
 
-/** Scrolls the enclosing form so that the view is at its top. */
-export const ScrollToFieldContext = createContext<(fieldView: View) => void>(doNothing());
+export const ScrollToFieldContext = createContext<ScrollToField>(doNothing());
 
 /** Keeps the focused input, and the error below it, above the keyboard and the footer. */
 export function FormScrollView({
@@ -17,14 +17,7 @@ export function FormScrollView({
   children,
 }: PropsWithChildren<{ footerHeight: number }>): ReactNode {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-
-  const scrollToField = useCallback((fieldView: View) => {
-    if (!contentRef.current) return;
-    fieldView.measureLayout(contentRef.current, (_x, y) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - SPACING.xxl) });
-    });
-  }, []);
+  const { contentRef, scrollToField } = useFieldScroll(scrollViewRef);
 
   return (
     <KeyboardAwareScrollView

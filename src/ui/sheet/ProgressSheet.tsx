@@ -7,10 +7,9 @@ import { Card } from '../Card';
 import { useFormatters } from '../FormattersContext';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
+import { Sheet } from './Sheet';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
-import { useAnnouncement } from '../useAnnouncement';
-import { Sheet } from './Sheet';
 
 interface ProgressSheetProps {
   title: string;
@@ -23,7 +22,6 @@ export function ProgressSheet({ title, progress }: ProgressSheetProps): ReactNod
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const { completedCount, totalCount } = progress ?? { completedCount: 0, totalCount: 0 };
-  useAnnouncement(title);
 
   return (
     <Sheet

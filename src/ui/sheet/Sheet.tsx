@@ -5,6 +5,8 @@ import { Keyboard } from 'react-native';
 import type { SheetProps } from './SheetContent';
 import { SheetOverlay } from './SheetOverlay';
 import { useSheetRegistration } from './SheetProvider';
+import { useToastControls } from '../toast/ToastProvider';
+import { useAnnouncement } from '../useAnnouncement';
 
 /**
  * A bottom sheet that is open while it is mounted.
@@ -13,9 +15,15 @@ import { useSheetRegistration } from './SheetProvider';
  * screen. Therefore they cannot use the screen's navigation, and the state of a text input must
  * live in a component inside them (a form field's does).
  */
-export function Sheet(props: SheetProps): ReactNode {
+export function Sheet({ isToastKept, ...props }: SheetProps): ReactNode {
   const sheetId = useId();
+  const { dismissToast } = useToastControls();
   useSheetRegistration(sheetId);
+  useAnnouncement(props.title);
+  useEffect(() => {
+    if (!isToastKept) dismissToast();
+  }, [isToastKept, dismissToast]);
+  // This runs before the portal mounts the content, so an input with autoFocus keeps its keyboard.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

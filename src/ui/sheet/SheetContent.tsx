@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { SheetScrollView } from './SheetScrollView';
 import { SPACING } from '../theme/metrics';
 
 export interface SheetProps {
@@ -18,6 +19,8 @@ export interface SheetProps {
   isLocked?: boolean;
   /** Set it to false if `onClose` may leave the sheet mounted: a drag has already hidden it. */
   isDraggable?: boolean;
+  /** Keeps the current toast, for a sheet that opens as a result of the action that it reports. */
+  isToastKept?: boolean;
   /** Unmounts the sheet. */
   onClose: () => void;
 }
@@ -63,14 +66,10 @@ export function SheetContent({
           {children}
         </>
       ) : (
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
-        >
+        <SheetScrollView>
           {header}
           {Boolean(children) && <View style={styles.block}>{children}</View>}
-        </ScrollView>
+        </SheetScrollView>
       )}
       {Boolean(footer) && <View style={styles.block}>{footer}</View>}
     </>
@@ -78,7 +77,6 @@ export function SheetContent({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
   header: {
     gap: SPACING.xxs,
     paddingHorizontal: SPACING.xl,

@@ -1,94 +1,113 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetContent, type SheetProps } from './SheetContent';
 import { useOpenSheetIds } from './SheetProvider';
 import { ANIMATION_DURATION_MS, RADII, SPACING } from '../theme/metrics';
+import { FADE_TRANSITIONS } from '../theme/transitions';
 import { createStylesHook } from '../theme/useTheme';
 
 const HANDLE_HEIGHT = 24;
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
-const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
-const EXITING = FadeOut.duration(ANIMATION_DURATION_MS);
 
-/** The backdrop and the draggable panel, which rests on the keyboard while that is open. */
+/** The backdrop and the draggable panel. The panel moves with the keyboard, unless it is full height. */
 export function SheetOverlay({ sheetId, ...props }: SheetProps & { sheetId: string }): ReactNode {
   const { title, isFullHeight, isLocked, isDraggable = true, onClose } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
-  const [overlayHeight, setOverlayHeight] = useState(frame.height);
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   const isTopmost = useOpenSheetIds().at(-1) === sheetId;
 
-  const closeOnBackPress = useEffectEvent(() => {
+  const fullHeight = useSafeAreaFrame().height - insets.top - SPACING.md - HANDLE_HEIGHT;
+  const keyboardOffset = Math.max(0, keyboardHeight - insets.bottom);
+  const size = isFullHeight ? { height: fullHeight } : { maxHeight: fullHeight - keyboardOffset };
+
+  function closeUnlessLocked(): void {
     if (!isLocked) onClose();
-    return true;
-  });
+  }
+
+  // BackHandler calls the newest listener first, so this one must not subscribe again.
+  const closeOnBackPress = useEffectEvent(closeUnlessLocked);
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      closeOnBackPress(),
-    );
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeOnBackPress();
+      return true;
+    });
     return () => subscription.remove();
   }, []);
-
-  const maxHeight = overlayHeight - keyboardHeight - insets.top - SPACING.md - HANDLE_HEIGHT;
-  const paddingBottom = keyboardHeight > 0 ? 0 : insets.bottom;
 
   return (
     <Animated.View
       aria-hidden={!isTopmost}
-      entering={ENTERING}
-      exiting={EXITING}
-      onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+      exiting={FADE_TRANSITIONS.exiting}
       style={StyleSheet.absoluteFill}
     >
-      <Pressable
-        aria-hidden
-        disabled={isLocked}
-        onPress={() => onClose()}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />
-      <View pointerEvents="box-none" style={{ flex: 1, marginBottom: keyboardHeight }}>
+      <Animated.View aria-hidden entering={FADE_TRANSITIONS.entering} style={styles.backdrop}>
+        <Pressable accessible={false} onPress={closeUnlessLocked} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <KeyboardStickyView
+        enabled={!isFullHeight}
+        offset={{ opened: insets.bottom }}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
+          // The default content, background and handle are each an inoperable screen reader element.
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
           animationConfigs={ANIMATION_CONFIG}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handleIndicator}
           // Only the handle drags, so that the content can use plain scroll views and lists.
           enableContentPanningGesture={false}
           enablePanDownToClose={isDraggable && !isLocked}
           onClose={onClose}
+          style={styles.panel}
         >
           <BottomSheetView>
             <View
               role="dialog"
               aria-label={title}
-              style={{ maxHeight, paddingBottom, height: isFullHeight ? maxHeight : 'auto' }}
+              collapsable={false}
+              onAccessibilityEscape={closeUnlessLocked}
+              style={[size, { paddingBottom: insets.bottom }]}
             >
               <SheetContent {...props} />
             </View>
           </BottomSheetView>
         </BottomSheet>
-      </View>
+      </KeyboardStickyView>
     </Animated.View>
   );
 }
 
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View collapsable={false} style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
 const useStyles = createStylesHook(({ colors, tones, isDark }) => ({
-  backdrop: { backgroundColor: isDark ? 'rgba(0, 0, 0, 0.7)' : 'rgba(8, 18, 18, 0.5)' },
-  background: {
-    borderRadius: 0,
+  backdrop: { flex: 1, backgroundColor: isDark ? 'rgba(0, 0, 0, 0.7)' : 'rgba(8, 18, 18, 0.5)' },
+  panel: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
     boxShadow: isDark ? `0 -1px 0 ${colors.border}` : undefined,
   },
-  handleIndicator: { width: 36, backgroundColor: tones.gray.chart },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleIndicator: {
+    width: 36,
+    height: 4,
+    borderRadius: RADII.full,
+    backgroundColor: tones.gray.chart,
+  },
 }));

@@ -2,17 +2,18 @@ import {
   createContext,
   use,
   useEffect,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { doNothing } from 'remeda';
+import { omit } from 'remeda';
 
 import { useDevice } from '../../device/DeviceContext';
 
-const TOAST_TIMEOUT_MS = 3000;
-const ACTION_TOAST_TIMEOUT_MS = 6000;
+const SHORT_TIMEOUT_MS = 3000;
+const LONG_TIMEOUT_MS = 6000;
 
 export interface Toast {
   message: string;
@@ -21,39 +22,71 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-/** Replaces the current toast. Null dismisses it. */
-type ShowToast = (toast: Toast | null) => void;
+interface ToastState {
+  toast: Toast | null;
+  /** The distances from the bottom inset that the toast must stay above. */
+  clearances: readonly { height: number }[];
+}
 
-const CurrentToastContext = createContext<Toast | null>(null);
-const ShowToastContext = createContext<ShowToast>(doNothing());
+interface ToastControls {
+  /** Replaces the current toast. */
+  showToast: (toast: Toast) => void;
+  dismissToast: () => void;
+  removeToastAction: () => void;
+  /** Returns the function that removes the clearance. */
+  addClearance: (height: number) => () => void;
+}
+
+const ToastStateContext = createContext<ToastState>({ toast: null, clearances: [] });
+const ToastControlsContext = createContext<ToastControls | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const { playHaptic } = useDevice();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toast, setToast] = useState<ToastState['toast']>(null);
+  const [clearances, setClearances] = useState<ToastState['clearances']>([]);
+
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast: (newToast) => {
+        playHaptic(newToast.kind ?? 'success');
+        AccessibilityInfo.announceForAccessibility(newToast.message);
+        setToast(newToast);
+      },
+      dismissToast: () => setToast(null),
+      removeToastAction: () => setToast((current) => current && omit(current, ['action'])),
+      addClearance: (height) => {
+        const clearance = { height };
+        setClearances((current) => [...current, clearance]);
+        return () => setClearances((current) => current.filter((other) => other !== clearance));
+      },
+    }),
+    [playHaptic],
+  );
 
   useEffect(() => {
     if (!toast) return;
-    playHaptic(toast.kind ?? 'success');
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const needsAttention = toast.action !== undefined || toast.kind === 'error';
-    const timeoutId = setTimeout(
-      () => setToast(null),
-      needsAttention ? ACTION_TOAST_TIMEOUT_MS : TOAST_TIMEOUT_MS,
-    );
+    const timeoutMs = toast.action || toast.kind === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+    const timeoutId = setTimeout(() => setToast(null), timeoutMs);
     return () => clearTimeout(timeoutId);
-  }, [playHaptic, toast]);
+  }, [toast]);
 
   return (
-    <ShowToastContext value={setToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
-    </ShowToastContext>
+    <ToastControlsContext value={controls}>
+      <ToastStateContext value={{ toast, clearances }}>{children}</ToastStateContext>
+    </ToastControlsContext>
   );
 }
 
-export function useShowToast(): ShowToast {
-  return use(ShowToastContext);
+export function useToastControls(): ToastControls {
+  const controls = use(ToastControlsContext);
+  if (!controls) throw new Error('useToastControls requires a ToastProvider');
+  return controls;
 }
 
-export function useCurrentToast(): Toast | null {
-  return use(CurrentToastContext);
+export function useShowToast(): ToastControls['showToast'] {
+  return useToastControls().showToast;
+}
+
+export function useToastState(): ToastState {
+  return use(ToastStateContext);
 }
