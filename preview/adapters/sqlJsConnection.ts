@@ -8,7 +8,7 @@ export interface DatabaseFile {
   writeBytes: (bytes: Uint8Array) => Promise<void>;
 }
 
-const COMMITTING_STATEMENTS = ['COMMIT', 'END', 'VACUUM'];
+const COMMITTING_STATEMENTS = ['COMMIT', 'VACUUM'];
 
 export function queryRows<Row>(database: Database, sql: string, parameters: SqlValue[]): Row[] {
   const statement = database.prepare(sql, parameters);

@@ -12,6 +12,8 @@ const PARENT_TABLE_BY_FIELD = {
 
 type LinkField = keyof typeof PARENT_TABLE_BY_FIELD;
 
+export type LinkedRecord = { id: string } & Partial<Record<LinkField, string | null>>;
+
 /** A foreign key: `field` of a record in `tableName` holds the id of a parent record. */
 export interface Relation {
   tableName: TableName;
@@ -64,9 +66,8 @@ export function getParentTableName({ field }: Relation): TableName {
   return PARENT_TABLE_BY_FIELD[field];
 }
 
-export function getParentId(child: AnyRecord, { field }: Relation): string | null {
-  const links: { id: string } & Partial<Record<LinkField, string | null>> = child;
-  return links[field] ?? null;
+export function getParentId(child: LinkedRecord, { field }: Relation): string | null {
+  return child[field] ?? null;
 }
 
 export function findChildren(

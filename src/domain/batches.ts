@@ -22,3 +22,16 @@ export async function processInBatches<Item>(
     await processBatch(items.slice(startIndex, startIndex + BATCH_SIZE));
   }
 }
+
+/** Returns a function that reports a completed batch of `rowCount` rows, and yields after a full one. */
+export function createRowCounter(
+  totalCount: number,
+  onProgress?: ProgressListener,
+): (rowCount: number) => Promise<void> {
+  let completedCount = 0;
+  return async (rowCount) => {
+    completedCount += rowCount;
+    onProgress?.({ completedCount, totalCount });
+    if (rowCount === BATCH_SIZE) await yieldToEventLoop();
+  };
+}

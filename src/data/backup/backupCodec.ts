@@ -12,13 +12,12 @@ import {
 } from '../../domain/backup/backupContainer';
 import { BackupError } from '../../domain/backup/BackupError';
 import { decodeRecoveryKey, type RecoveryKey } from '../../domain/backup/recoveryKey';
-import { BATCH_SIZE, type ProgressListener } from '../../domain/batches';
+import { BATCH_SIZE, createRowCounter, type ProgressListener } from '../../domain/batches';
 import type { LocalTimestamp } from '../../domain/localDate';
 import { timestampSchema } from '../../domain/schemas/fields';
 import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
 import { FORMAT_VERSION } from '../storage/migrations';
-import { countRows, createRowCounter } from '../storage/rowProgress';
-import { SETTING_NAMES, type StoredData, type StoredRow } from '../storage/storedData';
+import { countRows, SETTING_NAMES, type StoredData, type StoredRow } from '../storage/storedData';
 
 export interface Backup {
   createdAt: LocalTimestamp;

@@ -1,4 +1,4 @@
-import { fromKeys, mapValues } from 'remeda';
+import { entries, fromKeys, groupBy, isEmptyish, mapValues } from 'remeda';
 import { createStore, type Store } from 'tinybase/store';
 
 import { createIndexes } from './indexes';
@@ -11,13 +11,17 @@ import type { RowWrite, StoredSettings } from '../storage/storedData';
 type MutableRecordMaps = { [Name in TableName]: Map<string, RecordTypes[Name]> };
 type IndexesByTable = { [Name in TableName]?: Record<string, RecordIndex<RecordTypes[Name]>> };
 
-/** The in-memory copy of the database: a TinyBase store of JSON text, and its parsed records. */
+/**
+ * The in-memory copy of the database: a TinyBase store of JSON text, and its parsed records.
+ * Whatever is applied to it must be valid, and already on disk.
+ */
 export interface RecordStore {
   store: Store;
   /** Returns the maps, the indexes and the current settings. */
   getContent: () => Omit<Records, 'loadStage' | 'invalidRowCount'>;
-  /** `rows` and `settings` must be validated, and already on disk. */
-  applyWrites: (rows: readonly RowWrite[], settings?: StoredSettings) => void;
+  /** `rows` has at most one write per record. */
+  applyRows: (rows: readonly RowWrite[]) => void;
+  applySettings: (settings: StoredSettings) => void;
 }
 
 export function createRecordStore(): RecordStore {
@@ -27,22 +31,20 @@ export function createRecordStore(): RecordStore {
   const indexesByTable: IndexesByTable = indexes;
   let settings = DEFAULT_SETTINGS;
 
-  function updateTable<Name extends TableName>(
-    tableName: Name,
-    changedRows: Record<string, { record?: unknown } | undefined>,
-  ): void {
+  function updateTable<Name extends TableName>(tableName: Name, rows: RowWrite<Name>[]): void {
     const recordsById = maps[tableName];
     const removed: RecordTypes[Name][] = [];
     const added: RecordTypes[Name][] = [];
-    for (const [id, row] of Object.entries(changedRows)) {
-      const previousRecord = recordsById.get(id);
+    for (const row of rows) {
+      const previousRecord = recordsById.get(row.id);
       if (previousRecord) removed.push(previousRecord);
-      if (row) {
-        const record: RecordTypes[Name] = JSON.parse(String(row.record));
-        recordsById.set(id, record);
-        added.push(record);
+      if (row.json === null) {
+        store.delRow(tableName, row.id);
+        recordsById.delete(row.id);
       } else {
-        recordsById.delete(id);
+        store.setCell(tableName, row.id, 'record', row.json);
+        recordsById.set(row.id, row.record);
+        added.push(row.record);
       }
     }
     const tableIndexes: RecordIndex<RecordTypes[Name]>[] = Object.values(
@@ -51,30 +53,19 @@ export function createRecordStore(): RecordStore {
     for (const index of tableIndexes) index.applyChanges(removed, added);
   }
 
-  store.addDidFinishTransactionListener(() => {
-    const [changedTables, changedValues] = store.getTransactionChanges();
-    for (const tableName of TABLE_NAMES.filter((name) => name in changedTables)) {
-      // TinyBase reports a table that lost its last row as undefined, without the row ids.
-      const changedRows =
-        changedTables[tableName] ?? fromKeys([...maps[tableName].keys()], () => undefined);
-      updateTable(tableName, changedRows);
-    }
-    if (Object.keys(changedValues).length > 0) {
-      settings = { ...settings, ...mapValues(changedValues, (json) => JSON.parse(String(json))) };
-    }
-  });
-
   return {
     store,
     getContent: () => ({ ...maps, indexes, settings }),
-    applyWrites: (rows, changedSettings = {}) => {
+    applyRows: (rows) =>
       store.transaction(() => {
-        for (const { tableName, id, json } of rows) {
-          if (json === null) store.delRow(tableName, id);
-          else store.setCell(tableName, id, 'record', json);
+        for (const [tableName, tableRows] of entries(groupBy(rows, (row) => row.tableName))) {
+          updateTable(tableName, tableRows);
         }
-        for (const [name, json] of Object.entries(changedSettings)) store.setValue(name, json);
-      });
+      }),
+    applySettings: (changedSettings) => {
+      if (isEmptyish(changedSettings)) return;
+      store.setPartialValues(changedSettings);
+      settings = { ...settings, ...mapValues(changedSettings, (json) => JSON.parse(json)) };
     },
   };
 }

@@ -13,6 +13,13 @@ function isUserRecordChange(records: Records, { tableName, id, record }: RecordC
   return changedRecord !== undefined && !('isSample' in changedRecord && changedRecord.isSample);
 }
 
+function toRowWrite({ tableName, id, record }: RecordChange): RowWrite {
+  if (record === null) return { tableName, id, json: null, record };
+  // Parsing the JSON gives the record that the next load will give.
+  const json = serializeRecord(tableName, record);
+  return { tableName, id, json, record: JSON.parse(json) };
+}
+
 /** Validates and serializes `changes` with their cascades. Throws a ValiError on invalid data. */
 export async function buildWriteSet(
   records: Records,
@@ -26,9 +33,7 @@ export async function buildWriteSet(
 
   const rows: RowWrite[] = [];
   await processInBatches(recordChanges, (batch) => {
-    for (const { tableName, id, record } of batch) {
-      rows.push({ tableName, id, json: record && serializeRecord(tableName, record) });
-    }
+    rows.push(...batch.map(toRowWrite));
   });
 
   const isFirstChangeSinceBackup =

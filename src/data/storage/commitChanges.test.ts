@@ -32,7 +32,7 @@ describe('a multi-table change', () => {
     putSettings({ dashboardRange: 7 }),
   ];
   const STATEMENT_COUNT = 7;
-  const END_INDEX = STATEMENT_COUNT - 1;
+  const COMMIT_INDEX = STATEMENT_COUNT - 1;
   const STATE_BEFORE = { deskFileCount: 1, links: [deskFile.id, deskFile.id], dashboardRange: 30 };
   const STATE_AFTER = { deskFileCount: 0, links: [null, null], dashboardRange: 7 };
 
@@ -52,12 +52,12 @@ describe('a multi-table change', () => {
 
     await database.commitChanges(buildChanges);
 
-    expect(keywords).toEqual(['BEGIN', 'SELECT', 'DELETE', 'INSERT', 'INSERT', 'INSERT', 'END']);
+    expect(keywords).toEqual(['BEGIN', 'SELECT', 'DELETE', 'INSERT', 'INSERT', 'INSERT', 'COMMIT']);
   });
 
   test.each([
     ...range(0, STATEMENT_COUNT).map((index) => ['beforeStatement', index] as const),
-    ...range(0, END_INDEX).map((index) => ['afterStatement', index] as const),
+    ...range(0, COMMIT_INDEX).map((index) => ['afterStatement', index] as const),
   ])('applies nothing on an error in %s %i', async (hookName, statementIndex) => {
     const { database, driver } = await createTestDatabase(seedData);
     driver[hookName] = createFailingHook(statementIndex);
@@ -68,9 +68,9 @@ describe('a multi-table change', () => {
     expect(summarizeRecords(await readStoredRecords(driver))).toEqual(STATE_BEFORE);
   });
 
-  test('applies everything when the error follows a successful END', async () => {
+  test('applies everything when the error follows a successful COMMIT', async () => {
     const { database, driver } = await createTestDatabase(seedData);
-    driver.afterStatement = createFailingHook(END_INDEX);
+    driver.afterStatement = createFailingHook(COMMIT_INDEX);
 
     await database.commitChanges(buildChanges);
 
@@ -82,7 +82,7 @@ describe('a multi-table change', () => {
     const { database, driver } = await createTestDatabase(seedData);
     let hasCommitted = false;
     driver.afterStatement = (sql) => {
-      hasCommitted ||= sql === 'END';
+      hasCommitted ||= sql === 'COMMIT';
       if (hasCommitted) throw new Error('disk I/O error');
     };
     await expect(database.commitChanges(buildChanges)).rejects.toThrow('disk I/O error');
@@ -103,6 +103,18 @@ describe('a multi-table change', () => {
 
     expect(statements.filter((sql) => /^(INSERT|DELETE)/.test(sql))).toEqual([]);
   });
+});
+
+test('applies nothing of a commit of 600 rows when the last row fails', async () => {
+  const { database, driver } = await createTestDatabase();
+  const payments = range(0, 600).map(() => buildPayment());
+  const failOnLastRow = createFailingHook(payments.length - 1);
+  driver.beforeStatement = (sql) => (sql.startsWith('INSERT') ? failOnLastRow() : undefined);
+
+  await expect(database.commitChanges(() => putRecords({ payments }))).rejects.toThrow('disk I/O');
+
+  expect(database.getRecords().payments.size).toBe(0);
+  expect((await readStoredRecords(driver)).payments.size).toBe(0);
 });
 
 test('stores one record when a commit is retried after a full disk', async () => {

@@ -48,8 +48,8 @@ export function createCommitChanges(
 
   async function applyToMemory({ rows, settings }: WriteSet): Promise<void> {
     const recordStore = state.getRecordStore();
-    await processInBatches(rows, (batch) => recordStore.applyWrites(batch));
-    recordStore.applyWrites([], settings);
+    await processInBatches(rows, recordStore.applyRows);
+    recordStore.applySettings(settings);
     state.publishRecords();
   }
 

@@ -2,6 +2,7 @@ import { pickBy, unique } from 'remeda';
 
 import type { ConnectionQueue } from './connectionQueue';
 import type { DatabaseState } from './databaseState';
+import { createParentIdInterner } from './parentIdInterner';
 import {
   FIRST_PAGE_CURSOR,
   readRowPage,
@@ -9,13 +10,14 @@ import {
   readScheduleRows,
   readSettings,
 } from './readRows';
-import { isValidRow, isValidSetting, type RowWrite, type StoredRow } from './storedData';
+import { isValidSetting, parseRow, type RowWrite, type StoredRow } from './storedData';
 import { processInBatches, yieldToEventLoop } from '../../domain/batches';
 import type { LocalDate } from '../../domain/localDate';
 import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
 
 const SCHEDULE_TABLES: readonly TableName[] = ['chairs', 'services'];
-const HISTORY_TABLES = TABLE_NAMES.filter(
+// Plans come first, because a link is interned only if its parent has loaded.
+const HISTORY_TABLES = [...new Set<TableName>(['plans', ...TABLE_NAMES])].filter(
   (tableName) => tableName !== 'deskFiles' && !SCHEDULE_TABLES.includes(tableName),
 );
 
@@ -30,14 +32,20 @@ export async function loadRecords(
   const invalidRowKeys = new Set<string>();
 
   function addRows(tableName: TableName, rows: readonly StoredRow[]): void {
-    const loadedRecords = recordStore.getContent()[tableName];
+    const records = recordStore.getContent();
+    const internParentIds = createParentIdInterner(records, tableName);
     const writes: RowWrite[] = [];
     for (const row of rows) {
-      if (loadedRecords.has(row.id)) continue;
-      if (isValidRow(tableName, row)) writes.push({ tableName, id: row.id, json: row.json });
-      else invalidRowKeys.add(`${tableName}/${row.id}`);
+      if (records[tableName].has(row.id)) continue;
+      const record = parseRow(tableName, row);
+      if (record) {
+        internParentIds(record);
+        writes.push({ tableName, id: record.id, json: row.json, record });
+      } else {
+        invalidRowKeys.add(`${tableName}/${row.id}`);
+      }
     }
-    recordStore.applyWrites(writes);
+    recordStore.applyRows(writes);
   }
 
   async function loadSettings(): Promise<void> {
@@ -46,7 +54,7 @@ export async function loadRecords(
     for (const name of Object.keys(storedSettings)) {
       if (!(name in validSettings)) invalidRowKeys.add(`settings/${name}`);
     }
-    recordStore.applyWrites([], validSettings);
+    recordStore.applySettings(validSettings);
   }
 
   async function loadSchedule(): Promise<void> {

@@ -1,8 +1,7 @@
 import { FIRST_PAGE_CURSOR, readRowPage, readSettings, type RowPage } from './readRows';
-import { createRowCounter } from './rowProgress';
 import type { StoredData, StoredRow } from './storedData';
 import type { SqlExecutor } from '../../device/DatabaseDriver';
-import type { ProgressListener } from '../../domain/batches';
+import { createRowCounter, type ProgressListener } from '../../domain/batches';
 import { TABLE_NAMES } from '../../domain/schemas/tables';
 
 async function readRowCount(executor: SqlExecutor): Promise<number> {

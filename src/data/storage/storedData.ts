@@ -1,8 +1,14 @@
-import { keys, mapValues } from 'remeda';
+import { keys, mapValues, sumBy } from 'remeda';
 import * as v from 'valibot';
 
 import { settingsSchema, type SettingName, type Settings } from '../../domain/schemas/settings';
-import { TABLE_SCHEMAS, type AnyRecord, type TableName } from '../../domain/schemas/tables';
+import {
+  TABLE_NAMES,
+  TABLE_SCHEMAS,
+  type AnyRecord,
+  type RecordTypes,
+  type TableName,
+} from '../../domain/schemas/tables';
 
 /** A row as it is on disk. `json` may be invalid. */
 export interface StoredRow {
@@ -19,12 +25,10 @@ export interface StoredData {
   settings: StoredSettings;
 }
 
-export interface RowWrite {
-  tableName: TableName;
-  id: string;
-  /** Null deletes the row. */
-  json: string | null;
-}
+/** `record` is the parsed `json`. Null deletes the row. */
+export type RowWrite<Name extends TableName = TableName> = { tableName: Name; id: string } & (
+  { json: string; record: RecordTypes[Name] } | { json: null; record: null }
+);
 
 /** The content of one transaction. */
 export interface WriteSet {
@@ -38,6 +42,10 @@ export const SETTING_NAMES: readonly SettingName[] = keys(settingsSchema.entries
 export const SETTINGS_ROW_ID = '_';
 
 const partialSettingsSchema = v.partial(settingsSchema);
+
+export function countRows({ tables }: StoredData): number {
+  return sumBy(TABLE_NAMES, (tableName) => tables[tableName]?.length ?? 0);
+}
 
 /** Throws a ValiError if `record` is invalid. */
 export function serializeRecord(tableName: TableName, record: AnyRecord): string {
@@ -57,9 +65,10 @@ function parseJsonOrUndefined(json: string): unknown {
   }
 }
 
-export function isValidRow(tableName: TableName, { id, json }: StoredRow): boolean {
+/** Returns null if the row is invalid. */
+export function parseRow(tableName: TableName, { id, json }: StoredRow): AnyRecord | null {
   const record = parseJsonOrUndefined(json);
-  return v.is(TABLE_SCHEMAS[tableName], record) && record.id === id;
+  return v.is(TABLE_SCHEMAS[tableName], record) && record.id === id ? record : null;
 }
 
 export function isValidSetting(name: SettingName, json: string): boolean {

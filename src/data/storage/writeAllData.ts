@@ -1,10 +1,9 @@
 import { chunk } from 'remeda';
 
-import { countRows, createRowCounter } from './rowProgress';
 import { runTransaction } from './runTransaction';
-import { SETTING_NAMES, SETTINGS_ROW_ID, type StoredData } from './storedData';
+import { countRows, SETTING_NAMES, SETTINGS_ROW_ID, type StoredData } from './storedData';
 import type { SqlExecutor } from '../../device/DatabaseDriver';
-import { BATCH_SIZE, type ProgressListener } from '../../domain/batches';
+import { BATCH_SIZE, createRowCounter, type ProgressListener } from '../../domain/batches';
 import { TABLE_NAMES } from '../../domain/schemas/tables';
 
 const INSERT_SETTINGS_SQL = `INSERT INTO settings (_id, ${SETTING_NAMES.join(', ')})

@@ -23,7 +23,7 @@ test.each([
   ['name', '81 characters', 'a'.repeat(81), 'Shorten this to 80 characters or fewer'],
   ['phone', '4 characters', '1234', 'Enter a phone number of 5 to 20 characters'],
   ['phone', '21 characters', '1'.repeat(21), 'Enter a phone number of 5 to 20 characters'],
-  ['phone', 'no digit', '(+) --', 'Enter a phone number of 5 to 20 characters'],
+  ['phone', 'no digit', '(+) --', 'Enter the digits of the phone number'],
   ['phone', 'a letter', '555-0142 x1', 'Use only digits, spaces and + ( ) -'],
   ['email', 'no dot in the domain', 'a@b', 'Enter an email like name@example.com'],
   ['notes', '2,001 characters', 'a'.repeat(2001), 'Shorten this to 2,000 characters or fewer'],

@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 
-import { isGreaterAmount, toMoney, type Money } from '../money';
+import { isGreaterAmount, toMoney, ZERO_MONEY, type Money } from '../money';
 
 // The rule of each stored value. Forms, imports and storage all validate with these schemas, so
 // their messages are text for the user.
@@ -84,7 +84,8 @@ export const fileCodeSchema = v.pipe(
 export const phoneSchema = v.pipe(
   v.string(),
   v.regex(/^[\d+() -]*$/, 'Use only digits, spaces and + ( ) -'),
-  v.regex(/^(?=.*\d).{5,20}$/, 'Enter a phone number of 5 to 20 characters'),
+  v.regex(/^.{5,20}$/, 'Enter a phone number of 5 to 20 characters'),
+  v.regex(/\d/, 'Enter the digits of the phone number'),
 );
 
 const EMAIL_MESSAGE = 'Enter an email like name@example.com';
@@ -103,8 +104,12 @@ export const feeSchema = v.custom<Money>(
   'Enter an amount below 1,000,000,000',
 );
 
+// Every payment is validated on each load, and the length decides nearly all without big.js.
+function exceedsPaymentLimit(amount: Money): boolean {
+  return amount.length >= MAX_PAYMENT_AMOUNT.length && isGreaterAmount(amount, MAX_PAYMENT_AMOUNT);
+}
+
 export const paymentAmountSchema = v.custom<Money>(
-  (input) =>
-    v.is(feeSchema, input) && input !== '0.00' && !isGreaterAmount(input, MAX_PAYMENT_AMOUNT),
+  (input) => v.is(feeSchema, input) && input !== ZERO_MONEY && !exceedsPaymentLimit(input),
   'Enter an amount above 0, up to 1,000,000',
 );
