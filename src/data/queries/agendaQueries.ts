@@ -1,7 +1,8 @@
-import { sortBy, sortedIndex, sortedLastIndex } from 'remeda';
+import { takeWhile } from 'remeda';
 
 import { hasLoadedDate } from './dayLoadQueries';
-import type { LocalDate } from '../../domain/localDate';
+import { addDays, type LocalDate } from '../../domain/localDate';
+import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import type { GroupIndex } from '../records/groupIndex';
 import type { Records } from '../records/Records';
@@ -33,60 +34,40 @@ interface AgendaWindow {
 
 function getDateIndex(records: Records, status: AppointmentStatus | undefined): DateIndex {
   const { byDate, byStatusAndDate } = records.indexes.appointments;
-  return status ? byStatusAndDate.getDateIndex(status) : byDate;
+  return status ? byStatusAndDate.getPartition(status) : byDate;
 }
 
-/** Walks the sorted dates from `firstKeyIndex` by `step` until they hold `pageCount` pages. */
-function collectDates(
+/** Takes from the start of `dates` until they hold `pageCount` pages. */
+function takePages(
   dateIndex: DateIndex,
-  { firstKeyIndex, step, pageCount }: { firstKeyIndex: number; step: 1 | -1; pageCount: number },
+  dates: LocalDate[],
+  pageCount: number,
 ): { dates: LocalDate[]; hasMore: boolean } {
-  const sortedDates = dateIndex.getSortedKeys();
-  const dates: LocalDate[] = [];
   let rowCount = 0;
-  let nextDate = sortedDates[firstKeyIndex];
-  while (nextDate !== undefined && rowCount < pageCount * PAGE_ROW_COUNT) {
-    dates.push(nextDate);
-    rowCount += dateIndex.get(nextDate).length;
-    nextDate = sortedDates[firstKeyIndex + step * dates.length];
-  }
-  return { dates, hasMore: nextDate !== undefined };
+  const pageDates = takeWhile(dates, (date) => {
+    const isFull = rowCount >= pageCount * PAGE_ROW_COUNT;
+    rowCount += dateIndex.get(date).length;
+    return !isFull;
+  });
+  return { dates: pageDates, hasMore: pageDates.length < dates.length };
 }
 
 export function hasAppointments(records: Records, status?: AppointmentStatus): boolean {
-  return getDateIndex(records, status).getSortedKeys().length > 0;
+  return getDateIndex(records, status).listKeys().length > 0;
 }
 
-/**
- * Returns `anchorDate` and the fully loaded days with appointments around it, ascending. The cost
- * depends on the page counts, and not on the size of the table.
- */
+/** Returns `anchorDate` and the fully loaded days with appointments around it, ascending. */
 export function getAgendaWindow(
   records: Records,
   { anchorDate, today, status, earlierPageCount = 1, laterPageCount = 1 }: AgendaRequest,
 ): AgendaWindow {
   const dateIndex = getDateIndex(records, status);
-  const sortedDates = dateIndex.getSortedKeys();
-  const earlier = collectDates(dateIndex, {
-    firstKeyIndex: sortedIndex(sortedDates, anchorDate) - 1,
-    step: -1,
-    pageCount: earlierPageCount,
-  });
-  const later = collectDates(dateIndex, {
-    firstKeyIndex: sortedLastIndex(sortedDates, anchorDate),
-    step: 1,
-    pageCount: laterPageCount,
-  });
+  const earlierDates = dateIndex.listKeys(undefined, addDays(anchorDate, -1)).reverse();
+  const earlier = takePages(dateIndex, earlierDates, earlierPageCount);
+  const later = takePages(dateIndex, dateIndex.listKeys(addDays(anchorDate, 1)), laterPageCount);
 
   const days = [...earlier.dates.reverse(), anchorDate, ...later.dates]
     .filter((date) => hasLoadedDate(records, date, today))
-    .map((date) => ({
-      date,
-      appointments: sortBy(
-        dateIndex.get(date),
-        ({ start }) => start,
-        ({ id }) => id,
-      ),
-    }));
+    .map((date) => ({ date, appointments: sortByStart(dateIndex.get(date)) }));
   return { days, hasEarlierDays: earlier.hasMore, hasLaterDays: later.hasMore };
 }

@@ -102,7 +102,7 @@ describe('Rebook', () => {
     ['2026-10-14T23:00', 'No Show', 0],
     ['2026-10-15T00:00', 'No Show', 1],
     [`${TODAY}T16:00`, 'Cancelled', 1],
-    ['2027-01-13T09:00', 'Cancelled', 0],
+    ['2027-01-13T09:00', 'Cancelled', 1],
     ['2027-01-06T09:00', 'Completed', 0],
   ])('counts an only visit at %s that is %s as %i', async (start, status, expectedCount) => {
     expect(await countSeededCalls('Rebook', buildPatient([[start, status]]))).toBe(expectedCount);

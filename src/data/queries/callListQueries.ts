@@ -1,52 +1,51 @@
-import { sortedLastIndex, sumBy } from 'remeda';
+import { sumBy } from 'remeda';
 
+import { listAppointmentsByStatus } from './appointmentStatusQueries';
 import { hasBookedVisit } from './deskFileQueries';
-import { isMissedStatus, OPEN_STATUSES } from '../../domain/appointmentStatus';
+import { isMissedStatus } from '../../domain/appointmentStatus';
 import type { CallReason } from '../../domain/call';
-import {
-  addDays,
-  getDatePart,
-  getDaysBetween,
-  listDates,
-  type LocalDate,
-  type LocalDateTime,
-} from '../../domain/localDate';
+import { addDays, getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
 import { findNextOpenDay } from '../../domain/openingHours';
+import { isReplacementVisit } from '../../domain/rebooking';
 import { RESCHEDULABLE_STATUSES } from '../../domain/rescheduling';
 import { APPOINTMENT_STATUSES, type Appointment } from '../../domain/schemas/appointment';
 import type { Recall } from '../records/recallIndex';
 import type { Records } from '../records/Records';
 
 const REBOOK_DAY_COUNT = 90;
+const MISSED_STATUSES = APPOINTMENT_STATUSES.filter(isMissedStatus);
 const PENDING_CALL_REASONS: readonly CallReason[] = ['Confirm', 'Recall', 'Rebook'];
 
-function isUpcomingVisit({ status, start }: Appointment, now: LocalDateTime): boolean {
-  return RESCHEDULABLE_STATUSES.includes(status) && start > now;
+function listUpcomingVisits(
+  records: Records,
+  now: LocalDateTime,
+  endDate?: LocalDate,
+): Appointment[] {
+  const range = { startDate: getDatePart(now), endDate };
+  return listAppointmentsByStatus(records, RESCHEDULABLE_STATUSES, range).filter(
+    ({ start }) => start > now,
+  );
 }
 
 /** Returns the Scheduled and Confirmed visits from `now` through the next open day, unordered. */
 export function findConfirmationVisits(records: Records, now: LocalDateTime): Appointment[] {
   const today = getDatePart(now);
   const endDate = findNextOpenDay(records.settings, today) ?? addDays(today, 1);
-  return listDates(today, getDaysBetween(today, endDate) + 1)
-    .flatMap(records.indexes.appointments.byDate.get)
-    .filter((appointment) => isUpcomingVisit(appointment, now));
+  return listUpcomingVisits(records, now, endDate);
 }
 
 /** Returns the due recalls with no visit since and none booked: one group per date, ascending. */
 export function findRecallGroups(records: Records, today: LocalDate): (readonly Recall[])[] {
   const callDateIndex = records.indexes.deskFiles.recalls.getCallDateIndex();
-  const callDates = callDateIndex.getSortedKeys();
-  return callDates.slice(0, sortedLastIndex(callDates, today)).map(callDateIndex.get);
+  return callDateIndex.listKeys(undefined, today).map(callDateIndex.get);
 }
 
-/** Returns each file's latest visit of the last 90 days, if it was missed and none is booked. */
+/** Returns each file's latest missed visit from 90 days ago on, unless replaced or one is booked. */
 export function findRebookVisits(records: Records, today: LocalDate): Appointment[] {
-  const { byStatusAndDate, byDeskFile } = records.indexes.appointments;
-  const dates = listDates(addDays(today, 1 - REBOOK_DAY_COUNT), REBOOK_DAY_COUNT);
-  const missedVisits = APPOINTMENT_STATUSES.filter(isMissedStatus).flatMap((status) =>
-    dates.flatMap(byStatusAndDate.getDateIndex(status).get),
-  );
+  const { byDeskFile } = records.indexes.appointments;
+  const missedVisits = listAppointmentsByStatus(records, MISSED_STATUSES, {
+    startDate: addDays(today, 1 - REBOOK_DAY_COUNT),
+  });
 
   const latestVisitsByFileId = new Map<string, Appointment>();
   for (const visit of missedVisits) {
@@ -58,19 +57,17 @@ export function findRebookVisits(records: Records, today: LocalDate): Appointmen
 
   return [...latestVisitsByFileId]
     .filter(([deskFileId, missedVisit]) => {
-      const hasLaterVisit = byDeskFile
+      const isReplaced = byDeskFile
         .get(deskFileId)
-        .some(({ status, start }) => start >= missedVisit.start && !isMissedStatus(status));
-      return !hasLaterVisit && !hasBookedVisit(records, deskFileId, today);
+        .some((visit) => isReplacementVisit(visit, missedVisit));
+      return !isReplaced && !hasBookedVisit(records, deskFileId, today);
     })
     .map(([, missedVisit]) => missedVisit);
 }
 
-/** Returns the upcoming waitlisted visits, unordered. */
+/** Returns the waitlisted visits that start after `now`, unordered. */
 export function findWaitlistedVisits(records: Records, now: LocalDateTime): Appointment[] {
-  return OPEN_STATUSES.flatMap(records.indexes.appointments.byOpenStatus.get).filter(
-    (appointment) => appointment.isWaitlisted && isUpcomingVisit(appointment, now),
-  );
+  return listUpcomingVisits(records, now).filter(({ isWaitlisted }) => isWaitlisted);
 }
 
 /** Requires the `history` stage. */

@@ -4,13 +4,14 @@ import { getPlanProgress } from './planQueries';
 import { getQuoteBalance, listQuotes } from './quoteQueries';
 import { isOpenStatus } from '../../domain/appointmentStatus';
 import type { CheckOut, PayableQuote, PlanVisit } from '../../domain/checkOut';
+import { isOpenPlan } from '../../domain/isOpenPlan';
 import { isGreaterAmount, ZERO_MONEY } from '../../domain/money';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { findRecord, hasLoaded, type Records } from '../records/Records';
 
 function findPlanVisit(records: Records, appointment: Appointment): PlanVisit | undefined {
   const plan = findRecord(records, 'plans', appointment.planId);
-  if (!plan || plan.status === 'Completed' || plan.status === 'Cancelled') return undefined;
+  if (!plan || !isOpenPlan(plan)) return undefined;
 
   const { doneCount, bookedCount, toBookCount } = getPlanProgress(records, plan);
   const ownBookedCount = isOpenStatus(appointment.status) ? 1 : 0;
@@ -31,9 +32,9 @@ function listPayableQuotes(records: Records, deskFileId: string): PayableQuote[]
 
 function findNextAppointment(records: Records, appointment: Appointment): Appointment | undefined {
   if (appointment.deskFileId === null) return undefined;
-  const laterAppointments = records.indexes.appointments.byDeskFile
+  const laterAppointments = records.indexes.appointments.openByDeskFile
     .get(appointment.deskFileId)
-    .filter(({ status, start }) => isOpenStatus(status) && start > appointment.start);
+    .filter(({ start }) => start > appointment.start);
   return firstBy(laterAppointments, ({ start }) => start);
 }
 

@@ -1,6 +1,13 @@
-import { partition, sortBy } from 'remeda';
+import { partition, sort } from 'remeda';
 
 import { isOpenStatus } from '../../domain/appointmentStatus';
+import {
+  compareByDueDate,
+  compareByLatestCompletion,
+  compareByLatestCreation,
+  sortByStart,
+  sortPaymentsLatestFirst,
+} from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { FollowUp } from '../../domain/schemas/followUp';
 import type { Payment } from '../../domain/schemas/payment';
@@ -30,23 +37,13 @@ export function getDeskFileLinks({ indexes }: Records, deskFileId: string): Desk
   );
 
   return {
-    appointments: [
-      ...sortBy(openAppointments, ({ start }) => start),
-      ...sortBy(closedAppointments, [({ start }) => start, 'desc']),
-    ],
-    plans: sortBy(indexes.plans.byDeskFile.get(deskFileId), [({ createdAt }) => createdAt, 'desc']),
-    quotes: sortBy(indexes.quotes.byDeskFile.get(deskFileId), [
-      ({ createdAt }) => createdAt,
-      'desc',
-    ]),
-    payments: sortBy(
-      indexes.payments.byDeskFile.get(deskFileId),
-      [({ date }) => date, 'desc'],
-      [({ createdAt }) => createdAt, 'desc'],
-    ),
+    appointments: [...sortByStart(openAppointments), ...sortByStart(closedAppointments).reverse()],
+    plans: sort(indexes.plans.byDeskFile.get(deskFileId), compareByLatestCreation),
+    quotes: sort(indexes.quotes.byDeskFile.get(deskFileId), compareByLatestCreation),
+    payments: sortPaymentsLatestFirst(indexes.payments.byDeskFile.get(deskFileId)),
     followUps: [
-      ...sortBy(openFollowUps, ({ dueDate }) => dueDate),
-      ...sortBy(doneFollowUps, [({ dueDate }) => dueDate, 'desc']),
+      ...sort(openFollowUps, compareByDueDate),
+      ...sort(doneFollowUps, compareByLatestCompletion),
     ],
   };
 }

@@ -1,8 +1,7 @@
 import { firstBy } from 'remeda';
 
-import { isOpenStatus } from '../../domain/appointmentStatus';
 import { createFileCodeGenerator, getFileCodeKey } from '../../domain/fileCode';
-import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import type { LocalDate, LocalDateTime } from '../../domain/localDate';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { matchesSearchTerms, parsePhoneQuery, parseSearchTerms } from '../../domain/search';
 import type { Records } from '../records/Records';
@@ -11,12 +10,14 @@ import type { Records } from '../records/Records';
 export function searchDeskFiles(records: Records, query: string): DeskFile[] {
   const terms = parseSearchTerms(query);
   const queryDigits = parsePhoneQuery(query);
+  const [firstTerm = ''] = terms;
+  // Testing firstTerm inline spares most entries a call, which is most of an interpreter's cost.
   return records.indexes.deskFiles.search
     .getSortedEntries()
     .filter(
-      ({ searchText, phoneDigits }) =>
-        matchesSearchTerms(searchText, terms) ||
-        (queryDigits !== null && phoneDigits.includes(queryDigits)),
+      (entry) =>
+        (entry.searchText.includes(firstTerm) && matchesSearchTerms(entry.searchText, terms)) ||
+        (queryDigits !== null && entry.phoneDigits.includes(queryDigits)),
     )
     .map(({ deskFile }) => deskFile);
 }
@@ -65,9 +66,9 @@ export function getNextFollowUpDate(records: Records, deskFile: DeskFile): Local
 
 /** True if the file has an open appointment on `today` or later. */
 export function hasBookedVisit(records: Records, deskFileId: string, today: LocalDate): boolean {
-  return records.indexes.appointments.byDeskFile
+  return records.indexes.appointments.openByDeskFile
     .get(deskFileId)
-    .some(({ status, start }) => isOpenStatus(status) && getDatePart(start) >= today);
+    .some(({ start }) => start >= today);
 }
 
 export const DESK_FILE_FILTERS = ['All', 'Follow-up due', 'No visit booked'] as const;

@@ -24,7 +24,7 @@ function* listChronologically<Item>(
   getTime: (item: Item) => string,
 ): BatchedTask<Item[]> {
   const items: Item[] = [];
-  yield* visitInBatches(itemsByDate.getSortedKeys(), (date) => {
+  yield* visitInBatches(itemsByDate.listKeys(), (date) => {
     items.push(...sortBy(itemsByDate.get(date), getTime));
   });
   return items;

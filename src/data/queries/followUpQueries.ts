@@ -1,4 +1,4 @@
-import { sortBy } from 'remeda';
+import { sortedIndexWith } from 'remeda';
 
 import type { LocalDate } from '../../domain/localDate';
 import type { FollowUp } from '../../domain/schemas/followUp';
@@ -6,16 +6,11 @@ import type { Records } from '../records/Records';
 
 /** Sorted by due date, so the overdue ones are first. */
 export function listOpenFollowUps(records: Records): FollowUp[] {
-  return sortBy(
-    records.indexes.followUps.byState.get('open'),
-    ({ dueDate }) => dueDate,
-    ({ title }) => title,
-    ({ id }) => id,
-  );
+  return [...records.indexes.followUps.openByDueDate.getItems()];
 }
 
 /** Counts the open follow-ups that are due on or before `today`. */
 export function countDueFollowUps(records: Records, today: LocalDate): number {
-  return records.indexes.followUps.byState.get('open').filter(({ dueDate }) => dueDate <= today)
-    .length;
+  const openFollowUps = records.indexes.followUps.openByDueDate.getItems();
+  return sortedIndexWith(openFollowUps, ({ dueDate }) => dueDate <= today);
 }

@@ -1,7 +1,4 @@
-import { sortBy } from 'remeda';
-
-import { filterByTitleOrDeskFile } from './filterByTitleOrDeskFile';
-import { listOpenFollowUps } from './followUpQueries';
+import { filterByTitleOrDeskFile } from './recordMatcher';
 import type { LocalDate } from '../../domain/localDate';
 import type { FollowUp } from '../../domain/schemas/followUp';
 import type { Records } from '../records/Records';
@@ -23,41 +20,25 @@ export interface FollowUpSections {
   doneCount: number;
 }
 
-type FollowUpFilter = (followUps: readonly FollowUp[]) => FollowUp[];
-
-/** Reads whole days, latest first, until it has `limit` matches. */
-function listLatestDone(
-  records: Records,
-  filterMatches: FollowUpFilter,
-  limit: number,
-): FollowUp[] {
-  const { byDoneDate } = records.indexes.followUps;
-  const matches: FollowUp[] = [];
-  for (const date of [...byDoneDate.getSortedKeys()].reverse()) {
-    if (matches.length >= limit) break;
-    for (const followUp of filterMatches(byDoneDate.get(date))) matches.push(followUp);
-  }
-  return sortBy(matches, [({ doneAt, dueDate }) => doneAt ?? dueDate, 'desc']).slice(0, limit);
-}
-
 export function getFollowUpSections(
   records: Records,
   { query, deskFileId, maxDueDate }: FollowUpCriteria,
   doneLimit: number,
 ): FollowUpSections {
-  const filterMatches: FollowUpFilter = (followUps) =>
+  const filterMatches = (followUps: readonly FollowUp[]): FollowUp[] =>
     filterByTitleOrDeskFile(
       records,
       deskFileId ? followUps.filter((followUp) => followUp.deskFileId === deskFileId) : followUps,
       query,
     );
 
-  const doneCount = filterMatches(records.indexes.followUps.byState.get('done')).length;
+  const { openByDueDate, latestDone } = records.indexes.followUps;
+  const doneFollowUps = filterMatches(latestDone.getItems());
   return {
-    openFollowUps: filterMatches(listOpenFollowUps(records)).filter(
+    openFollowUps: filterMatches(openByDueDate.getItems()).filter(
       ({ dueDate }) => !maxDueDate || dueDate <= maxDueDate,
     ),
-    doneFollowUps: listLatestDone(records, filterMatches, Math.min(doneLimit, doneCount)),
-    doneCount,
+    doneFollowUps: doneFollowUps.slice(0, doneLimit),
+    doneCount: doneFollowUps.length,
   };
 }

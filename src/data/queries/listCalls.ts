@@ -1,5 +1,3 @@
-import { sortBy } from 'remeda';
-
 import {
   findConfirmationVisits,
   findRebookVisits,
@@ -8,17 +6,9 @@ import {
 } from './callListQueries';
 import type { AppointmentCall, Call, CallReason } from '../../domain/call';
 import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import { compareText, sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { findRecord, type Records } from '../records/Records';
-
-// The id keeps the order of equal starts constant when one of the appointments changes.
-function sortByStart(appointments: Appointment[]): Appointment[] {
-  return sortBy(
-    appointments,
-    ({ start }) => start,
-    ({ id }) => id,
-  );
-}
 
 function listAppointmentCalls(
   records: Records,
@@ -35,7 +25,11 @@ function listAppointmentCalls(
 function listRecallCalls(records: Records, today: LocalDate): Call[] {
   return findRecallGroups(records, today)
     .reverse()
-    .flatMap((recalls) => sortBy(recalls, ({ deskFile }) => deskFile.fileCode))
+    .flatMap((recalls) =>
+      [...recalls].sort((first, second) =>
+        compareText(first.deskFile.fileCode, second.deskFile.fileCode),
+      ),
+    )
     .map(({ deskFile, recallDate }) => ({ reason: 'Recall', deskFile, recallDate }));
 }
 

@@ -1,5 +1,3 @@
-import { sortedIndex, sortedLastIndex } from 'remeda';
-
 import { listChairs } from './chairQueries';
 import { getDatePart, type LocalDate } from '../../domain/localDate';
 import { findOverlappingAppointments, type Booking } from '../../domain/overlaps';
@@ -13,16 +11,9 @@ export function listAppointmentsDuring(
   endDate: LocalDate,
 ): Appointment[] {
   const { byDate, overnightByEndDate } = records.indexes.appointments;
-  const endDates = overnightByEndDate.getSortedKeys();
-  const startDates = byDate.getSortedKeys();
   return [
-    ...endDates
-      .slice(sortedIndex(endDates, startDate))
-      .flatMap(overnightByEndDate.get)
-      .filter(({ start }) => getDatePart(start) < startDate),
-    ...startDates
-      .slice(sortedIndex(startDates, startDate), sortedLastIndex(startDates, endDate))
-      .flatMap(byDate.get),
+    ...overnightByEndDate.listItems(startDate).filter(({ start }) => start < startDate),
+    ...byDate.listItems(startDate, endDate),
   ];
 }
 

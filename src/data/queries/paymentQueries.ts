@@ -1,14 +1,16 @@
-import { reverse, sortBy, sortedIndex, sortedLastIndex } from 'remeda';
+import { fromKeys } from 'remeda';
 
-import { createSearchTextGetter, getDeskFileIdentityText } from './searchTextCache';
+import { createRecordMatcher } from './recordMatcher';
+import { createSearchTextGetter } from './searchTextCache';
 import type { LocalDate } from '../../domain/localDate';
 import type { Money } from '../../domain/money';
-import type { Payment } from '../../domain/schemas/payment';
+import { sortPaymentsLatestFirst } from '../../domain/recordOrder';
+import { PAYMENT_METHODS, type Payment } from '../../domain/schemas/payment';
 import type { Quote } from '../../domain/schemas/quote';
-import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
+import { buildSearchText } from '../../domain/search';
 import { sumPayments } from '../../domain/takings';
 import { createGroupIndex, type GroupIndex } from '../records/groupIndex';
-import { findRecord, type Records } from '../records/Records';
+import type { Records } from '../records/Records';
 
 /** Both dates are inclusive. An omitted property sets no limit. */
 export interface PaymentScope {
@@ -30,41 +32,25 @@ export interface PaymentDay {
 }
 
 const getQuoteTitleText = createSearchTextGetter<Quote>(({ title }) => [title]);
-const getPaymentSearchText = createSearchTextGetter<Payment>(({ amount, method, note }) => [
-  amount,
-  method,
-  note,
-]);
+const getNoteText = createSearchTextGetter<Payment>(({ note }) => [note]);
+const METHOD_TEXTS = fromKeys(PAYMENT_METHODS, (method) => buildSearchText(method));
 
-function matchesTerms(records: Records, payment: Payment, terms: readonly string[]): boolean {
-  if (terms.length === 0) return true;
-  const deskFileText = getDeskFileIdentityText(
-    findRecord(records, 'deskFiles', payment.deskFileId),
+function createPaymentMatcher(records: Records, query: string): (payment: Payment) => boolean {
+  return createRecordMatcher(
+    records,
+    query,
+    (payment, term) =>
+      payment.amount.includes(term) ||
+      METHOD_TEXTS[payment.method].includes(term) ||
+      (payment.note !== '' && getNoteText(payment).includes(term)) ||
+      (payment.quoteId !== null &&
+        getQuoteTitleText(records.quotes.get(payment.quoteId)).includes(term)),
   );
-  const quoteText = getQuoteTitleText(findRecord(records, 'quotes', payment.quoteId));
-  return matchesSearchTerms(
-    `${getPaymentSearchText(payment)}\n${deskFileText}\n${quoteText}`,
-    terms,
-  );
-}
-
-function sortLatestFirst(payments: readonly Payment[]): Payment[] {
-  return sortBy(payments, [({ date }) => date, 'desc'], [({ createdAt }) => createdAt, 'desc']);
 }
 
 function getDateIndex({ indexes }: Records, { deskFileId }: PaymentScope): GroupIndex<Payment> {
-  if (!deskFileId) return indexes.payments.byDate;
-  const byDate = createGroupIndex<Payment>(({ date }) => date);
-  byDate.applyChanges([], indexes.payments.byDeskFile.get(deskFileId));
-  return byDate;
-}
-
-function listDates(byDate: GroupIndex<Payment>, { startDate, endDate }: PaymentScope): LocalDate[] {
-  const dates = byDate.getSortedKeys();
-  return dates.slice(
-    startDate ? sortedIndex(dates, startDate) : 0,
-    endDate ? sortedLastIndex(dates, endDate) : dates.length,
-  );
+  const { byDate, byDeskFile } = indexes.payments;
+  return deskFileId ? createGroupIndex(({ date }) => date, byDeskFile.get(deskFileId)) : byDate;
 }
 
 export function isLimitedScope({ startDate, endDate, deskFileId }: PaymentScope): boolean {
@@ -73,8 +59,7 @@ export function isLimitedScope({ startDate, endDate, deskFileId }: PaymentScope)
 
 /** Returns the payments by ascending date, unordered within a day. */
 export function listPayments(records: Records, scope: PaymentScope): Payment[] {
-  const byDate = getDateIndex(records, scope);
-  return listDates(byDate, scope).flatMap(byDate.get);
+  return getDateIndex(records, scope).listItems(scope.startDate, scope.endDate);
 }
 
 /** `startDate` and `endDate` are inclusive. */
@@ -91,14 +76,14 @@ export function listPaymentDays(
   records: Records,
   { query = '', minPaymentCount, ...scope }: PaymentCriteria,
 ): { days: PaymentDay[]; hasEarlierDays: boolean } {
-  const terms = parseSearchTerms(query);
+  const isMatch = createPaymentMatcher(records, query);
   const byDate = getDateIndex(records, scope);
   const days: PaymentDay[] = [];
   let paymentCount = 0;
-  for (const date of reverse(listDates(byDate, scope))) {
+  for (const date of byDate.listKeys(scope.startDate, scope.endDate).reverse()) {
     if (paymentCount >= minPaymentCount) return { days, hasEarlierDays: true };
-    const payments = byDate.get(date).filter((payment) => matchesTerms(records, payment, terms));
-    if (payments.length > 0) days.push({ date, payments: sortLatestFirst(payments) });
+    const payments = byDate.get(date).filter(isMatch);
+    if (payments.length > 0) days.push({ date, payments: sortPaymentsLatestFirst(payments) });
     paymentCount += payments.length;
   }
   return { days, hasEarlierDays: false };
@@ -106,5 +91,5 @@ export function listPaymentDays(
 
 /** Returns the quote's payments, latest first. */
 export function listQuotePayments({ indexes }: Records, quoteId: string): Payment[] {
-  return sortLatestFirst(indexes.payments.byQuote.get(quoteId));
+  return sortPaymentsLatestFirst(indexes.payments.byQuote.get(quoteId));
 }

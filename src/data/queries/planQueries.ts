@@ -1,7 +1,6 @@
-import { groupBy, reverse, sortBy } from 'remeda';
-
-import { filterByTitleOrDeskFile } from './filterByTitleOrDeskFile';
+import { filterByTitleOrDeskFile } from './recordMatcher';
 import { calculatePlanProgress, type PlanProgress } from '../../domain/planProgress';
+import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { CarePlan, PlanStatus } from '../../domain/schemas/plan';
 import type { Records } from '../records/Records';
@@ -26,20 +25,20 @@ export function getPlanProgress(records: Records, plan: CarePlan): PlanProgress 
 
 /** Returns the plan's appointments of every status, earliest first. */
 export function listPlanAppointments(records: Records, planId: string): Appointment[] {
-  return sortBy(records.indexes.appointments.byPlan.get(planId), ({ start }) => start);
+  return sortByStart(records.indexes.appointments.byPlan.get(planId));
 }
 
-function listAllPlans({ indexes }: Records): CarePlan[] {
-  const { byCreatedAt } = indexes.plans;
-  const plans = reverse(byCreatedAt.getSortedKeys()).flatMap(byCreatedAt.get);
-  const plansByStatus = groupBy(plans, ({ status }) => status);
-  return PLAN_STATUS_ORDER.flatMap((status) => plansByStatus[status] ?? []);
+function getPlansWithStatus({ indexes }: Records, status: PlanStatus): readonly CarePlan[] {
+  return indexes.plans.latestByStatus.getPartition(status).getItems();
+}
+
+export function countActivePlans(records: Records): number {
+  return getPlansWithStatus(records, 'Active').length;
 }
 
 /** Returns the matches in PLAN_STATUS_ORDER, and within a status the latest first. */
 export function listPlans(records: Records, { status, query = '' }: PlanCriteria = {}): CarePlan[] {
-  const plans = status
-    ? sortBy(records.indexes.plans.byStatus.get(status), [({ createdAt }) => createdAt, 'desc'])
-    : listAllPlans(records);
+  const statuses = status ? [status] : PLAN_STATUS_ORDER;
+  const plans = statuses.flatMap((planStatus) => getPlansWithStatus(records, planStatus));
   return filterByTitleOrDeskFile(records, plans, query);
 }

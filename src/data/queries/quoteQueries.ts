@@ -1,9 +1,10 @@
-import { sortBy, sumBy } from 'remeda';
+import { sort } from 'remeda';
 
-import { filterByTitleOrDeskFile } from './filterByTitleOrDeskFile';
+import { filterByTitleOrDeskFile } from './recordMatcher';
 import { sumMoney, type Money } from '../../domain/money';
 import { calculateQuoteBalance, type QuoteBalance } from '../../domain/quoteBalance';
-import { QUOTE_STATUSES, type Quote, type QuoteStatus } from '../../domain/schemas/quote';
+import { compareByLatestCreation } from '../../domain/recordOrder';
+import { isOpenQuote, QUOTE_STATUSES, type Quote } from '../../domain/schemas/quote';
 import type { Records } from '../records/Records';
 
 export const QUOTE_FILTERS = ['All', 'Open', ...QUOTE_STATUSES] as const;
@@ -16,8 +17,6 @@ interface QuoteCriteria {
   query?: string;
   deskFileId?: string;
 }
-
-const OPEN_QUOTE_STATUSES: readonly QuoteStatus[] = ['Draft', 'Sent'];
 
 /** `excludedPaymentId` gives the balance without the payment that is being edited. */
 export function getQuoteBalance(
@@ -42,12 +41,11 @@ export function getDeskFileBalance(records: Records, deskFileId: string): Money 
 }
 
 export function countOpenQuotes({ indexes }: Records): number {
-  return sumBy(OPEN_QUOTE_STATUSES, (status) => indexes.quotes.byStatus.get(status).length);
+  return indexes.quotes.latestOpen.getItems().length;
 }
 
-function matchesFilter({ status }: Quote, filter: QuoteFilter): boolean {
-  if (filter === 'Open') return OPEN_QUOTE_STATUSES.includes(status);
-  return filter === 'All' || filter === status;
+function matchesFilter(quote: Quote, filter: QuoteFilter): boolean {
+  return filter === 'All' || filter === quote.status || (filter === 'Open' && isOpenQuote(quote));
 }
 
 /** Returns the matching quotes, latest first. */
@@ -55,10 +53,10 @@ export function listQuotes(
   records: Records,
   { filter = 'All', query = '', deskFileId }: QuoteCriteria = {},
 ): Quote[] {
-  const { byDeskFile, byCreatedAt } = records.indexes.quotes;
+  const { byDeskFile, latest, latestOpen } = records.indexes.quotes;
   const quotes = deskFileId
-    ? sortBy(byDeskFile.get(deskFileId), ({ createdAt }) => createdAt)
-    : byCreatedAt.getSortedKeys().flatMap(byCreatedAt.get);
+    ? sort(byDeskFile.get(deskFileId), compareByLatestCreation)
+    : (filter === 'Open' ? latestOpen : latest).getItems();
   const filteredQuotes = quotes.filter((quote) => matchesFilter(quote, filter));
-  return filterByTitleOrDeskFile(records, filteredQuotes, query).reverse();
+  return filterByTitleOrDeskFile(records, filteredQuotes, query);
 }

@@ -21,14 +21,14 @@ interface SampleDataSummary {
   unlinkedCount: number;
 }
 
-export function listSampleRemovals(records: Records): RecordChange[] {
-  const removals: RecordChange[] = [];
-  for (const tableName of SAMPLE_TABLE_NAMES) {
-    for (const { id, isSample } of records[tableName].values()) {
-      if (isSample) removals.push(removeRecord(tableName, id));
-    }
-  }
-  return removals;
+export function listSampleRemovals({ indexes }: Records): RecordChange[] {
+  return SAMPLE_TABLE_NAMES.flatMap((tableName) =>
+    indexes[tableName].samples.listKeys().map((id) => removeRecord(tableName, id)),
+  );
+}
+
+export function hasSampleData(records: Records): boolean {
+  return listSampleRemovals(records).length > 0;
 }
 
 function getOwnerReference(records: Records, { tableName, id }: RecordReference): RecordReference {

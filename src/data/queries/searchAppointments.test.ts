@@ -55,8 +55,8 @@ test('returns upcoming matches earliest first, then past ones latest first', asy
   expect(searchIds(records, 'cleaning')).toEqual(expectedStarts);
 });
 
-test('returns the most recent matches of a term with more than 1,000 candidates', async () => {
-  const appointments = range(1, 1100).map((ageDays) =>
+test('returns the most recent matches of a term with more than 3,000 candidates', async () => {
+  const appointments = range(1, 3100).map((ageDays) =>
     buildAppointment({
       id: `age-${ageDays}`,
       title: ageDays === 2 ? 'Filling' : 'Cleaning',

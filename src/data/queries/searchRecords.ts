@@ -1,12 +1,10 @@
-import { filter, flatMap, pipe, reverse, sortBy, take } from 'remeda';
-
 import { searchDeskFiles } from './deskFileQueries';
+import { listPlans } from './planQueries';
+import { listQuotes } from './quoteQueries';
 import { searchAppointments } from './searchAppointments';
-import { prepareTitleSearch, type TitledRecord, type TitleIndexes } from './titleSearch';
-import type { LocalDate, LocalTimestamp } from '../../domain/localDate';
+import type { LocalDate } from '../../domain/localDate';
 import type { RecordTypes } from '../../domain/schemas/tables';
 import { parseSearchTerms } from '../../domain/search';
-import type { GroupIndex } from '../records/groupIndex';
 import type { Records } from '../records/Records';
 
 export const SEARCHED_TABLES = ['deskFiles', 'appointments', 'plans', 'quotes'] as const;
@@ -32,22 +30,6 @@ interface SearchCriteria {
   tableNames?: readonly SearchedTable[];
 }
 
-function searchLatestRecords<Item extends TitledRecord & { createdAt: LocalTimestamp }>(
-  records: Records,
-  indexes: TitleIndexes<Item> & { byCreatedAt: GroupIndex<Item> },
-  { query, limit }: SearchCriteria,
-): Item[] {
-  const { candidates, isMatch } = prepareTitleSearch(records, indexes, query);
-  if (candidates) return sortBy(candidates.filter(isMatch), [({ createdAt }) => createdAt, 'desc']);
-  // pipe is lazy, so the scan stops at `limit`.
-  return pipe(
-    reverse(indexes.byCreatedAt.getSortedKeys()),
-    flatMap(indexes.byCreatedAt.get),
-    filter(isMatch),
-    take(limit),
-  );
-}
-
 function searchTable(
   records: Records,
   tableName: SearchedTable,
@@ -62,9 +44,9 @@ function searchTable(
     case 'appointments':
       return toMatches(tableName, searchAppointments(records, criteria));
     case 'plans':
-      return toMatches(tableName, searchLatestRecords(records, records.indexes.plans, criteria));
+      return toMatches(tableName, listPlans(records, criteria));
     case 'quotes':
-      return toMatches(tableName, searchLatestRecords(records, records.indexes.quotes, criteria));
+      return toMatches(tableName, listQuotes(records, criteria));
   }
 }
 

@@ -1,4 +1,3 @@
-import type { DeskFile } from '../../domain/schemas/deskFile';
 import { buildSearchText } from '../../domain/search';
 
 /**
@@ -19,9 +18,3 @@ export function createSearchTextGetter<Item extends object>(
     return text;
   };
 }
-
-/** The text by which a search finds the records that are linked to a desk file. */
-export const getDeskFileIdentityText = createSearchTextGetter<DeskFile>(({ name, fileCode }) => [
-  name,
-  fileCode,
-]);

@@ -32,13 +32,11 @@ export function hasActiveService(records: Records): boolean {
   return [...records.services.values()].some(({ active }) => active);
 }
 
-/** Scans three tables. Requires the `history` stage. */
-export function countServiceLinks(records: Records, serviceId: string): ServiceLinkCounts {
-  const countLinks = (table: ReadonlyMap<string, { serviceId: string | null }>): number =>
-    [...table.values()].filter((record) => record.serviceId === serviceId).length;
+/** Requires the `history` stage. */
+export function countServiceLinks({ indexes }: Records, serviceId: string): ServiceLinkCounts {
   return {
-    appointmentCount: countLinks(records.appointments),
-    planLineCount: countLinks(records.planLines),
-    quoteLineCount: countLinks(records.quoteLines),
+    appointmentCount: indexes.appointments.serviceCounts.getCount(serviceId),
+    planLineCount: indexes.planLines.serviceCounts.getCount(serviceId),
+    quoteLineCount: indexes.quoteLines.serviceCounts.getCount(serviceId),
   };
 }

@@ -1,9 +1,9 @@
 import { countDueFollowUps } from './followUpQueries';
 import { calculateCollectedTotal } from './paymentQueries';
 import { countOpenQuotes } from './quoteQueries';
-import { sortByStart } from './todayQueries';
 import { listDates, type LocalDate } from '../../domain/localDate';
 import type { Money } from '../../domain/money';
+import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { DashboardRange } from '../../domain/schemas/settings';
 import {

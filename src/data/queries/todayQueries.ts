@@ -1,7 +1,7 @@
-import { sortBy, sortedIndex } from 'remeda';
-
+import { listAppointmentsByStatus } from './appointmentStatusQueries';
 import { OPEN_STATUSES } from '../../domain/appointmentStatus';
 import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { isCountedVisit } from '../../domain/visitMetrics';
 import { createPhaseClassifier, type VisitPhase } from '../../domain/visitPhase';
@@ -23,15 +23,6 @@ export interface DayOverview {
   unresolved: Appointment[];
 }
 
-// An update moves a record within its index group, so the id keeps equal starts in a stable order.
-export function sortByStart(appointments: readonly Appointment[]): Appointment[] {
-  return sortBy(
-    appointments,
-    ({ start }) => start,
-    ({ id }) => id,
-  );
-}
-
 function listVisitsOn(records: Records, date: LocalDate): Appointment[] {
   return sortByStart(records.indexes.appointments.byDate.get(date).filter(isCountedVisit));
 }
@@ -42,9 +33,8 @@ export function listUpcomingAppointments(
   now: LocalDateTime,
   limit = QUEUE_LENGTH,
 ): Appointment[] {
-  const dates = records.indexes.appointments.byDate.getSortedKeys();
   const appointments: Appointment[] = [];
-  for (const date of dates.slice(sortedIndex(dates, getDatePart(now)))) {
+  for (const date of records.indexes.appointments.byDate.listKeys(getDatePart(now))) {
     appointments.push(...listVisitsOn(records, date).filter(({ start }) => start > now));
     if (appointments.length >= limit) break;
   }
@@ -52,17 +42,17 @@ export function listUpcomingAppointments(
 }
 
 export function getDayOverview(records: Records, now: LocalDateTime): DayOverview {
+  const today = getDatePart(now);
   const getPhase = createPhaseClassifier(now);
   const startedVisits = OPEN_STATUSES.flatMap((status) =>
-    records.indexes.appointments.byOpenStatus
-      .get(status)
-      .filter(({ start }) => start <= now || status === 'Checked In'),
+    // A visit of a later day can be Checked In too.
+    listAppointmentsByStatus(records, [status], status === 'Checked In' ? {} : { endDate: today }),
   );
   const filterByPhase = (visits: Appointment[], phase: VisitPhase): Appointment[] =>
     visits.filter((visit) => getPhase(visit) === phase);
 
   const [nextAppointment] = listUpcomingAppointments(records, now, 1);
-  const todaysVisits = listVisitsOn(records, getDatePart(now));
+  const todaysVisits = listVisitsOn(records, today);
   const arrivals = filterByPhase(todaysVisits, 'upcoming');
   const nextArrivals = arrivals.filter(
     (visit) => visit.start === arrivals[0]?.start && visit !== nextAppointment,

@@ -17,10 +17,10 @@ function buildWaitlistedVisit(overrides: Partial<Appointment> = {}) {
 async function listOffers(appointments: Appointment[], now = NOW) {
   const records = await createTestRecords({
     chairs: [buildChair({ id: 'chair1' }), buildChair({ id: 'chair2' })],
-    deskFiles: [buildDeskFile({ id: 'ana' })],
+    deskFiles: [buildDeskFile({ id: 'ana' }), buildDeskFile({ id: 'ben' })],
     appointments,
   });
-  return listWaitlistOffers(records, freedSlot, now);
+  return listWaitlistOffers(records, { ...freedSlot, deskFileId: 'ben' }, now);
 }
 
 test('offers the freed start and chair to a longer visit when the following time is free', async () => {
@@ -33,6 +33,7 @@ test.each<[string, Partial<Appointment>, Appointment[]]>([
   ['is not waitlisted', { isWaitlisted: false }, []],
   ['is already earlier', { start: '2027-01-13T08:00' }, []],
   ['is cancelled', { status: 'Cancelled' }, []],
+  ['belongs to the desk file that freed the time', { deskFileId: 'ben' }, []],
   ['would run into the break', { end: '2027-01-26T10:15' }, []],
   [
     'would run into the next visit',

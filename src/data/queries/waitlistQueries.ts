@@ -1,9 +1,9 @@
 import { sortBy } from 'remeda';
 
+import { findWaitlistedVisits } from './callListQueries';
 import { listOverlappingAppointments } from './overlapQueries';
 import type { LocalDateTime } from '../../domain/localDate';
 import { isWithinOpeningHours } from '../../domain/openingHours';
-import { RESCHEDULABLE_STATUSES } from '../../domain/rescheduling';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { createTimeRange, getDurationMinutes, type TimeSlot } from '../../domain/timeSlot';
 import type { Records } from '../records/Records';
@@ -15,11 +15,12 @@ export interface WaitlistOffer {
 
 /**
  * Returns the later waitlisted visits that can start at `freedSlot`, longest-waiting first. A
- * longer visit fits if the open time after `freedSlot` is free too.
+ * longer visit fits if the open time after `freedSlot` is free too. The patient who freed the slot
+ * gets no offer.
  */
 export function listWaitlistOffers(
   records: Records,
-  freedSlot: TimeSlot,
+  freedSlot: TimeSlot & { deskFileId?: string | null },
   now: LocalDateTime,
 ): WaitlistOffer[] {
   if (freedSlot.start < now) return [];
@@ -35,8 +36,8 @@ export function listWaitlistOffers(
     return isOpen && listOverlappingAppointments(records, booking).length === 0;
   }
 
-  const offers = RESCHEDULABLE_STATUSES.flatMap(records.indexes.appointments.byOpenStatus.get)
-    .filter(({ isWaitlisted, start }) => isWaitlisted && start > freedSlot.start)
+  const offers = findWaitlistedVisits(records, freedSlot.start)
+    .filter(({ deskFileId }) => deskFileId === null || deskFileId !== freedSlot.deskFileId)
     .map(createOffer)
     .filter(isSlotFree);
   return sortBy(

@@ -1,7 +1,7 @@
-import { sortedIndexBy } from 'remeda';
-
 import type { RecordIndex } from './RecordIndex';
+import { createSortedIndex } from './sortedIndex';
 import { getFileCodeSortKey } from '../../domain/fileCode';
+import { compareText } from '../../domain/recordOrder';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { buildSearchText, extractDigits } from '../../domain/search';
 
@@ -9,16 +9,16 @@ interface SearchEntry {
   deskFile: DeskFile;
   sortKey: string;
   searchText: string;
+  identityText: string;
   phoneDigits: string;
 }
 
 export interface DeskFileSearchIndex extends RecordIndex<DeskFile> {
   /** Returns one entry per desk file, in the natural order of the file codes. */
   getSortedEntries: () => readonly SearchEntry[];
+  /** Returns the search text of the code and the name, or an empty string for a null link. */
+  getIdentityText: (deskFileId: string | null) => string;
 }
-
-// Above this count, one sort on the next read is faster than a splice per change.
-const MAX_INCREMENTAL_CHANGE_COUNT = 50;
 
 function buildEntry(deskFile: DeskFile): SearchEntry {
   const { fileCode, name, phone, email, notes } = deskFile;
@@ -26,40 +26,30 @@ function buildEntry(deskFile: DeskFile): SearchEntry {
     deskFile,
     sortKey: getFileCodeSortKey(fileCode),
     searchText: buildSearchText(fileCode, name, phone, email, notes),
+    identityText: buildSearchText(fileCode, name),
     phoneDigits: extractDigits(phone ?? ''),
   };
 }
 
 function compareEntries(first: SearchEntry, second: SearchEntry): number {
-  if (first.sortKey === second.sortKey) return 0;
-  return first.sortKey < second.sortKey ? -1 : 1;
+  return (
+    compareText(first.sortKey, second.sortKey) || compareText(first.deskFile.id, second.deskFile.id)
+  );
 }
 
 export function createDeskFileSearchIndex(): DeskFileSearchIndex {
-  const entriesById = new Map<string, SearchEntry>();
-  let sortedEntries: SearchEntry[] | null = null;
-
-  function removeEntry({ id }: DeskFile): void {
-    const entry = entriesById.get(id);
-    if (entry) sortedEntries?.splice(sortedEntries.indexOf(entry), 1);
-    entriesById.delete(id);
-  }
-
-  function addEntry(deskFile: DeskFile): void {
-    const entry = buildEntry(deskFile);
-    entriesById.set(deskFile.id, entry);
-    if (sortedEntries) {
-      const insertionIndex = sortedIndexBy(sortedEntries, entry, ({ sortKey }) => sortKey);
-      sortedEntries.splice(insertionIndex, 0, entry);
-    }
-  }
+  const entriesById = new Map<string | null, SearchEntry>();
+  const sortedEntries = createSortedIndex(compareEntries);
 
   return {
-    getSortedEntries: () => (sortedEntries ??= [...entriesById.values()].sort(compareEntries)),
+    getSortedEntries: sortedEntries.getItems,
+    getIdentityText: (deskFileId) => entriesById.get(deskFileId)?.identityText ?? '',
     applyChanges: (removed, added) => {
-      if (removed.length + added.length > MAX_INCREMENTAL_CHANGE_COUNT) sortedEntries = null;
-      removed.forEach(removeEntry);
-      added.forEach(addEntry);
+      const removedEntries = removed.flatMap(({ id }) => entriesById.get(id) ?? []);
+      const addedEntries = added.map(buildEntry);
+      for (const { id } of removed) entriesById.delete(id);
+      for (const entry of addedEntries) entriesById.set(entry.deskFile.id, entry);
+      sortedEntries.applyChanges(removedEntries, addedEntries);
     },
   };
 }

@@ -1,19 +1,30 @@
+import { createCountIndex, type CountIndex } from './countIndex';
 import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
 import { createGroupIndex, type GroupIndex } from './groupIndex';
 import { createRecallIndex, type RecallIndex } from './recallIndex';
 import type { RecordIndex } from './RecordIndex';
-import { createStatusDateIndex, type StatusDateIndex } from './statusDateIndex';
+import { createSortedIndex, type SortedIndex } from './sortedIndex';
+import { createStatusIndex, type StatusIndex } from './statusIndex';
 import { createTitleSearchIndex, type TitleSearchIndex } from './titleSearchIndex';
 import { isOpenStatus } from '../../domain/appointmentStatus';
 import { getFileCodeKey } from '../../domain/fileCode';
-import { getDatePart, type LocalDate, type LocalTimestamp } from '../../domain/localDate';
-import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
+import { getDatePart, type LocalDate } from '../../domain/localDate';
+import {
+  compareByDueDate,
+  compareByLatestCompletion,
+  compareByLatestCreation,
+} from '../../domain/recordOrder';
+import type { Appointment } from '../../domain/schemas/appointment';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import type { FollowUp } from '../../domain/schemas/followUp';
 import type { PlanLine, QuoteLine } from '../../domain/schemas/lineItem';
 import type { Payment } from '../../domain/schemas/payment';
-import type { CarePlan, PlanStatus } from '../../domain/schemas/plan';
-import type { Quote, QuoteStatus } from '../../domain/schemas/quote';
+import type { CarePlan } from '../../domain/schemas/plan';
+import { isOpenQuote, type Quote } from '../../domain/schemas/quote';
+
+/** Its keys are the ids of the sample records. */
+type SampleIndex = GroupIndex<{ id: string; isSample: boolean }>;
+type ServiceCountIndex = CountIndex<{ serviceId: string | null }, string | null>;
 
 /** The in-memory indexes by table name. Each is updated per changed record. */
 export type Indexes = {
@@ -21,33 +32,35 @@ export type Indexes = {
     byCodeKey: GroupIndex<DeskFile>;
     recalls: RecallIndex;
     search: DeskFileSearchIndex;
+    samples: SampleIndex;
   };
+  services: { samples: SampleIndex };
   appointments: {
     byDate: GroupIndex<Appointment, LocalDate>;
     byDeskFile: GroupIndex<Appointment>;
     byPlan: GroupIndex<Appointment>;
-    byStatusAndDate: StatusDateIndex;
+    byStatusAndDate: StatusIndex<Appointment, GroupIndex<Appointment, LocalDate>>;
     byTitle: TitleSearchIndex<Appointment>;
-    recallListener: RecordIndex<Appointment>;
-    /** Has groups for OPEN_STATUSES only. */
-    byOpenStatus: GroupIndex<Appointment, AppointmentStatus>;
+    openByDeskFile: GroupIndex<Appointment>;
     /** Has only the appointments that end on a later date than they start. */
     overnightByEndDate: GroupIndex<Appointment, LocalDate>;
+    recallListener: RecordIndex<Appointment>;
+    serviceCounts: ServiceCountIndex;
+    samples: SampleIndex;
   };
   plans: {
     byDeskFile: GroupIndex<CarePlan>;
-    byStatus: GroupIndex<CarePlan, PlanStatus>;
-    byCreatedAt: GroupIndex<CarePlan, LocalTimestamp>;
-    byTitle: TitleSearchIndex<CarePlan>;
+    latestByStatus: StatusIndex<CarePlan, SortedIndex<CarePlan>>;
+    samples: SampleIndex;
   };
-  planLines: { byPlan: GroupIndex<PlanLine> };
+  planLines: { byPlan: GroupIndex<PlanLine>; serviceCounts: ServiceCountIndex };
   quotes: {
     byDeskFile: GroupIndex<Quote>;
-    byStatus: GroupIndex<Quote, QuoteStatus>;
-    byCreatedAt: GroupIndex<Quote, LocalTimestamp>;
-    byTitle: TitleSearchIndex<Quote>;
+    latest: SortedIndex<Quote>;
+    latestOpen: SortedIndex<Quote>;
+    samples: SampleIndex;
   };
-  quoteLines: { byQuote: GroupIndex<QuoteLine> };
+  quoteLines: { byQuote: GroupIndex<QuoteLine>; serviceCounts: ServiceCountIndex };
   payments: {
     byDate: GroupIndex<Payment, LocalDate>;
     byDeskFile: GroupIndex<Payment>;
@@ -55,10 +68,19 @@ export type Indexes = {
   };
   followUps: {
     byDeskFile: GroupIndex<FollowUp>;
-    byState: GroupIndex<FollowUp, 'open' | 'done'>;
-    byDoneDate: GroupIndex<FollowUp, LocalDate>;
+    openByDueDate: SortedIndex<FollowUp>;
+    latestDone: SortedIndex<FollowUp>;
+    samples: SampleIndex;
   };
 };
+
+function createSampleIndex(): SampleIndex {
+  return createGroupIndex(({ id, isSample }) => (isSample ? id : null));
+}
+
+function createServiceCountIndex(): ServiceCountIndex {
+  return createCountIndex(({ serviceId }) => serviceId);
+}
 
 export function createIndexes(): Indexes {
   const appointmentsByDeskFile = createGroupIndex<Appointment>(({ deskFileId }) => deskFileId);
@@ -69,33 +91,46 @@ export function createIndexes(): Indexes {
       byCodeKey: createGroupIndex(({ fileCode }) => getFileCodeKey(fileCode)),
       recalls,
       search: createDeskFileSearchIndex(),
+      samples: createSampleIndex(),
     },
+    services: { samples: createSampleIndex() },
     appointments: {
       byDate: createGroupIndex(({ start }) => getDatePart(start)),
       byDeskFile: appointmentsByDeskFile,
       byPlan: createGroupIndex(({ planId }) => planId),
-      byStatusAndDate: createStatusDateIndex(),
+      byStatusAndDate: createStatusIndex(() =>
+        createGroupIndex<Appointment>(({ start }) => getDatePart(start)),
+      ),
       byTitle: createTitleSearchIndex(),
-      recallListener: recalls.appointmentListener,
-      byOpenStatus: createGroupIndex(({ status }) => (isOpenStatus(status) ? status : null)),
+      openByDeskFile: createGroupIndex(({ status, deskFileId }) =>
+        isOpenStatus(status) ? deskFileId : null,
+      ),
       overnightByEndDate: createGroupIndex(({ start, end }) =>
         end.startsWith(getDatePart(start)) ? null : getDatePart(end),
       ),
+      recallListener: recalls.appointmentListener,
+      serviceCounts: createServiceCountIndex(),
+      samples: createSampleIndex(),
     },
     plans: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
-      byStatus: createGroupIndex(({ status }) => status),
-      byCreatedAt: createGroupIndex(({ createdAt }) => createdAt),
-      byTitle: createTitleSearchIndex(),
+      latestByStatus: createStatusIndex(() => createSortedIndex<CarePlan>(compareByLatestCreation)),
+      samples: createSampleIndex(),
     },
-    planLines: { byPlan: createGroupIndex(({ planId }) => planId) },
+    planLines: {
+      byPlan: createGroupIndex(({ planId }) => planId),
+      serviceCounts: createServiceCountIndex(),
+    },
     quotes: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
-      byStatus: createGroupIndex(({ status }) => status),
-      byCreatedAt: createGroupIndex(({ createdAt }) => createdAt),
-      byTitle: createTitleSearchIndex(),
+      latest: createSortedIndex<Quote>(compareByLatestCreation),
+      latestOpen: createSortedIndex<Quote>(compareByLatestCreation, isOpenQuote),
+      samples: createSampleIndex(),
     },
-    quoteLines: { byQuote: createGroupIndex(({ quoteId }) => quoteId) },
+    quoteLines: {
+      byQuote: createGroupIndex(({ quoteId }) => quoteId),
+      serviceCounts: createServiceCountIndex(),
+    },
     payments: {
       byDate: createGroupIndex(({ date }) => date),
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
@@ -103,10 +138,9 @@ export function createIndexes(): Indexes {
     },
     followUps: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
-      byState: createGroupIndex(({ done }) => (done ? 'done' : 'open')),
-      byDoneDate: createGroupIndex(({ done, doneAt, dueDate }) =>
-        done ? getDatePart(doneAt ?? dueDate) : null,
-      ),
+      openByDueDate: createSortedIndex(compareByDueDate, ({ done }) => !done),
+      latestDone: createSortedIndex(compareByLatestCompletion, ({ done }) => done),
+      samples: createSampleIndex(),
     },
   };
 }

@@ -20,6 +20,7 @@ export interface RecallIndex extends RecordIndex<DeskFile> {
 
 /** Depends on two tables, so a change only marks its desk file, and the next read re-indexes it. */
 export function createRecallIndex(appointmentsByDeskFile: GroupIndex<Appointment>): RecallIndex {
+  // Has only the desk files with a recall date.
   const deskFilesById = new Map<string, DeskFile>();
   const recallsByFileId = new Map<string, Recall>();
   const staleFileIds = new Set<string>();
@@ -42,14 +43,15 @@ export function createRecallIndex(appointmentsByDeskFile: GroupIndex<Appointment
   }
 
   function markStale({ deskFileId }: Appointment): void {
-    if (deskFileId !== null) staleFileIds.add(deskFileId);
+    if (deskFileId !== null && deskFilesById.has(deskFileId)) staleFileIds.add(deskFileId);
   }
 
   return {
     applyChanges: (removed, added) => {
+      const addedWithRecall = added.filter(({ nextFollowUp }) => nextFollowUp !== null);
       for (const { id } of removed) deskFilesById.delete(id);
-      for (const deskFile of added) deskFilesById.set(deskFile.id, deskFile);
-      for (const { id } of [...removed, ...added]) staleFileIds.add(id);
+      for (const deskFile of addedWithRecall) deskFilesById.set(deskFile.id, deskFile);
+      for (const { id } of [...removed, ...addedWithRecall]) staleFileIds.add(id);
     },
     appointmentListener: {
       applyChanges: (removed, added) => [...removed, ...added].forEach(markStale),

@@ -1,6 +1,5 @@
-import { sortBy } from 'remeda';
-
 import type { LocalDateTime } from '../localDate';
+import { sortByStart } from '../recordOrder';
 import type { Appointment } from '../schemas/appointment';
 
 export interface LaneAssignment {
@@ -12,14 +11,9 @@ export interface LaneAssignment {
 
 /** Splits `appointments` wherever none of them is in progress. Each cluster is sorted by start. */
 function groupIntoClusters(appointments: readonly Appointment[]): Appointment[][] {
-  const sortedAppointments = sortBy(
-    appointments,
-    ({ start }) => start,
-    ({ id }) => id,
-  );
   const clusters: Appointment[][] = [];
   let clusterEnd: LocalDateTime = '';
-  for (const appointment of sortedAppointments) {
+  for (const appointment of sortByStart(appointments)) {
     if (appointment.start < clusterEnd) clusters.at(-1)?.push(appointment);
     else clusters.push([appointment]);
     if (appointment.end > clusterEnd) clusterEnd = appointment.end;

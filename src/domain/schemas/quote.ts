@@ -18,3 +18,8 @@ export const quoteSchema = v.object({
 });
 
 export type Quote = Readonly<v.InferOutput<typeof quoteSchema>>;
+
+/** True while the patient has yet to decide. */
+export function isOpenQuote({ status }: Quote): boolean {
+  return status === 'Draft' || status === 'Sent';
+}

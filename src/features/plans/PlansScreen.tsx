@@ -4,6 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 
 import { PlanList } from './PlanList';
 import { useRecordsSelector } from '../../data/hooks';
+import { countActivePlans } from '../../data/queries/planQueries';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,9 +17,7 @@ import { TabHeader } from '../../ui/screen/TabHeader';
 export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
   const { formatNumber } = useFormatters();
   const hasPlans = useRecordsSelector(({ plans }) => plans.size > 0);
-  const activeCount = useRecordsSelector(
-    ({ indexes }) => indexes.plans.byStatus.get('Active').length,
-  );
+  const activeCount = useRecordsSelector(countActivePlans);
 
   const openEditor = (): void => navigation.navigate('PlanEditor');
   const openPlan = useCallback(
