@@ -28,6 +28,14 @@
       div:has([role='dialog']) {
         overflow: clip !important;
       }
+      /* A covered screen keeps its layout on a phone. At size 0, a list loses its position. */
+      #root [style*='display: none'] {
+        display: flex !important;
+      }
+      #root [style*='display: none'],
+      #root [style*='display: none'] * {
+        visibility: hidden !important;
+      }
       input,
       textarea {
         outline: none;

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
@@ -9,32 +9,23 @@ import { SPACING } from './theme/metrics';
 const UNANCHORED_CONTENT = { disabled: true };
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
-  /** The list scrolls to its top when this changes. Pass the search text and the filter. */
+  /** The list remounts at its top when this changes. Pass the search text and the filter. */
   scrollResetKey?: string;
-  ref?: RefObject<FlashListRef<Item> | null>;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A FlashList with the screen's margins. Rows are recycled, so they must hold no state. */
-export function VirtualList<Item>({
-  scrollResetKey,
-  ref,
-  ...props
-}: VirtualListProps<Item>): ReactNode {
-  const ownRef = useRef<FlashListRef<Item>>(null);
-  const listRef = ref ?? ownRef;
+export function VirtualList<Item>({ scrollResetKey, ...props }: VirtualListProps<Item>): ReactNode {
   // The keyboard covers the window without resizing it.
   const paddingBottom = useKeyboardState(({ height }) =>
     Math.max(height, FLOATING_BUTTON_CLEARANCE),
   );
 
-  useEffect(() => {
-    if (scrollResetKey !== undefined)
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [listRef, scrollResetKey]);
-
   return (
     <FlashList
-      ref={listRef}
+      // FlashList resizes its layout table during a render. If React interrupts that render, or a
+      // row's layout event arrives late, it reads an index that its data does not have.
+      key={scrollResetKey}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
