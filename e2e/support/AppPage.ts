@@ -1,8 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { times } from 'remeda';
 
 import { createPageDriver } from './previewDatabase';
 import { BATCH_SIZE } from '../../src/domain/batches';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/theme/metrics';
 import { buildDeskFile, NOW, type SeedData } from '../../test/support/builders';
 import { readStoredRecords, seedDatabase } from '../../test/support/testDatabase';
 
@@ -22,6 +24,7 @@ function dropEventLoopYields() {
 /** Drives the preview as a user does, and counts the taps. */
 export class AppPage {
   tapCount = 0;
+  private doubleTapTimeout = Promise.resolve();
   /** The messages with which the preview replaces the dialer, messaging, mail and maps. */
   readonly dialogMessages: string[] = [];
 
@@ -108,7 +111,9 @@ export class AppPage {
 
   async tapElement(locator: Locator) {
     this.tapCount += 1;
+    await this.doubleTapTimeout;
     await locator.click();
+    this.doubleTapTimeout = waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 
   tapControl(role: 'button' | 'radio' | 'checkbox' | 'switch' | 'tab', name: Name) {

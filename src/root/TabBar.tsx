@@ -48,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-selected={isSelected}
             // React Native maps the tab role to no iOS trait.
             aria-valuetext={Platform.select({ ios: `tab, ${index + 1} of ${TABS.length}` })}
+            isRepeatable
             onPress={() => selectTab(route, isSelected)}
             style={styles.tab}
           >

@@ -31,6 +31,7 @@ export function IconButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
+      isRepeatable
       onPress={onPress}
       style={[styles.button, { backgroundColor }, style]}
     >

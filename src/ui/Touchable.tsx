@@ -7,26 +7,37 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useDevice } from '../device/DeviceContext';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   /** Plays the selection haptic. A control whose action shows a toast gets one from that. */
   hasHaptic?: boolean;
+  /** Counts both taps of a double tap. */
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
 /** The base of every control: the button role, and the pressed and disabled states. */
-export function Touchable({ style, hasHaptic, onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  hasHaptic,
+  isRepeatable,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
   const { playHaptic } = useDevice();
+  const pressHandlers = useDoubleTapGuard(() => {
+    if (hasHaptic) playHaptic('selection');
+    onPress();
+  }, isRepeatable);
+
   return (
     <Pressable
       role="button"
       {...props}
-      onPress={() => {
-        if (hasHaptic) playHaptic('selection');
-        onPress();
-      }}
+      {...pressHandlers}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

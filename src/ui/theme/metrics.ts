@@ -9,6 +9,9 @@ export const TAB_BAR_HEIGHT = 60;
 
 export const ANIMATION_DURATION_MS = 200;
 
+/** From the start of one tap to the start of the next. */
+export const DOUBLE_TAP_INTERVAL_MS = 350;
+
 export const SHADOWS = {
   raised: '0 1px 3px rgba(4, 33, 31, 0.14)',
   floating: '0 6px 16px rgba(4, 33, 31, 0.24)',
