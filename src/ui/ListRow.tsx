@@ -5,6 +5,7 @@ import { SampleTag } from './SampleTag';
 import { Text } from './Text';
 import { SPACING } from './theme/metrics';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface ListRowProps {
@@ -38,6 +39,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const isNarrow = useIsNarrowLayout();
+  const maxLineCount = Math.round(2 * useFontScale());
   const mainStyle = [
     styles.main,
     Boolean(leadingControl) && styles.afterControl,
@@ -48,13 +50,13 @@ export function ListRow({
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text weight="semibold" numberOfLines={2} style={styles.title}>
+          <Text weight="semibold" numberOfLines={maxLineCount} style={styles.title}>
             {title}
           </Text>
           {isSample && <SampleTag />}
         </View>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
+          <Text variant="secondary" color="textMuted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}

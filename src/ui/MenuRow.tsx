@@ -8,6 +8,7 @@ import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 import type { ToneName } from './theme/colors';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface MenuRowProps {
   title: string;
@@ -21,6 +22,7 @@ interface MenuRowProps {
 
 /** A row that opens a screen or a sheet. */
 export function MenuRow({ title, subtitle, value, icon, tone, onPress }: MenuRowProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       title={
@@ -34,19 +36,22 @@ export function MenuRow({ title, subtitle, value, icon, tone, onPress }: MenuRow
       }
       subtitle={subtitle}
       leading={icon && <IconTile icon={icon} tone={tone} />}
-      trailing={
-        <>
-          {value !== undefined && (
-            <Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.value}>
-              {value}
-            </Text>
-          )}
-          <Icon icon={ChevronRight} size={18} />
-        </>
+      summary={
+        value !== undefined && (
+          <Text
+            variant="secondary"
+            color="textMuted"
+            numberOfLines={2}
+            style={!isNarrow && styles.inlineValue}
+          >
+            {value}
+          </Text>
+        )
       }
+      trailing={<Icon icon={ChevronRight} size={18} />}
       onPress={onPress}
     />
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '45%', textAlign: 'right' } });
+const styles = StyleSheet.create({ inlineValue: { maxWidth: '45%', textAlign: 'right' } });

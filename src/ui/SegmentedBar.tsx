@@ -23,9 +23,15 @@ export function splitIntoSteps(segments: readonly BarSegment[]): readonly BarSeg
   return steps.length > MAX_STEP_COUNT ? segments : steps;
 }
 
+interface SegmentedBarProps {
+  segments: readonly BarSegment[];
+  isOnHero?: boolean;
+}
+
 /** A decorative bar of parts. The text beside it must state the same values. */
-export function SegmentedBar({ segments }: { segments: readonly BarSegment[] }): ReactNode {
+export function SegmentedBar({ segments, isOnHero }: SegmentedBarProps): ReactNode {
   const { colors, tones } = useTheme();
+  const trackColor = isOnHero ? colors.heroMuted : colors.border;
   return (
     <View aria-hidden style={styles.bar}>
       {segments
@@ -35,7 +41,7 @@ export function SegmentedBar({ segments }: { segments: readonly BarSegment[] }):
             key={index}
             style={[
               styles.segment,
-              { flexGrow: weight, backgroundColor: tone ? tones[tone].chart : colors.border },
+              { flexGrow: weight, backgroundColor: tone ? tones[tone].chart : trackColor },
             ]}
           />
         ))}

@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName, ToneName } from './theme/colors';
-import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from './theme/typography';
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
+  TEXT_STYLES,
+} from './theme/typography';
 import { useTheme } from './theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -25,9 +30,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors, tones } = useTheme();
+  const { fontSize } = TEXT_STYLES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize)}
       {...props}
       style={[
         TEXT_STYLES[variant],

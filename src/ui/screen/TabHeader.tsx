@@ -18,13 +18,19 @@ export function TabHeader({ title, overline, trailing }: TabHeaderProps): ReactN
     <View style={styles.header}>
       <View style={styles.texts}>
         {typeof overline === 'string' ? (
-          <Text variant="secondary" weight="medium" color="textMuted" numberOfLines={1}>
+          <Text
+            variant="secondary"
+            weight="medium"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {overline}
           </Text>
         ) : (
           overline
         )}
-        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text role="heading" variant="display">
           {title}
         </Text>
       </View>

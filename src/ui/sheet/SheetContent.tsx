@@ -71,7 +71,7 @@ export function SheetContent({
           {Boolean(children) && <View style={styles.block}>{children}</View>}
         </SheetScrollView>
       )}
-      {Boolean(footer) && <View style={styles.block}>{footer}</View>}
+      {Boolean(footer) && <View style={[styles.block, styles.footer]}>{footer}</View>}
     </>
   );
 }
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'flex-start' },
   title: { flex: 1 },
   closeButton: { marginVertical: -SPACING.sm, marginRight: -SPACING.md },
+  footer: { paddingTop: SPACING.sm },
   block: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

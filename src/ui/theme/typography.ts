@@ -34,5 +34,7 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export const MAX_FONT_SCALE = 2;
+/** The large styles stop growing at this size, so that a long word still fits on one line. */
+export const MAX_SCALED_FONT_SIZE = 36;
 /** For text in a shape of fixed size, such as an avatar or a tab. */
 export const MAX_COMPACT_FONT_SCALE = 1.2;
