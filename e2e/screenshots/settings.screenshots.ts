@@ -72,7 +72,25 @@ test.describe('with records', () => {
     await captureScreen(app, 'PracticeLocationScreen', 'default');
     await app.tapButton('Edit address');
     await captureScreen(app, 'AddressSheet', 'default');
+    await app.typeText('Address', '12 Harbor Street, '.repeat(120));
+    await app.tapButton('Save');
+    await captureScreen(app, 'AddressSheet', 'field-error');
   });
+
+  for (const [sheetName, screenTitle, buttonName] of [
+    ['AddressSheet', 'Practice Location', 'Edit address'],
+    ['ChairSheet', 'Settings', 'Add chair'],
+    ['ClosedDatesSheet', 'Settings', 'Add closed dates'],
+    ['DayHoursSheet', 'Settings', 'Wednesday'],
+  ] as const) {
+    test(`${sheetName} after a failed save`, async ({ app }) => {
+      await app.openMoreItem(screenTitle);
+      await app.tapRow(buttonName);
+      await app.failWrites();
+      await app.tapButton('Save');
+      await captureScreen(app, sheetName, 'save-failed');
+    });
+  }
 });
 
 test('settings on the first launch', async ({ app }) => {

@@ -39,7 +39,7 @@ export const dayHoursSchema = v.pipe(
         (day.opensAt < day.breakStart &&
           day.breakStart < day.breakEnd &&
           day.breakEnd < day.closesAt),
-      'Choose a break that ends after it starts, within the opening hours',
+      'Choose a break that ends after it starts, within the opening hours, or turn off “Close for a break”',
     ),
     ['breakEnd'],
   ),

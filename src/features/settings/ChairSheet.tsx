@@ -44,6 +44,7 @@ export function ChairSheet({ chair, onClose }: ChairSheetProps): ReactNode {
         label="Chair name"
         autoCapitalize="words"
         returnKeyType="done"
+        autoFocus={chair !== undefined}
         selectTextOnFocus
       />
     </FormSheet>

@@ -3,14 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { saveSettings } from '../../data/commands/settingsCommands';
 import { useDatabase, useSettings } from '../../data/hooks';
 import { getCurrencyName, searchCurrencyCodes } from '../../domain/currencies';
-import { CardSegment } from '../../ui/CardSegment';
+import { CardList } from '../../ui/CardList';
 import { NoMatchState } from '../../ui/NoMatchState';
 import { OptionRow } from '../../ui/OptionRow';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useRunCommand } from '../../ui/useRunCommand';
-import { VirtualList } from '../../ui/VirtualList';
 
 export function CurrencySheet({ onClose }: { onClose: () => void }): ReactNode {
   const database = useDatabase();
@@ -51,24 +50,22 @@ function CurrencySearch({ selectedCode, onSelect }: CurrencySearchProps): ReactN
       <Toolbar>
         <SearchField
           accessibilityLabel="Search currencies"
-          placeholder="Name or code"
+          placeholder="Currency, like Euro or CAD"
           value={query}
           onChangeText={setQuery}
         />
       </Toolbar>
-      <VirtualList
+      <CardList
         data={codes}
         scrollResetKey={query}
         keyExtractor={(code) => code}
-        renderItem={({ item: code, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === codes.length - 1}>
-            <OptionRow
-              title={getCurrencyName(code)}
-              subtitle={code}
-              isSelected={code === selectedCode}
-              onPress={() => onSelect(code)}
-            />
-          </CardSegment>
+        renderRow={(code) => (
+          <OptionRow
+            title={getCurrencyName(code)}
+            subtitle={code}
+            isSelected={code === selectedCode}
+            onPress={() => onSelect(code)}
+          />
         )}
         ListEmptyComponent={<NoMatchState query={query} onClear={() => setQuery('')} />}
       />

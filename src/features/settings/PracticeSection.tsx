@@ -11,9 +11,11 @@ import { joinDetails } from '../../domain/text';
 import { MenuRow } from '../../ui/MenuRow';
 import { RowGroup } from '../../ui/RowGroup';
 
+type OpenSheet = 'practiceName' | 'practicePhone' | 'currency';
+
 export function PracticeSection(): ReactNode {
   const { practiceName, practicePhone, currencyCode } = useSettings();
-  const [openSheet, setOpenSheet] = useState<'practice' | 'currency' | null>(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -24,14 +26,14 @@ export function PracticeSection(): ReactNode {
           subtitle={practiceName ?? 'Add it for quotes and receipts'}
           icon={Building}
           tone="teal"
-          onPress={() => setOpenSheet('practice')}
+          onPress={() => setOpenSheet('practiceName')}
         />
         <MenuRow
           title="Practice phone"
           subtitle={practicePhone ?? 'Not set'}
           icon={Phone}
           tone="blue"
-          onPress={() => setOpenSheet('practice')}
+          onPress={() => setOpenSheet('practicePhone')}
         />
         <MenuRow
           title="Currency"
@@ -41,7 +43,9 @@ export function PracticeSection(): ReactNode {
           onPress={() => setOpenSheet('currency')}
         />
       </RowGroup>
-      {openSheet === 'practice' && <PracticeSheet onClose={closeSheet} />}
+      {(openSheet === 'practiceName' || openSheet === 'practicePhone') && (
+        <PracticeSheet focusedField={openSheet} onClose={closeSheet} />
+      )}
       {openSheet === 'currency' && <CurrencySheet onClose={closeSheet} />}
     </>
   );

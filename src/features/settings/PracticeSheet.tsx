@@ -9,7 +9,12 @@ import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 
-export function PracticeSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface PracticeSheetProps {
+  focusedField: 'practiceName' | 'practicePhone';
+  onClose: () => void;
+}
+
+export function PracticeSheet({ focusedField, onClose }: PracticeSheetProps): ReactNode {
   const database = useDatabase();
   const showToast = useShowToast();
   const { practiceName, practicePhone } = useSettings();
@@ -37,6 +42,7 @@ export function PracticeSheet({ onClose }: { onClose: () => void }): ReactNode {
         label="Practice name (optional)"
         autoCapitalize="words"
         autoCorrect={false}
+        autoFocus={focusedField === 'practiceName'}
       />
       <TextField
         control={form.control}
@@ -44,6 +50,7 @@ export function PracticeSheet({ onClose }: { onClose: () => void }): ReactNode {
         label="Phone (optional)"
         keyboardType="phone-pad"
         returnKeyType="done"
+        autoFocus={focusedField === 'practicePhone'}
       />
     </FormSheet>
   );

@@ -14,9 +14,9 @@ export function SettingsScreen(): ReactNode {
       <StackHeader title="Settings" />
       <ScrollContent>
         <PracticeSection />
+        <ChairsSection />
         <OpeningHoursSection />
         <ClosedDatesSection />
-        <ChairsSection />
       </ScrollContent>
     </Screen>
   );
