@@ -1,10 +1,7 @@
-import { range } from 'remeda';
-
 import { adaptToVariant, captureScreen, test } from './capture';
 import { PRACTICE } from './practice';
 import { runTransaction } from '../../src/data/storage/runTransaction';
-import { BATCH_SIZE } from '../../src/domain/batches';
-import { buildAppointment, buildDeskFile, TODAY } from '../../test/support/builders';
+import { buildAppointment, TODAY } from '../../test/support/builders';
 import type { AppPage } from '../support/AppPage';
 import { createPageDriver } from '../support/previewDatabase';
 
@@ -82,18 +79,14 @@ test('today with only past visits', async ({ app }) => {
 });
 
 test('today while the history loads', async ({ app }) => {
-  const deskFiles = [...PRACTICE.deskFiles, ...range(0, BATCH_SIZE).map(() => buildDeskFile())];
-  await app.openApp(adaptToVariant({ ...PRACTICE, deskFiles }));
-  // Loading yields with a zero timeout after each full page, so dropping those suspends it.
-  await app.page.addInitScript(`{
-    const scheduleTimeout = setTimeout;
-    setTimeout = (callback, delay) => (delay === 0 ? 0 : scheduleTimeout(callback, delay));
-  }`);
-  await app.page.reload();
+  await app.launchAppWithoutHistory(adaptToVariant(PRACTICE));
   await app.getVisibleText('Next appointment').waitFor();
   await captureScreen(app, 'TodayScreen', 'loading');
   await scrollToText(app, 'Activity');
   await captureScreen(app, 'TodayScreen', 'loading-activity');
+  await app.tapButton('Search');
+  await app.typeText('Search all records', 'okafor');
+  await captureScreen(app, 'SearchScreen', 'loading');
 });
 
 test('today without records', async ({ app }) => {
@@ -117,6 +110,7 @@ test('search', async ({ app }) => {
   await captureScreen(app, 'SearchScreen', 'default');
   await app.tapButton('See more appointments');
   await captureScreen(app, 'SearchScreen', 'appointments');
+  await app.selectOption('All');
   await app.typeText('Search all records', 'Zed');
   await captureScreen(app, 'SearchScreen', 'no-match');
 });

@@ -8,6 +8,7 @@ import { RADII, SPACING } from './theme/metrics';
 import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';
 import { useFontScale } from './useFontScale';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const MIN_TILE_WIDTH = 84;
 
@@ -22,6 +23,7 @@ export function StatTile({ label, count, onPress }: StatTileProps): ReactNode {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const fontScale = useFontScale();
+  const isNarrow = useIsNarrowLayout();
   const tileProps = {
     'aria-label': `${label}: ${count === null ? 'loading' : formatNumber(count)}`,
     style: [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }],
@@ -35,7 +37,7 @@ export function StatTile({ label, count, onPress }: StatTileProps): ReactNode {
           {formatNumber(count)}
         </Text>
       )}
-      <Text variant="secondary" color="textMuted">
+      <Text variant={isNarrow ? 'caption' : 'secondary'} color="textMuted">
         {label}
       </Text>
     </>

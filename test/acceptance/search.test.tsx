@@ -10,6 +10,7 @@ import {
 } from '../support/builders';
 import { pressButton, selectOption, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { finishCurrentPage, renderWhileLoading } from '../support/renderWhileLoading';
 
 const deskFileId = 'tomas';
 const practice = {
@@ -73,6 +74,34 @@ test('empties the field from the no-match state', async () => {
   await pressButton('Clear search');
 
   expect(screen.getByLabelText('Search all records')).toHaveDisplayValue('');
+});
+
+test('creates and opens a desk file for a name that has no match', async () => {
+  await searchFor('zoe park');
+  await pressButton('New desk file');
+
+  await pressButton('Create desk file');
+
+  expect(screen.getByRole('heading', { name: 'Zoe Park' })).toBeOnTheScreen();
+});
+
+describe('while the records load', () => {
+  beforeEach(async () => {
+    await renderWhileLoading(practice);
+    await pressButton('Search');
+    await typeText('Search all records', 'rivera');
+  });
+
+  test('shows a skeleton instead of the no-match state', () => {
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByText('No matches')).not.toBeOnTheScreen();
+  });
+
+  test('finds a desk file before the history has loaded', async () => {
+    await finishCurrentPage();
+
+    expect(getTexts(/^(B-218|Crown)/)).toEqual(['B-218']);
+  });
 });
 
 describe('with seven matching appointments', () => {

@@ -20,7 +20,7 @@ test("lists today's visits before the history has loaded", async () => {
 
   await pressButton('Visits today: 1');
 
-  expect(screen.getByText('1 appointment')).toBeOnTheScreen();
+  expect(screen.getByText('1 visit')).toBeOnTheScreen();
 });
 
 test('shows skeletons instead of the figures that need the history', async () => {

@@ -6,7 +6,7 @@ import { buildAppointment, buildDeskFile, TODAY } from '../support/builders';
 import { flushUpdates, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
-const deskFile = buildDeskFile({ name: 'Ana Silva' });
+const deskFile = buildDeskFile({ name: 'Ana Silva', phone: '(202) 555-0142' });
 
 function renderWithVisits(overrides: Partial<Appointment>, visitCount = 1) {
   const appointments = range(0, visitCount).map((index) =>
@@ -21,6 +21,14 @@ test('shows how late a patient is', async () => {
   expect(screen.getByText('11 min late · Cleaning')).toBeOnTheScreen();
 });
 
+test('opens the dialer from the row of a late patient', async () => {
+  const { adapters } = await renderWithVisits({ start: `${TODAY}T09:30` });
+
+  await pressButton('Call Ana Silva');
+
+  expect(adapters.openUrl).toHaveBeenCalledWith('tel:2025550142');
+});
+
 test('moves the next appointment to a row when its start arrives', async () => {
   await renderWithVisits({ start: `${TODAY}T09:42` });
 
@@ -32,7 +40,7 @@ test('moves the next appointment to a row when its start arrives', async () => {
 
 test.each([
   ['Check in', `${TODAY}T09:30`, 'Checked In'],
-  ['Mark no-show', '2027-01-11T09:00', 'No Show'],
+  ['No show', '2027-01-11T09:00', 'No Show'],
 ])('%s on the row of a visit at %s stores %s', async (label, start, expectedStatus) => {
   const { readStoredRecords } = await renderWithVisits({ start });
 
@@ -58,12 +66,12 @@ test('lists the checked-in visits behind their tile', async () => {
 
   await pressButton('Checked in: 2');
 
-  expect(screen.getByText('2 appointments')).toBeOnTheScreen();
+  expect(screen.getByText('2 visits')).toBeOnTheScreen();
 });
 
 describe.each([
   { start: `${TODAY}T09:30`, action: 'Check in', rowCount: 6, link: 'See all 9 visits' },
-  { start: '2027-01-11T09:00', action: 'Mark no-show', rowCount: 3, link: 'See all: Still open' },
+  { start: '2027-01-11T09:00', action: 'No show', rowCount: 3, link: 'See all: Still open' },
 ])('with nine open visits at $start', ({ start, action, rowCount, link }) => {
   test(`mounts ${rowCount} rows`, async () => {
     await renderWithVisits({ start }, 9);

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LoadingCard } from './LoadingCard';
+import { ActivitySkeleton } from './ActivitySkeleton';
 import { StatusMixCard } from './StatusMixCard';
 import { TotalsCard } from './TotalsCard';
 import { VisitVolumeCard } from './VisitVolumeCard';
@@ -15,8 +15,6 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { useRunCommand } from '../../ui/useRunCommand';
-
-const CARD_HEIGHTS = [134, 194, 180];
 
 export function ActivitySection(): ReactNode {
   const database = useDatabase();
@@ -38,13 +36,7 @@ export function ActivitySection(): ReactNode {
           }
         />
       </View>
-      <View style={styles.cards}>
-        {hasLoadedHistory ? (
-          <ActivityCards range={range} />
-        ) : (
-          CARD_HEIGHTS.map((height) => <LoadingCard key={height} height={height} />)
-        )}
-      </View>
+      {hasLoadedHistory ? <ActivityCards range={range} /> : <ActivitySkeleton />}
     </View>
   );
 }
@@ -52,16 +44,16 @@ export function ActivitySection(): ReactNode {
 function ActivityCards({ range }: { range: DashboardRange }): ReactNode {
   const records = useRecords();
   const today = useCurrentDate();
-  const metrics = useMemo(
+  const { statusCounts, buckets, ...totals } = useMemo(
     () => calculateTodayMetrics(records, today, range),
     [records, today, range],
   );
   return (
-    <>
-      <TotalsCard metrics={metrics} />
-      <StatusMixCard statusCounts={metrics.statusCounts} range={range} />
-      <VisitVolumeCard buckets={metrics.buckets} range={range} />
-    </>
+    <View style={styles.cards}>
+      <TotalsCard {...totals} />
+      <StatusMixCard statusCounts={statusCounts} range={range} />
+      <VisitVolumeCard buckets={buckets} range={range} />
+    </View>
   );
 }
 

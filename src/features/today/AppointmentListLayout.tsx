@@ -8,7 +8,7 @@ import type { LoadStage } from '../../data/records/Records';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { StackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { CardSegment } from '../../ui/CardSegment';
+import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
 import { FloatingAddButton } from '../../ui/FloatingAddButton';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -16,12 +16,12 @@ import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SkeletonRows } from '../../ui/SkeletonRows';
-import { VirtualList } from '../../ui/VirtualList';
 
 interface AppointmentListLayoutProps {
   title: string;
   /** Says which appointments are listed. */
   heading: string;
+  countNoun?: 'appointment' | 'visit';
   emptyMessage: string;
   appointments: readonly Appointment[];
   renderRow: (appointment: Appointment) => ReactNode;
@@ -34,6 +34,7 @@ interface AppointmentListLayoutProps {
 export function AppointmentListLayout({
   title,
   heading,
+  countNoun = 'appointment',
   emptyMessage,
   appointments,
   renderRow,
@@ -48,20 +49,13 @@ export function AppointmentListLayout({
   return (
     <Screen>
       <StackHeader title={title} />
-      <VirtualList
+      <CardList
         data={hasLoaded ? appointments : []}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === appointments.length - 1}>
-            {renderRow(item)}
-          </CardSegment>
-        )}
+        renderRow={renderRow}
         ListHeaderComponent={
           hasLoaded && appointments.length > 0 ? (
-            <SectionHeader
-              title={heading}
-              trailing={formatCount(appointments.length, 'appointment')}
-            />
+            <SectionHeader title={heading} trailing={formatCount(appointments.length, countNoun)} />
           ) : null
         }
         ListEmptyComponent={

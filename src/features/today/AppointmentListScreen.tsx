@@ -3,7 +3,6 @@ import { useMemo, type ReactNode } from 'react';
 import { AppointmentListLayout } from './AppointmentListLayout';
 import { OpenVisitRow } from './OpenVisitRow';
 import { useCheckOutSheet } from './useCheckOutSheet';
-import { useRecordNavigation } from './useRecordNavigation';
 import { AppointmentRow } from '../../components/AppointmentRow';
 import { useRecord, useRecords } from '../../data/hooks';
 import { getDeskFileLinks } from '../../data/queries/deskFileLinks';
@@ -13,6 +12,7 @@ import { useCurrentDate, useCurrentTime } from '../../device/CurrentTimeProvider
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
 import type { VisitFilter } from '../../domain/visitMetrics';
 import type { ScreenProps } from '../../navigation/routes';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 
 const GROUP_TEXTS = {
@@ -78,6 +78,7 @@ function OpenVisitList({ group }: { group: keyof typeof GROUP_TEXTS }): ReactNod
     <>
       <AppointmentListLayout
         {...GROUP_TEXTS[group]}
+        countNoun="visit"
         appointments={overview[group]}
         requiredStage="schedule"
         renderRow={(visit) => <OpenVisitRow appointment={visit} onCheckOut={openCheckOutSheet} />}
@@ -107,6 +108,7 @@ function RangeAppointmentList({
     <AppointmentListLayout
       title={filter === 'All' ? 'Appointments' : filter}
       heading={isSingleDay ? 'Today' : `Last ${dayCount} days`}
+      countNoun={filter === 'Visits' ? 'visit' : 'appointment'}
       emptyMessage={
         isSingleDay
           ? 'Nothing is booked for today.'

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getVisitSubject } from './getVisitSubject';
-import { useRecordNavigation } from './useRecordNavigation';
 import { CallButton } from '../../components/CallButton';
 import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
@@ -13,6 +12,7 @@ import { canMoveStatus } from '../../domain/appointmentStatus';
 import { getDatePart } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { DeskFile } from '../../domain/schemas/deskFile';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { NextAppointmentActions } from './NextAppointmentActions';
-import { useRecordNavigation } from './useRecordNavigation';
 import { useRecord, useRecordsSelector } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
@@ -13,6 +12,7 @@ import { formatDuration } from '../../domain/format/timeFormatters';
 import { getDatePart, getMinutesBetween, getTimePart } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { joinDetails } from '../../domain/text';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';
 import { SampleTag } from '../../ui/SampleTag';
@@ -60,7 +60,7 @@ export const NextAppointmentCard = memo(function NextAppointmentCard({
             {formatTimeRange(start, end).slice(clockTime.length)}
           </Text>
         </View>
-        <Text variant="heading" color="onHero">
+        <Text variant="heading" color="onHero" numberOfLines={4}>
           {joinDetails(title, deskFile && getDeskFileTitle(deskFile))}
         </Text>
         <Text variant="secondary" color="onHeroMuted" numberOfLines={2}>

@@ -3,7 +3,7 @@ import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getVisitSubject } from './getVisitSubject';
-import { useRecordNavigation } from './useRecordNavigation';
+import { CallButton } from '../../components/CallButton';
 import { DeskFileAvatar } from '../../components/DeskFileAvatar';
 import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
 import { useRecord } from '../../data/hooks';
@@ -11,7 +11,9 @@ import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { formatDuration } from '../../domain/format/timeFormatters';
 import { getDatePart, getMinutesBetween, getTimePart } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
+import type { DeskFile } from '../../domain/schemas/deskFile';
 import { createPhaseClassifier } from '../../domain/visitPhase';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { Button } from '../../ui/Button';
 import { useFormatters } from '../../ui/FormattersContext';
 import { IconTile } from '../../ui/IconTile';
@@ -25,7 +27,7 @@ interface OpenVisitRowProps {
   onCheckOut: (appointmentId: string) => void;
 }
 
-/** An open appointment with its next action. */
+/** An open appointment with its next action. Call replaces the avatar of a late patient. */
 export const OpenVisitRow = memo(function OpenVisitRow({
   appointment,
   onCheckOut,
@@ -39,6 +41,7 @@ export const OpenVisitRow = memo(function OpenVisitRow({
   const deskFile = useRecord('deskFiles', appointment.deskFileId);
   const subject = getVisitSubject(appointment, deskFile);
   const phase = createPhaseClassifier(now)(appointment);
+  const hasCallButton = phase === 'late' && Boolean(deskFile?.phone);
 
   function describePhase(): string {
     if (phase === 'checkedIn') return 'Checked in';
@@ -54,7 +57,7 @@ export const OpenVisitRow = memo(function OpenVisitRow({
     }
     if (phase === 'unresolved') {
       return {
-        label: 'Mark no-show',
+        label: 'No show',
         variant: 'secondary',
         onPress: () => changeStatus(appointment, 'No Show'),
       };
@@ -89,8 +92,9 @@ export const OpenVisitRow = memo(function OpenVisitRow({
           </>
         }
         isSample={isSample}
-        leading={
-          deskFile ? <DeskFileAvatar deskFile={deskFile} /> : <IconTile icon={CalendarClock} />
+        leading={!hasCallButton && <VisitAvatar deskFile={deskFile} />}
+        leadingControl={
+          hasCallButton && <CallButton deskFile={deskFile} style={styles.callButton} />
         }
         trailingControls={!isNarrow && button}
         onPress={() => openAppointment(id)}
@@ -100,7 +104,19 @@ export const OpenVisitRow = memo(function OpenVisitRow({
   );
 });
 
+function VisitAvatar({ deskFile }: { deskFile: DeskFile | undefined }): ReactNode {
+  if (deskFile) return <DeskFileAvatar deskFile={deskFile} />;
+  return (
+    <View style={styles.iconTile}>
+      <IconTile icon={CalendarClock} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  // These two margins align the text with that of a row that has a DeskFileAvatar.
+  callButton: { marginHorizontal: 9 },
+  iconTile: { marginHorizontal: 3 },
   action: { minWidth: 98 },
   stackedAction: { padding: SPACING.lg, paddingTop: SPACING.xxs },
 });

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
 import { PreviewSection } from './PreviewSection';
-import { useRecordNavigation } from './useRecordNavigation';
 import { PlanCard } from '../../components/PlanCard';
 import { useRecords } from '../../data/hooks';
 import { listPlans } from '../../data/queries/planQueries';
 import type { StackNavigation } from '../../navigation/routes';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 
 const MAX_CARD_COUNT = 3;
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { useRecordNavigation } from './useRecordNavigation';
 import { AppointmentRow } from '../../components/AppointmentRow';
 import { useRecords } from '../../data/hooks';
 import { listUpcomingAppointments } from '../../data/queries/todayQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { getDatePart } from '../../domain/localDate';
 import type { StackNavigation } from '../../navigation/routes';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { TextButton } from '../../ui/TextButton';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { useRecordNavigation } from './useRecordNavigation';
 import { AppointmentRow } from '../../components/AppointmentRow';
 import { DeskFileContactRow } from '../../components/DeskFileContactRow';
 import { QuoteRow } from '../../components/QuoteRow';
@@ -10,6 +9,7 @@ import type { SearchMatch } from '../../data/queries/searchRecords';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
 import type { CarePlan } from '../../domain/schemas/plan';
 import { joinDetails } from '../../domain/text';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { useFormatters } from '../../ui/FormattersContext';
 import { ListRow } from '../../ui/ListRow';
 

@@ -1,20 +1,24 @@
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchGroupHeader } from './SearchGroupHeader';
 import { SearchMatchRow } from './SearchMatchRow';
 import { useRecords } from '../../data/hooks';
 import {
+  SEARCHED_TABLES,
   searchRecords,
   type SearchedTable,
   type SearchGroup,
   type SearchMatch,
 } from '../../data/queries/searchRecords';
+import { hasLoaded, type Records } from '../../data/records/Records';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { Button } from '../../ui/Button';
 import { CardSegment } from '../../ui/CardSegment';
 import { NoMatchState } from '../../ui/NoMatchState';
-import { SectionHeader } from '../../ui/SectionHeader';
+import { SkeletonRows } from '../../ui/SkeletonRows';
 import { Text } from '../../ui/Text';
-import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme/metrics';
 import { VirtualList } from '../../ui/VirtualList';
 
@@ -42,6 +46,11 @@ interface SearchResultsProps {
   scope: SearchScope;
   onChangeScope: (scope: SearchScope) => void;
   onClear: () => void;
+  onAddDeskFile: () => void;
+}
+
+function hasLoadedTable(records: Records, tableName: SearchedTable): boolean {
+  return hasLoaded(records, tableName === 'deskFiles' ? 'deskFiles' : 'history');
 }
 
 export const SearchResults = memo(function SearchResults({
@@ -49,38 +58,47 @@ export const SearchResults = memo(function SearchResults({
   scope,
   onChangeScope,
   onClear,
+  onAddDeskFile,
 }: SearchResultsProps): ReactNode {
   const records = useRecords();
   const today = useCurrentDate();
+  const tableNames = useMemo(() => (scope === 'all' ? SEARCHED_TABLES : [scope]), [scope]);
   const items = useMemo(() => {
-    const bounds =
-      scope === 'all'
-        ? { limit: PREVIEW_LIMIT }
-        : { limit: SINGLE_TABLE_LIMIT, tableNames: [scope] };
-    return searchRecords(records, { query, today, ...bounds }).flatMap((group): ResultItem[] => [
+    const groups = searchRecords(records, {
+      query,
+      today,
+      limit: scope === 'all' ? PREVIEW_LIMIT : SINGLE_TABLE_LIMIT,
+      tableNames: tableNames.filter((tableName) => hasLoadedTable(records, tableName)),
+    });
+    return groups.flatMap((group): ResultItem[] => [
       { group },
       ...group.matches.map((match) => ({ group, match })),
     ]);
-  }, [records, query, scope, today]);
+  }, [records, query, today, scope, tableNames]);
 
-  function renderHeading({ tableName, hasMore }: SearchGroup, index: number): ReactElement {
-    const title = SCOPE_LABELS[tableName];
+  function renderFooter(): ReactNode {
+    if (!tableNames.every((tableName) => hasLoadedTable(records, tableName))) {
+      return <SkeletonRows rowCount={3} />;
+    }
+    if (items.length === 0) {
+      return (
+        <>
+          {tableNames.includes('deskFiles') && (
+            <Button label="New desk file" icon={UserPlus} variant="soft" onPress={onAddDeskFile} />
+          )}
+          <NoMatchState
+            query={query}
+            filterLabel={scope === 'all' ? undefined : SCOPE_LABELS[scope]}
+            onClear={onClear}
+          />
+        </>
+      );
+    }
+    if (scope === 'all' || !items[0]?.group.hasMore) return null;
     return (
-      <View style={index > 0 && styles.laterHeading}>
-        <SectionHeader
-          title={title}
-          trailing={
-            hasMore &&
-            scope === 'all' && (
-              <TextButton
-                label="See more"
-                accessibilityLabel={`See more ${title.toLowerCase()}`}
-                onPress={() => onChangeScope(tableName)}
-              />
-            )
-          }
-        />
-      </View>
+      <Text variant="secondary" color="textMuted" style={styles.limitNote}>
+        {`These are the first ${SINGLE_TABLE_LIMIT} matches. Add a word to narrow them down.`}
+      </Text>
     );
   }
 
@@ -96,28 +114,20 @@ export const SearchResults = memo(function SearchResults({
             <SearchMatchRow match={match} />
           </CardSegment>
         ) : (
-          renderHeading(group, index)
+          <SearchGroupHeader
+            title={SCOPE_LABELS[group.tableName]}
+            isFirst={index === 0}
+            hasMore={group.hasMore && scope === 'all'}
+            onSeeMore={() => onChangeScope(group.tableName)}
+          />
         )
       }
-      ListEmptyComponent={
-        <NoMatchState
-          query={query}
-          filterLabel={scope === 'all' ? undefined : SCOPE_LABELS[scope]}
-          onClear={onClear}
-        />
-      }
-      ListFooterComponent={
-        scope !== 'all' && items[0]?.group.hasMore ? (
-          <Text variant="secondary" color="textMuted" style={styles.footer}>
-            {`These are the first ${SINGLE_TABLE_LIMIT} matches. Add a word to narrow them down.`}
-          </Text>
-        ) : null
-      }
+      ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  laterHeading: { paddingTop: SPACING.md },
-  footer: { padding: SPACING.lg, textAlign: 'center' },
+  footer: { paddingTop: SPACING.md },
+  limitNote: { paddingHorizontal: SPACING.lg, textAlign: 'center' },
 });

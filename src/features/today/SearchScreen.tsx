@@ -2,7 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { SCOPE_LABELS, SearchResults, type SearchScope } from './SearchResults';
+import { NewDeskFileSheet } from '../../components/NewDeskFileSheet';
 import { SEARCHED_TABLES } from '../../data/queries/searchRecords';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/screen/Screen';
@@ -17,7 +19,10 @@ export function SearchScreen(): ReactNode {
   const [typedQuery, setTypedQuery] = useState('');
   const [scope, setScope] = useState<SearchScope>('all');
   const query = useDeferredValue(typedQuery).trim();
+  const [isAddingDeskFile, setIsAddingDeskFile] = useState(false);
+  const { openDeskFile } = useRecordNavigation();
 
+  const openDeskFileSheet = useCallback(() => setIsAddingDeskFile(true), []);
   const clearCriteria = useCallback(() => {
     setTypedQuery('');
     setScope('all');
@@ -55,6 +60,14 @@ export function SearchScreen(): ReactNode {
           scope={scope}
           onChangeScope={setScope}
           onClear={clearCriteria}
+          onAddDeskFile={openDeskFileSheet}
+        />
+      )}
+      {isAddingDeskFile && (
+        <NewDeskFileSheet
+          query={query}
+          onCreate={openDeskFile}
+          onClose={() => setIsAddingDeskFile(false)}
         />
       )}
     </Screen>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { isDeepEqual, sum, values } from 'remeda';
 
 import { EmptyChartCard } from './EmptyChartCard';
 import { StatusDonut } from './StatusDonut';
-import { STATUS_TONES } from '../../components/StatusBadge';
+import { StatusLegendItem } from './StatusLegendItem';
 import { APPOINTMENT_STATUSES } from '../../domain/schemas/appointment';
 import type { DashboardRange } from '../../domain/schemas/settings';
 import type { StatusCounts, VisitFilter } from '../../domain/visitMetrics';
@@ -13,9 +13,8 @@ import type { StackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH_TARGET, SPACING } from '../../ui/theme/metrics';
-import { useTheme } from '../../ui/theme/useTheme';
-import { Touchable } from '../../ui/Touchable';
+import { SPACING } from '../../ui/theme/metrics';
+import { useFontScale } from '../../ui/useFontScale';
 
 const MIN_LEGEND_ITEM_WIDTH = 72;
 
@@ -30,14 +29,14 @@ export const StatusMixCard = memo(function StatusMixCard({
   range,
 }: StatusMixCardProps): ReactNode {
   const { navigate } = useNavigation<StackNavigation>();
-  const { tones } = useTheme();
   const { formatCount, formatNumber } = useFormatters();
-  const itemWidth = MIN_LEGEND_ITEM_WIDTH * useWindowDimensions().fontScale;
+  const itemWidth = MIN_LEGEND_ITEM_WIDTH * useFontScale();
   const totalCount = sum(values(statusCounts));
+  const openList = useCallback(
+    (filter: VisitFilter) => navigate('AppointmentList', { dayCount: range, filter }),
+    [navigate, range],
+  );
   if (totalCount === 0) return <EmptyChartCard title="Status mix" range={range} />;
-
-  const openList = (filter: VisitFilter): void =>
-    navigate('AppointmentList', { dayCount: range, filter });
 
   return (
     <Card style={styles.card}>
@@ -51,24 +50,13 @@ export const StatusMixCard = memo(function StatusMixCard({
         />
         <View style={[styles.legend, { flexBasis: 2 * itemWidth }]}>
           {APPOINTMENT_STATUSES.map((status) => (
-            <Touchable
+            <StatusLegendItem
               key={status}
-              aria-label={`${status}: ${formatCount(statusCounts[status], 'appointment')}`}
-              onPress={() => openList(status)}
-              style={[styles.legendItem, { flexBasis: itemWidth }]}
-            >
-              <View style={styles.legendValue}>
-                <View
-                  style={[styles.swatch, { backgroundColor: tones[STATUS_TONES[status]].chart }]}
-                />
-                <Text weight="semibold" isTabular>
-                  {formatNumber(statusCounts[status])}
-                </Text>
-              </View>
-              <Text variant="caption" color="textMuted">
-                {status}
-              </Text>
-            </Touchable>
+              status={status}
+              count={statusCounts[status]}
+              minWidth={itemWidth}
+              onPress={openList}
+            />
           ))}
         </View>
       </View>
@@ -87,12 +75,4 @@ const styles = StyleSheet.create({
     rowGap: SPACING.md,
   },
   legend: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  legendItem: {
-    flexGrow: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingVertical: 3,
-  },
-  legendValue: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
 });

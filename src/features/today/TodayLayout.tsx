@@ -2,7 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { StackNavigation } from '../../navigation/routes';
@@ -13,15 +13,14 @@ import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { TabHeader } from '../../ui/screen/TabHeader';
 import { Text } from '../../ui/Text';
-import { ANIMATION_DURATION_MS, MIN_TOUCH_TARGET, SPACING } from '../../ui/theme/metrics';
+import { MIN_TOUCH_TARGET, SPACING } from '../../ui/theme/metrics';
+import { FADE_TRANSITIONS } from '../../ui/theme/transitions';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { createStylesHook } from '../../ui/theme/useTheme';
 
 const COMPACT_HEADER_HEIGHT = 52;
 // From this offset on, the compact header covers what remains visible of the large one.
 const COLLAPSE_SCROLL_OFFSET = 24;
-const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
-const EXITING = FadeOut.duration(ANIMATION_DURATION_MS);
 
 interface TodayLayoutProps extends PropsWithChildren {
   /** Without it, there is no floating button. */
@@ -41,7 +40,7 @@ export function TodayLayout({ onAddAppointment, children }: TodayLayoutProps): R
     <Screen>
       <View style={styles.body}>
         {isCollapsed && (
-          <Animated.View entering={ENTERING} exiting={EXITING} style={styles.compactHeader}>
+          <Animated.View {...FADE_TRANSITIONS} style={styles.compactHeader}>
             <Text
               role="heading"
               weight="semibold"

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { ActivitySection } from './ActivitySection';
 import { DaySection } from './DaySection';
 import { FollowUpsSection } from './FollowUpsSection';
-import { LoadingCard } from './LoadingCard';
 import { Notices } from './Notices';
 import { PlansSection } from './PlansSection';
 import { QueueSection } from './QueueSection';
@@ -16,7 +15,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { Skeleton } from '../../ui/Skeleton';
 import { SkeletonRows } from '../../ui/SkeletonRows';
+import { RADII } from '../../ui/theme/metrics';
 
 const HERO_HEIGHT = 218;
 
@@ -31,7 +32,9 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactNode {
   return (
     <TodayLayout onAddAppointment={isEmpty ? undefined : openEditor}>
       {hasAppointments && <DaySection />}
-      {!hasAppointments && !hasLoadedHistory && <LoadingCard height={HERO_HEIGHT} />}
+      {!hasAppointments && !hasLoadedHistory && (
+        <Skeleton height={HERO_HEIGHT} borderRadius={RADII.hero} />
+      )}
       {isEmpty && (
         <Card style={styles.emptyCard}>
           <EmptyState

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TodayMetrics } from '../../data/queries/todayMetrics';
@@ -15,8 +15,12 @@ import { createStylesHook } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
-export function TotalsCard({ metrics }: { metrics: TodayMetrics }): ReactNode {
-  const { startDate, collectedTotal, openQuoteCount, openFollowUpCount } = metrics;
+export const TotalsCard = memo(function TotalsCard({
+  startDate,
+  collectedTotal,
+  openQuoteCount,
+  openFollowUpCount,
+}: Omit<TodayMetrics, 'statusCounts' | 'buckets'>): ReactNode {
   const styles = useStyles();
   const { navigate } = useNavigation<StackNavigation>();
   const totalText = useFormatters().formatMoney(collectedTotal);
@@ -53,7 +57,7 @@ export function TotalsCard({ metrics }: { metrics: TodayMetrics }): ReactNode {
       </View>
     </Card>
   );
-}
+});
 
 interface OpenCountProps {
   singularLabel: string;

@@ -6,6 +6,6 @@ import type { ScreenRegistry } from '../ScreenRegistry';
 
 export const todayScreens: ScreenRegistry<keyof TodayParams> = {
   Today: { component: TodayScreen, requiredStage: 'schedule' },
-  Search: { component: SearchScreen },
+  Search: { component: SearchScreen, requiredStage: 'schedule' },
   AppointmentList: { component: AppointmentListScreen, requiredStage: 'schedule' },
 };

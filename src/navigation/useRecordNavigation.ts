@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import type { StackNavigation } from '../../navigation/routes';
+import type { StackNavigation } from './routes';
 
 type RecordKind = 'Appointment' | 'DeskFile' | 'FollowUp' | 'Plan' | 'Quote';
 
