@@ -72,6 +72,18 @@ test('schedule without a matching status', async ({ app }) => {
   await captureScreen(app, 'ScheduleScreen', 'no-match');
 });
 
+test('schedule while the history loads', async ({ app }) => {
+  await app.launchAppWithoutHistory(adaptToVariant(PRACTICE));
+  await app.openTab('Schedule');
+  await captureScreen(app, 'ScheduleScreen', 'loading');
+  await app.page.getByRole('progressbar', { name: 'Loading' }).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'ScheduleScreen', 'loading-earlier-days');
+  await app.selectOption(/^Monday/);
+  await captureScreen(app, 'ScheduleScreen', 'loading-past-day');
+  await openDayView(app);
+  await captureScreen(app, 'ScheduleScreen', 'day-loading');
+});
+
 test('schedule without records', async ({ app }) => {
   await app.openApp();
   await app.openTab('Schedule');

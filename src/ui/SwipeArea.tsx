@@ -6,7 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { ANIMATION_DURATION_MS } from './theme/metrics';
 
-const ACTIVATION_DISTANCE = 16;
+// A native scroll view takes a drag after 8 to 10 vertical points, so a larger distance loses
+// diagonal swipes.
+const ACTIVATION_DISTANCE = 10;
 const MIN_SWIPE_DISTANCE = 56;
 const VELOCITY_PROJECTION_SECONDS = 0.1;
 const DRAG_RESISTANCE = 0.4;

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAppointment } from '../support/builders';
-import { openTab, selectOption } from '../support/interactions';
+import { addDays, listDates } from '../../src/domain/localDate';
+import { buildAppointment, TODAY } from '../support/builders';
+import { flushUpdates, openTab, selectOption } from '../support/interactions';
 import { finishCurrentPage, renderWhileLoading } from '../support/renderWhileLoading';
 
 // Of yesterday's two appointments, only the open one loads in the schedule stage.
@@ -35,6 +36,21 @@ test('shows no empty state while the only appointment has not loaded', async () 
   await openSchedule([COMPLETED_VISIT]);
 
   expect(screen.queryByText('No appointments yet')).not.toBeOnTheScreen();
+});
+
+test('keeps today in view when the history loads while the agenda is scrolled to its start', async () => {
+  const pastVisits = listDates(addDays(TODAY, -60), 60).map((date) =>
+    buildAppointment({ title: 'Crown', start: `${date}T09:00`, status: 'Completed' }),
+  );
+  const { driver } = await openSchedule([...pastVisits, buildAppointment()]);
+  await flushUpdates(() => jest.advanceTimersByTime(500));
+  fireEvent.scroll(screen.getByTestId('agenda-list'), { nativeEvent: { contentOffset: { y: 0 } } });
+  driver.beforeStatement = undefined;
+
+  await finishCurrentPage();
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  expect(screen.getByText('Cleaning')).toBeOnTheScreen();
 });
 
 describe.each(['Agenda', 'Day'])('an earlier day in the %s view', (view) => {

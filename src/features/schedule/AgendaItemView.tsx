@@ -3,20 +3,18 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
+import { AgendaDayHeader } from './AgendaDayHeader';
 import type { AgendaItem } from './agendaItems';
 import { useAddAppointment } from './useAddAppointment';
-import { useOpenAppointment } from './useOpenAppointment';
 import { AppointmentRow } from '../../components/AppointmentRow';
 import { useSettings } from '../../data/hooks';
 import type { LocalDate } from '../../domain/localDate';
 import { isOpenDay } from '../../domain/openingHours';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { CardSegment } from '../../ui/CardSegment';
-import { DayHeader } from '../../ui/DayHeader';
-import { useFormatters } from '../../ui/FormattersContext';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { SkeletonRows } from '../../ui/SkeletonRows';
 
 interface AgendaItemViewProps {
   item: AgendaItem;
@@ -25,19 +23,11 @@ interface AgendaItemViewProps {
 }
 
 export function AgendaItemView({ item, status }: AgendaItemViewProps): ReactNode {
-  const openAppointment = useOpenAppointment();
-  const { formatCount } = useFormatters();
+  const { openAppointment } = useRecordNavigation();
 
   switch (item.kind) {
-    case 'skeleton':
-      return <SkeletonRows rowCount={6} />;
     case 'header':
-      return (
-        <DayHeader
-          date={item.date}
-          trailing={item.visitCount > 0 && formatCount(item.visitCount, 'visit')}
-        />
-      );
+      return <AgendaDayHeader {...item} />;
     case 'emptyDay':
       return (
         <CardSegment isFirst isLast>

@@ -1,15 +1,14 @@
 import type { ListRenderItem, ViewToken } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { AgendaBoundary } from './AgendaBoundary';
 import { findTrailingHeaderIndex, getAgendaItemKey, type AgendaItem } from './agendaItems';
 import { AgendaItemView } from './AgendaItemView';
 import { useAgendaItems } from './useAgendaItems';
 import type { LocalDate } from '../../domain/localDate';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/FloatingAddButton';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
 import { VirtualList } from '../../ui/VirtualList';
 
 // Holds the visible rows in position while earlier days are inserted above them.
@@ -23,18 +22,13 @@ interface AgendaListProps {
   /** Read on mount only. */
   initialDate: LocalDate;
   status: AppointmentStatus | undefined;
-  height: number;
   onScrollToDate: (date: LocalDate) => void;
 }
 
-export function AgendaList({
-  initialDate,
-  status,
-  height,
-  onScrollToDate,
-}: AgendaListProps): ReactNode {
+export function AgendaList({ initialDate, status, onScrollToDate }: AgendaListProps): ReactNode {
   const [anchorDate] = useState(initialDate);
-  const { items, hasLaterDays, loadEarlierDays, loadLaterDays } = useAgendaItems(
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const { items, hasEarlierDays, hasLaterDays, loadEarlierDays, loadLaterDays } = useAgendaItems(
     anchorDate,
     status,
   );
@@ -59,6 +53,7 @@ export function AgendaList({
 
   // The footer is tall enough for the last day to scroll to the top of the list.
   const footerHeight = height - FLOATING_BUTTON_CLEARANCE - MIN_DAY_HEIGHT;
+  const itemNoun = status ? 'matches' : 'appointments';
 
   return (
     <VirtualList
@@ -76,20 +71,14 @@ export function AgendaList({
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) => reportVisibleDate(viewableItems)}
       showsVerticalScrollIndicator={false}
-      ListFooterComponent={
-        <View style={[styles.footer, { minHeight: footerHeight }]}>
-          {!hasLaterDays && (
-            <Text variant="secondary" color="textMuted" style={styles.footerText}>
-              {status ? 'No later matches' : 'No later appointments'}
-            </Text>
-          )}
-        </View>
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      ListHeaderComponent={
+        <AgendaBoundary hasMoreDays={hasEarlierDays} message={`No earlier ${itemNoun}`} />
       }
+      ListFooterComponent={
+        <AgendaBoundary hasMoreDays={hasLaterDays} message={`No later ${itemNoun}`} />
+      }
+      ListFooterComponentStyle={{ minHeight: footerHeight }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingTop: SPACING.xxl },
-  footerText: { textAlign: 'center' },
-});

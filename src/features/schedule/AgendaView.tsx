@@ -1,7 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AgendaList } from './AgendaList';
 import { useHasLoaded, useRecordsSelector } from '../../data/hooks';
@@ -36,7 +36,6 @@ export function AgendaView({
 }: AgendaViewProps): ReactNode {
   const today = useCurrentDate();
   const [filter, setFilter] = useState<(typeof STATUS_FILTERS)[number]>('All');
-  const [listHeight, setListHeight] = useState(useWindowDimensions().height);
   const status = filter === 'All' ? undefined : filter;
   const hasLoadedHistory = useHasLoaded('history');
   const isDateLoaded = useRecordsSelector((records) => hasLoadedDate(records, date, today));
@@ -65,21 +64,12 @@ export function AgendaView({
         <ChoiceChips options={STATUS_FILTERS} value={filter} onChange={setFilter} />
       </View>
       {isDateLoaded && !hasNoMatch ? (
-        <View
-          style={styles.list}
-          onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
-        >
-          {/* In a container of height 0, FlashList mounts every row and loses its position. */}
-          {listHeight > 0 && (
-            <AgendaList
-              key={`${jumpCount}/${filter}`}
-              initialDate={date}
-              status={status}
-              height={listHeight}
-              onScrollToDate={onScrollToDate}
-            />
-          )}
-        </View>
+        <AgendaList
+          key={`${jumpCount}/${filter}`}
+          initialDate={date}
+          status={status}
+          onScrollToDate={onScrollToDate}
+        />
       ) : (
         <ScrollContent hasFloatingButton>
           {hasNoMatch ? (
@@ -95,5 +85,4 @@ export function AgendaView({
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  list: { flex: 1 },
 });

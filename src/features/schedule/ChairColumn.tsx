@@ -4,40 +4,45 @@ import { StyleSheet, View } from 'react-native';
 
 import { BLOCK_INSET } from './dayDimensions';
 import { FreeSlotButton } from './FreeSlotButton';
-import { useOpenAppointment } from './useOpenAppointment';
 import { VisitCard } from './VisitCard';
 import { useRecordsSelector } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
 import { getChairLabel } from '../../domain/chairs';
 import type { DayColumn } from '../../domain/day-layout/calculateDayLayout';
 import type { StackNavigation } from '../../navigation/routes';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
+import { useFontScale } from '../../ui/useFontScale';
 
-export function ChairColumn({ column }: { column: DayColumn }): ReactNode {
-  const { chair, minWidth, visitBlocks, freeBlocks } = column;
+/** The width that fits a start time beside a status. */
+const MIN_REGULAR_CARD_WIDTH = 130;
+
+interface ChairColumnProps {
+  column: DayColumn;
+  width: number;
+}
+
+export function ChairColumn({ column, width }: ChairColumnProps): ReactNode {
+  const { chair, visitBlocks, freeBlocks } = column;
   const navigation = useNavigation<StackNavigation>();
-  const openAppointment = useOpenAppointment();
+  const { openAppointment } = useRecordNavigation();
+  const fontScale = useFontScale();
   const chairLabel = useRecordsSelector((records) => getChairLabel(listChairs(records), chair.id));
 
   return (
-    <View style={{ flex: minWidth }}>
+    <View style={{ width }}>
       {visitBlocks.map(({ appointment, top, height, laneIndex, laneCount }) => (
         <View
           key={appointment.id}
           style={[
             styles.block,
-            {
-              top,
-              height,
-              left: `${(100 * laneIndex) / laneCount}%`,
-              width: `${100 / laneCount}%`,
-            },
+            { top, height, left: (width * laneIndex) / laneCount, width: width / laneCount },
           ]}
         >
           <VisitCard
             appointment={appointment}
             chairLabel={chairLabel}
             height={height - 2 * BLOCK_INSET}
-            isNarrow={laneCount > 1}
+            isNarrow={width / laneCount < MIN_REGULAR_CARD_WIDTH * fontScale}
             onPress={openAppointment}
           />
         </View>

@@ -1,9 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { sumBy } from 'remeda';
 
 import { ChairColumn } from './ChairColumn';
 import { CurrentTimeLine } from './CurrentTimeLine';
-import { BLOCK_INSET, GRID_INSETS, TIME_LABEL_HEIGHT } from './dayDimensions';
+import { BLOCK_INSET, GRID_INSETS, TIME_LABEL_HEIGHT, useDayDimensions } from './dayDimensions';
 import type { DayColumn, DayLayout } from '../../domain/day-layout/calculateDayLayout';
 import type { LocalTime } from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -22,6 +23,7 @@ export function DayGrid({ layout, columns }: DayGridProps): ReactNode {
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const { height, hourMarks, closedBands, nowTop } = layout;
+  const widthRatio = useDayDimensions().gridWidth / sumBy(columns, ({ minWidth }) => minWidth);
   const formatHour = (time: LocalTime): string => formatTime(time).replace(':00 ', ' ');
   const isCoveredByNow = (top: number): boolean =>
     nowTop !== null && Math.abs(top - nowTop) < TIME_LABEL_HEIGHT;
@@ -55,12 +57,12 @@ export function DayGrid({ layout, columns }: DayGridProps): ReactNode {
           )}
         </Fragment>
       ))}
-      {nowTop !== null && <CurrentTimeLine top={nowTop} />}
       <View style={styles.columns}>
         {columns.map((column, columnIndex) => (
-          <ChairColumn key={columnIndex} column={column} />
+          <ChairColumn key={columnIndex} column={column} width={column.minWidth * widthRatio} />
         ))}
       </View>
+      {nowTop !== null && <CurrentTimeLine top={nowTop} />}
     </View>
   );
 }

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ChairHeader } from './ChairHeader';
 import { ClosedDayState } from './ClosedDayState';
 import { useDayDimensions } from './dayDimensions';
 import { DayGrid } from './DayGrid';
+import { DayScrollView } from './DayScrollView';
 import { useRecords } from '../../data/hooks';
 import { hasLoadedDate } from '../../data/queries/dayLoadQueries';
 import { getDaySchedule } from '../../data/queries/dayScheduleQueries';
@@ -23,6 +24,7 @@ interface DayViewProps {
   date: LocalDate;
   /** The grid scrolls back to the current time, or to the start of the day, when this changes. */
   jumpCount: number;
+  /** Must keep `jumpCount`, so that a swipe shows the same hours of another day. */
   onSelectDate: (date: LocalDate) => void;
 }
 
@@ -30,10 +32,7 @@ export function DayView({ date, jumpCount, onSelectDate }: DayViewProps): ReactN
   const records = useRecords();
   const now = useCurrentTime();
   const dimensions = useDayDimensions();
-  const scrollViewRef = useRef<ScrollView>(null);
   const [selectedPageIndex, setSelectedPageIndex] = useState(0);
-  // A native scroll view clamps scrollTo to its size, which is 0 before its first layout.
-  const [isMeasured, setIsMeasured] = useState(false);
 
   const isLoaded = hasLoadedDate(records, date, getDatePart(now));
   const layout = useMemo(
@@ -42,21 +41,12 @@ export function DayView({ date, jumpCount, onSelectDate }: DayViewProps): ReactN
   );
   const pages = layout?.pages ?? [];
   const pageIndex = Math.min(selectedPageIndex, pages.length - 1);
-
-  const scrollToFocus = useEffectEvent(() => {
-    const y = Math.max(0, (layout?.focusTop ?? 0) - FOCUS_MARGIN);
-    scrollViewRef.current?.scrollTo({ y, animated: false });
-  });
-  useEffect(() => scrollToFocus(), [jumpCount, isMeasured, isLoaded]);
+  const focusOffset = Math.max(0, (layout?.focusTop ?? 0) - FOCUS_MARGIN);
 
   return (
     <>
       <ChairHeader pages={pages} pageIndex={pageIndex} onSelectPage={setSelectedPageIndex} />
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.content}
-        onLayout={() => setIsMeasured(true)}
-      >
+      <DayScrollView key={`${jumpCount}/${isLoaded}`} initialOffset={focusOffset}>
         <SwipeArea
           testID="day-view"
           onSwipe={(direction) => onSelectDate(addDays(date, direction))}
@@ -70,12 +60,11 @@ export function DayView({ date, jumpCount, onSelectDate }: DayViewProps): ReactN
             </Toolbar>
           )}
         </SwipeArea>
-      </ScrollView>
+      </DayScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   swipeArea: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

@@ -18,7 +18,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): 
   const today = useCurrentDate();
   const addAppointment = useAddAppointment();
   const [view, setView] = useState<ScheduleView>('Agenda');
-  const { selectedDate, jumpCount, jumpToDate, followScroll } = useScheduleDate(route.params);
+  const { selectedDate, jumpCount, jumpToDate, selectDate } = useScheduleDate(route.params);
 
   // The top of a list that scrolls both ways is today.
   const scrollTargetRef = useMemo(
@@ -48,11 +48,11 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): 
         <AgendaView
           date={selectedDate}
           jumpCount={jumpCount}
-          onScrollToDate={followScroll}
+          onScrollToDate={selectDate}
           onAddAppointment={openEditor}
         />
       ) : (
-        <DayView date={selectedDate} jumpCount={jumpCount} onSelectDate={jumpToDate} />
+        <DayView date={selectedDate} jumpCount={jumpCount} onSelectDate={selectDate} />
       )}
       {selectedDate !== today && <TodayButton onPress={() => jumpToDate(today)} />}
       <FloatingAddButton label="New appointment" onPress={openEditor} />

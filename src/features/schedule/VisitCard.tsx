@@ -6,7 +6,6 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useGridScale } from './dayDimensions';
 import { STATUS_TONES } from '../../components/StatusBadge';
 import { useRecord } from '../../data/hooks';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
@@ -21,6 +20,7 @@ import { RADII, SPACING } from '../../ui/theme/metrics';
 import { TEXT_STYLES } from '../../ui/theme/typography';
 import { useTheme } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
+import { useFontScale } from '../../ui/useFontScale';
 
 const VERTICAL_PADDING = 5;
 const LINE_GAP = 1;
@@ -39,12 +39,12 @@ interface VisitCardProps {
   appointment: Appointment;
   chairLabel: string | null;
   height: number;
-  /** Gives the line of the time to the name. */
+  /** Omits the start time, and lets the name wrap. */
   isNarrow: boolean;
   onPress: (appointmentId: string) => void;
 }
 
-/** Shows as many of the name, the title, the status and the time as `height` has lines for. */
+/** Shows the name and the title, and the start and the status if `height` has a third line. */
 export const VisitCard = memo(function VisitCard({
   appointment,
   chairLabel,
@@ -57,8 +57,9 @@ export const VisitCard = memo(function VisitCard({
   const deskFile = useRecord('deskFiles', appointment.deskFileId);
   const { formatTimeParts, formatTimeRange } = useFormatters();
   const timeText = formatTimeRange(start, end);
+  const { clockTime } = formatTimeParts(getTimePart(start));
   const isStretched = getDurationMinutes(appointment) < MIN_UNSTRETCHED_MINUTES;
-  const lineHeight = TEXT_STYLES.caption.lineHeight * useGridScale() + LINE_GAP;
+  const lineHeight = TEXT_STYLES.caption.lineHeight * useFontScale() + LINE_GAP;
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
   const tone = STATUS_TONES[status];
   const statusIcon = lineCount < 3 ? STATUS_ICONS[status] : undefined;
@@ -81,19 +82,14 @@ export const VisitCard = memo(function VisitCard({
       </Text>
       <View style={styles.subheadingLine}>
         <Text variant="caption" tone={tone} numberOfLines={1} style={styles.subheading}>
-          {isStretched && `${formatTimeParts(getTimePart(start)).clockTime} `}
+          {isStretched && `${clockTime} `}
           {subheading}
         </Text>
         {statusIcon && <Icon icon={statusIcon} size={13} tone={tone} />}
       </View>
       {lineCount >= 3 && (
         <Text variant="caption" weight="regular" tone={tone} numberOfLines={1}>
-          {joinDetails(status, isSample && 'Sample')}
-        </Text>
-      )}
-      {lineCount >= 4 && !isNarrow && (
-        <Text variant="caption" weight="regular" tone={tone} numberOfLines={lineCount - 3}>
-          {timeText}
+          {joinDetails(!isNarrow && !isStretched && clockTime, status, isSample && 'Sample')}
         </Text>
       )}
     </Touchable>

@@ -3,16 +3,18 @@ import { findLastIndex } from 'remeda';
 import type { AgendaDay } from '../../data/queries/agendaQueries';
 import type { LocalDate } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
+import { isCountedVisit } from '../../domain/visitMetrics';
 
 export type AgendaItem = { date: LocalDate } & (
-  | { kind: 'skeleton' }
-  | { kind: 'header'; visitCount: number }
+  | { kind: 'header'; visitCount: number; cancelledCount: number }
   | { kind: 'emptyDay' }
   | { kind: 'appointment'; appointment: Appointment; isFirst: boolean; isLast: boolean }
 );
 
 export function buildDayItems({ date, appointments }: AgendaDay): AgendaItem[] {
-  const header: AgendaItem = { kind: 'header', date, visitCount: appointments.length };
+  const visitCount = appointments.filter(isCountedVisit).length;
+  const cancelledCount = appointments.length - visitCount;
+  const header: AgendaItem = { kind: 'header', date, visitCount, cancelledCount };
   if (appointments.length === 0) return [header, { kind: 'emptyDay', date }];
   return [
     header,

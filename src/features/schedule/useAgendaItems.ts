@@ -5,11 +5,13 @@ import { useRecords } from '../../data/hooks';
 import { getAgendaWindow } from '../../data/queries/agendaQueries';
 import { hasLoaded } from '../../data/records/Records';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { addDays, type LocalDate } from '../../domain/localDate';
+import type { LocalDate } from '../../domain/localDate';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 
 interface AgendaItems {
   items: AgendaItem[];
+  /** Also true until the history has loaded. */
+  hasEarlierDays: boolean;
   hasLaterDays: boolean;
   loadEarlierDays: () => void;
   loadLaterDays: () => void;
@@ -28,11 +30,9 @@ export function useAgendaItems(
   return useMemo(() => {
     const request = { anchorDate, today, status, earlierPageCount, laterPageCount };
     const { days, hasEarlierDays, hasLaterDays } = getAgendaWindow(records, request);
-    const skeletonItems: AgendaItem[] = hasLoaded(records, 'history')
-      ? []
-      : [{ kind: 'skeleton', date: addDays(today, -1) }];
     return {
-      items: [...skeletonItems, ...days.flatMap(buildDayItems)],
+      items: days.flatMap(buildDayItems),
+      hasEarlierDays: hasEarlierDays || !hasLoaded(records, 'history'),
       hasLaterDays,
       loadEarlierDays: () => {
         if (hasEarlierDays) setEarlierPageCount(earlierPageCount + 1);

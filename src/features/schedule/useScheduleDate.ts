@@ -9,8 +9,8 @@ interface ScheduleDate {
   /** Increases with every jump, also to the date that is already selected. */
   jumpCount: number;
   jumpToDate: (date: LocalDate) => void;
-  /** Selects the date that the user has scrolled to, without a jump. */
-  followScroll: (date: LocalDate) => void;
+  /** Selects the date that the user has scrolled or swiped to, without a jump. */
+  selectDate: (date: LocalDate) => void;
 }
 
 /** Also jumps to the date of new route parameters, and to today when the day changes. */
@@ -30,5 +30,5 @@ export function useScheduleDate(params: ScheduleParams['Schedule']): ScheduleDat
     jumpToDate(params === previousInputs.params ? today : (params?.date ?? today));
   }
 
-  return { selectedDate, jumpCount, jumpToDate, followScroll: setSelectedDate };
+  return { selectedDate, jumpCount, jumpToDate, selectDate: setSelectedDate };
 }
