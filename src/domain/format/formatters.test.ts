@@ -17,6 +17,21 @@ test.each([
 });
 
 test.each([
+  ['1350', 'USD', '.', '1350.00'],
+  ['1350.5', 'EUR', ',', '1350,50'],
+  ['8000', 'JPY', '.', '8000'],
+  ['8000.5', 'JPY', '.', '8000.50'],
+  ['12.5', 'KWD', '.', '12.50'],
+] as const)(
+  'formats %s in %s for an input with the mark %p as %s',
+  (amount, currencyCode, decimalSeparator, expected) => {
+    const locale = { ...DEFAULT_LOCALE, decimalSeparator };
+
+    expect(createFormatters(locale, currencyCode).formatMoneyInput(toMoney(amount))).toBe(expected);
+  },
+);
+
+test.each([
   ['en-US', 'USD', '$'],
   ['de-DE', 'EUR', '€'],
   ['en-US', 'CHF', 'CHF'],
