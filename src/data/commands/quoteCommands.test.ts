@@ -1,5 +1,11 @@
 import { changeQuoteStatus, deleteQuote, saveQuote } from './quoteCommands';
-import { buildPayment, buildQuote, buildQuoteLine, NOW } from '../../../test/support/builders';
+import {
+  buildDeskFile,
+  buildPayment,
+  buildQuote,
+  buildQuoteLine,
+  NOW,
+} from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { readStoredRecords } from '../../../test/support/testDatabase';
 import { toMoney } from '../../domain/money';
@@ -18,6 +24,7 @@ const fields: QuoteFields = {
 
 function createDatabaseWithQuote() {
   return createTestDatabase({
+    deskFiles: [buildDeskFile({ id: 'ana' })],
     quotes: [quote],
     quoteLines: [buildQuoteLine({ quoteId }), buildQuoteLine({ quoteId })],
     payments: [payment],
@@ -31,6 +38,14 @@ describe('saveQuote', () => {
     await saveQuote(database, quoteId, fields);
 
     expect([...(await readStoredRecords(driver)).quoteLines.values()]).toMatchObject(fields.lines);
+  });
+
+  test('assigns its desk file to a payment that has none', async () => {
+    const { database } = await createDatabaseWithQuote();
+
+    await saveQuote(database, quoteId, { ...fields, deskFileId: 'ana' });
+
+    expect(database.getRecords().payments.get(payment.id)?.deskFileId).toBe('ana');
   });
 
   test('keeps createdAt and clears isSample', async () => {

@@ -2,10 +2,11 @@ import { replaceQuoteLines } from './lineItemChanges';
 import type { QuoteStatus } from '../../domain/schemas/quote';
 import type { QuoteFields } from '../../domain/schemas/quoteForm';
 import { putRecord, removeRecord } from '../changes';
+import { listQuotePayments } from '../queries/paymentQueries';
 import { requireRecord } from '../records/Records';
 import type { Database } from '../storage/database';
 
-/** Creates or updates a quote, and replaces its lines. */
+/** Creates or updates a quote and its lines. Its payments that have no desk file take the quote's. */
 export function saveQuote(
   database: Database,
   id: string,
@@ -16,6 +17,9 @@ export function saveQuote(
     return [
       putRecord('quotes', { ...fields, id, isSample: false, createdAt, updatedAt: now }),
       ...replaceQuoteLines(records, id, lines, createId),
+      ...listQuotePayments(records, id)
+        .filter((payment) => payment.deskFileId === null && fields.deskFileId !== null)
+        .map((payment) => putRecord('payments', { ...payment, deskFileId: fields.deskFileId })),
     ];
   });
 }
