@@ -18,9 +18,9 @@ test("books a plan's four visits within 3 taps", async ({ app }) => {
   await expect(app.getVisibleText('4 visits booked')).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(3);
   expect(listPlanAppointments(await app.readStoredRecords(), 'plan')).toMatchObject([
-    { title: 'Crown', start: '2027-01-12T09:45' },
-    { title: 'Whitening', start: '2027-01-26T09:45' },
-    { title: 'Whitening', start: '2027-02-09T09:45' },
-    { title: 'Crown and whitening', start: '2027-02-23T09:45' },
+    { title: 'Crown', start: '2027-01-13T08:00' },
+    { title: 'Whitening', start: '2027-01-27T08:00' },
+    { title: 'Whitening', start: '2027-02-10T08:00' },
+    { title: 'Crown and whitening', start: '2027-02-24T08:00' },
   ]);
 });

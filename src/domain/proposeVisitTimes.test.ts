@@ -55,11 +55,11 @@ function proposeStarts(drafts: Partial<VisitDraft>[], options?: ProposalOptions)
   return proposeSlots(drafts, options).map((slot) => slot?.start ?? null);
 }
 
-test('starts at the first free time and repeats it at the interval', () => {
+test("starts at tomorrow's first free time and repeats it at the interval", () => {
   expect(proposeStarts([{}, {}, {}])).toEqual([
-    '2027-01-12T09:45',
-    '2027-01-19T09:45',
-    '2027-01-26T09:45',
+    '2027-01-13T08:00',
+    '2027-01-20T08:00',
+    '2027-01-27T08:00',
   ]);
 });
 
@@ -71,18 +71,25 @@ test('starts one interval after the latest booked visit', () => {
 
 test('never proposes the past after an old visit', () => {
   expect(proposeStarts([{}], { latestVisit: buildSlot('2026-11-03T08:00') })).toEqual([
-    '2027-01-12T09:45',
+    '2027-01-13T08:00',
   ]);
 });
 
 test('moves a visit that is due on a closed day to the next open day', () => {
-  expect(proposeStarts([{}, {}], { intervalDays: 4 })[1]).toBe('2027-01-18T09:45');
+  expect(proposeStarts([{}, {}], { intervalDays: 4 })[1]).toBe('2027-01-18T08:00');
 });
 
 test('takes the nearest free time when the usual time is booked', () => {
   const appointments = [buildAppointment({ start: '2027-01-19T09:30' })];
+  const latestVisit = buildSlot('2027-01-12T09:45');
 
-  expect(proposeStarts([{}, {}], { appointments })[1]).toBe('2027-01-19T10:00');
+  expect(proposeStarts([{}], { appointments, latestVisit })).toEqual(['2027-01-19T10:00']);
+});
+
+test('keeps a chosen time today', () => {
+  expect(proposeStarts([{ chosenSlot: buildSlot('2027-01-12T15:00') }])).toEqual([
+    '2027-01-12T15:00',
+  ]);
 });
 
 test('moves the later visits with a chosen time', () => {
@@ -102,7 +109,7 @@ test.each([
   ['is not included', { isIncluded: false }],
   ['fits no free time', { durationMinutes: 480 }],
 ])('gives no time to a visit that %s', (_case, draft) => {
-  expect(proposeStarts([draft, {}])).toEqual([null, '2027-01-12T09:45']);
+  expect(proposeStarts([draft, {}])).toEqual([null, '2027-01-13T08:00']);
 });
 
 test('never proposes overlapping times, whatever times were chosen', () => {

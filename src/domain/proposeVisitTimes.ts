@@ -39,15 +39,19 @@ function collectKeptSlots(drafts: readonly VisitDraft[]): Map<string, TimeSlot> 
   return slotsByDraftId;
 }
 
+/** Only a time that the user chose can be today, since a patient needs notice of a visit. */
 function getEarliestStart(
   { chosenSlot }: VisitDraft,
   previousVisit: TimeSlot | undefined,
   { now, intervalDays }: ProposalContext,
 ): LocalDateTime {
-  const dueStart =
-    previousVisit && getStartOfDay(addDays(getDatePart(previousVisit.start), intervalDays));
-  const start = chosenSlot?.start ?? dueStart ?? now;
-  return start > now ? start : now;
+  if (chosenSlot) return chosenSlot.start > now ? chosenSlot.start : now;
+
+  const tomorrow = addDays(getDatePart(now), 1);
+  const dueDate = previousVisit
+    ? addDays(getDatePart(previousVisit.start), intervalDays)
+    : tomorrow;
+  return getStartOfDay(dueDate > tomorrow ? dueDate : tomorrow);
 }
 
 function getStartMinute({ start }: TimeSlot): number {

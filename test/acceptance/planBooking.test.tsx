@@ -31,12 +31,12 @@ test('books every remaining visit from the lines, a week apart', async () => {
       serviceLabel: 'Crown',
       deskFileId: 'daniel',
       status: 'Scheduled',
-      start: '2027-01-12T09:45',
-      end: '2027-01-12T11:15',
+      start: '2027-01-13T08:00',
+      end: '2027-01-13T09:30',
     },
-    { title: 'Whitening', start: '2027-01-19T09:45', end: '2027-01-19T10:45' },
-    { title: 'Whitening', start: '2027-01-26T09:45', end: '2027-01-26T10:45' },
-    { title: 'Crown and whitening', start: '2027-02-02T09:45', end: '2027-02-02T10:15' },
+    { title: 'Whitening', start: '2027-01-20T08:00', end: '2027-01-20T09:00' },
+    { title: 'Whitening', start: '2027-01-27T08:00', end: '2027-01-27T09:00' },
+    { title: 'Crown and whitening', start: '2027-02-03T08:00', end: '2027-02-03T08:30' },
   ]);
 });
 
@@ -58,7 +58,7 @@ test('moves the later visits with an adjusted one', async () => {
 
   await pressButton('Book 3 visits');
 
-  expect(await readStarts()).toEqual(['2027-01-12T09:45', '2027-01-19T14:00', '2027-01-26T14:00']);
+  expect(await readStarts()).toEqual(['2027-01-13T08:00', '2027-01-20T14:00', '2027-01-27T14:00']);
 });
 
 test('books a visit with an edited title and duration', async () => {
@@ -72,7 +72,7 @@ test('books a visit with an edited title and duration', async () => {
 
   expect((await readVisits())[3]).toMatchObject({
     title: 'Crown fitting',
-    end: '2027-02-02T10:30',
+    end: '2027-02-03T08:45',
   });
 });
 
@@ -88,7 +88,7 @@ test('takes the title and the duration from a chosen service', async () => {
   expect((await readVisits())[3]).toMatchObject({
     title: 'Crown',
     serviceId: 'crown',
-    end: '2027-02-02T11:15',
+    end: '2027-02-03T09:30',
   });
 });
 
@@ -101,7 +101,7 @@ test('leaves an unchecked visit to book later', async () => {
   expect(screen.getByLabelText('To book: 1')).toBeOnTheScreen();
 });
 
-test('says so, and cannot save, when no free time exists', async () => {
+test('warns and disables saving when no free time exists', async () => {
   const openingHours = DEFAULT_SETTINGS.openingHours.map((day) => ({ ...day, isOpen: false }));
 
   await openBooking({ ...buildPlanSeedData(), settings: { openingHours } });

@@ -83,8 +83,8 @@ describe('listVisitProposals', () => {
   test.each<[string, Partial<Appointment>, object]>([
     [
       "avoids the desk file's visit in another chair",
-      { deskFileId: deskFile.id, start: '2027-01-12T09:45' },
-      { start: '2027-01-12T10:15' },
+      { deskFileId: deskFile.id, start: '2027-01-13T08:00' },
+      { start: '2027-01-13T08:30' },
     ],
     [
       "follows the plan's booked visit, in its chair",
@@ -94,12 +94,12 @@ describe('listVisitProposals', () => {
     [
       "ignores the plan's cancelled visit",
       { planId: plan.id, start: '2027-02-03T14:00', status: 'Cancelled' },
-      { start: '2027-01-12T09:45' },
+      { start: '2027-01-13T08:00' },
     ],
     [
       'keeps the time of a draft that is already stored',
-      { id: draft.id, planId: plan.id, start: '2027-01-12T09:45' },
-      { start: '2027-01-12T09:45' },
+      { id: draft.id, planId: plan.id, start: '2027-01-13T08:00' },
+      { start: '2027-01-13T08:00' },
     ],
   ])('%s', async (_case, visit, expectedSlot) => {
     const records = await createTestRecords({
