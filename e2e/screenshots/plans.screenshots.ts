@@ -18,15 +18,15 @@ test('plan list and detail', async ({ app }) => {
 
   await app.tapRow('Crown and whitening');
   await captureScreen(app, 'PlanDetailScreen', 'default');
-  await app.tapButton('Set status');
-  await captureScreen(app, 'PlanStatusSheet', 'default');
+  await app.tapButton('Status: Active');
+  await captureScreen(app, 'PlanDetailScreen', 'status');
   await app.tapButton('Close');
   await app.tapButton('Delete plan');
   await captureScreen(app, 'PlanDetailScreen', 'destructive');
   await app.tapButton('Keep it');
   await captureScreen(app, 'PlanDetailScreen', 'lines');
   await app.failWrites();
-  await app.tapButton('Set status');
+  await app.tapButton('Status: Active');
   await app.selectOption('On Hold');
   await captureScreen(app, 'PlanDetailScreen', 'save-failed');
 });

@@ -40,6 +40,8 @@ test('quotes that are unpaid or overpaid', async ({ app }) => {
 
   await app.tapRow('Implant visits');
   await captureScreen(app, 'QuoteDetailScreen', 'unpaid');
+  await app.tapButton('Status: Sent');
+  await captureScreen(app, 'QuoteDetailScreen', 'status');
   await app.selectOption('Accepted');
   await captureScreen(app, 'QuoteDetailScreen', 'done');
 });

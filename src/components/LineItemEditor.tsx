@@ -7,8 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { LineItemInputRow } from './LineItemInputRow';
 import { LineListError } from './LineListError';
 import { ServicePickerSheet } from './ServicePickerSheet';
-import { TotalRow } from './TotalRow';
-import { useLineItemTotal } from './useLineItemTotal';
 import { toLineItemFormValues, type LineListFormValues } from '../domain/schemas/lineItemForm';
 import type { Service } from '../domain/schemas/service';
 import { Button } from '../ui/Button';
@@ -21,8 +19,6 @@ const BLANK_LINE = { serviceId: null, label: '', qty: '1', unitFee: '' };
 interface LineListProps {
   /** For a form whose schema has a default label. A new line then starts at its fee. */
   isLabelOptional?: boolean;
-  /** For a form that shows `useLineItemTotal` elsewhere. */
-  isTotalHidden?: boolean;
 }
 
 /** Edits the `lines` of a form that validates them with `createLineListInputSchema`. */
@@ -37,8 +33,8 @@ export function LineItemEditor<Values extends LineListFormValues, Output>({
   );
 }
 
-function LineList({ isLabelOptional, isTotalHidden }: LineListProps): ReactNode {
-  const { decimalSeparator } = useFormatters().locale;
+function LineList({ isLabelOptional }: LineListProps): ReactNode {
+  const formatters = useFormatters();
   const showToast = useShowToast();
   const { control, getValues } = useFormContext<LineListFormValues>();
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
@@ -46,7 +42,7 @@ function LineList({ isLabelOptional, isTotalHidden }: LineListProps): ReactNode 
 
   function addServiceLine({ id, name, feeMin }: Service): void {
     const line = { serviceId: id, label: name, qty: 1, unitFee: feeMin };
-    append(toLineItemFormValues(line, decimalSeparator), { shouldFocus: false });
+    append(toLineItemFormValues(line, formatters), { shouldFocus: false });
     setIsPickingService(false);
   }
 
@@ -84,7 +80,6 @@ function LineList({ isLabelOptional, isTotalHidden }: LineListProps): ReactNode 
           />
           <Button label="Add line" icon={Plus} variant="plain" onPress={addBlankLine} />
         </View>
-        {!isTotalHidden && <LiveTotalRow />}
       </RowGroup>
       <LineListError isEmpty={fields.length === 0} />
       {isPickingService && (
@@ -92,11 +87,6 @@ function LineList({ isLabelOptional, isTotalHidden }: LineListProps): ReactNode 
       )}
     </View>
   );
-}
-
-function LiveTotalRow(): ReactNode {
-  const { control } = useFormContext<LineListFormValues>();
-  return <TotalRow label="Total" amount={useLineItemTotal(control)} />;
 }
 
 const styles = StyleSheet.create({

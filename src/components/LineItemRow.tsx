@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { calculateLineTotal } from '../domain/money';
+import { formatLineAmount } from '../domain/lineItemLabels';
+import { ZERO_MONEY } from '../domain/money';
 import type { LineItem } from '../domain/schemas/lineItem';
 import { useFormatters } from '../ui/FormattersContext';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 export function LineItemRow({ line }: { line: LineItem }): ReactNode {
-  const { formatMoney } = useFormatters();
+  const formatters = useFormatters();
+  const quantityText = formatters.formatNumber(line.qty);
   return (
     <ListRow
       title={line.label}
-      subtitle={`${line.qty} × ${formatMoney(line.unitFee)}`}
+      subtitle={
+        line.unitFee === ZERO_MONEY
+          ? `Quantity ${quantityText}`
+          : `${quantityText} × ${formatters.formatMoney(line.unitFee)}`
+      }
       summary={
         <Text weight="semibold" isTabular>
-          {formatMoney(calculateLineTotal(line))}
+          {formatLineAmount(line, formatters)}
         </Text>
       }
     />

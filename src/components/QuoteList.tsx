@@ -21,7 +21,7 @@ interface QuoteListProps {
   /** Limits the list to one desk file. */
   deskFileId?: string;
   /** The button of the empty state. */
-  emptyAction?: ReactNode;
+  emptyAction: ReactNode;
   onPress: (quoteId: string) => void;
   /** Clears `deskFileId`. */
   onShowAll: () => void;
@@ -71,7 +71,7 @@ export function QuoteList({
       <Toolbar>
         <SearchField
           accessibilityLabel="Search quotes"
-          placeholder="Title, name or file code"
+          placeholder="Title, note or desk file"
           value={typedQuery}
           onChangeText={setTypedQuery}
         />

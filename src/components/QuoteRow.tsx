@@ -35,7 +35,7 @@ export const QuoteRow = memo(function QuoteRow({
   const deskFile = useRecord('deskFiles', quote.deskFileId);
   const total = useRecordsSelector((records) => getQuoteBalance(records, id).total);
   const paymentProgress = useRecordsSelector((records) =>
-    formatPaymentProgress(getQuoteBalance(records, id), formatMoney),
+    formatPaymentProgress(getQuoteBalance(records, id), status, formatMoney),
   );
 
   return (

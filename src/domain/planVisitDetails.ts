@@ -1,8 +1,9 @@
-import { range, splice, sumBy, times, truncate, unique } from 'remeda';
+import { range, splice, sumBy, times, unique } from 'remeda';
 
 import { DEFAULT_DURATION_MINUTES } from './appointmentEdit';
+import { joinLabelsAsTitle } from './lineItemLabels';
 import type { Appointment } from './schemas/appointment';
-import { DURATION_RANGE, MAX_TITLE_LENGTH } from './schemas/fields';
+import { DURATION_RANGE } from './schemas/fields';
 import type { VisitDetails } from './schemas/planBookingForm';
 import type { Service } from './schemas/service';
 
@@ -12,7 +13,7 @@ function formatVisitTitle(services: readonly Service[]): string {
     const quantity = services.filter((other) => other === service).length;
     return quantity > 1 ? `${service.name} × ${quantity}` : service.name;
   });
-  return truncate(names.join(', '), MAX_TITLE_LENGTH, { omission: '…' });
+  return joinLabelsAsTitle(names);
 }
 
 function combineServices(services: readonly Service[], planTitle: string): VisitDetails {

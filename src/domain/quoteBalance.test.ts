@@ -1,5 +1,6 @@
 import { toMoney } from './money';
 import { calculateQuoteBalance, describeBalance, formatPaymentProgress } from './quoteBalance';
+import type { QuoteStatus } from './schemas/quote';
 import { buildPayment } from '../../test/support/builders';
 
 function calculateBalanceAfter(amounts: string[]) {
@@ -15,18 +16,27 @@ test('subtracts the payments from the total of the lines', () => {
   });
 });
 
-test.each([
-  [[], null],
-  [['0.29'], '0.01 left'],
-  [['0.10', '0.20'], 'Paid in full'],
-  [['0.31'], '0.01 overpaid'],
-])('formats the progress after the payments %j on 0.30 as %p', (amounts, expected) => {
-  expect(formatPaymentProgress(calculateBalanceAfter(amounts), String)).toBe(expected);
-});
+test.each<[string[], QuoteStatus, string | null]>([
+  [[], 'Accepted', null],
+  [['0.29'], 'Accepted', '0.01 left'],
+  [['0.29'], 'Declined', '0.29 paid'],
+  [['0.10', '0.20'], 'Accepted', 'Paid in full'],
+  [['0.31'], 'Accepted', '0.01 overpaid'],
+])(
+  'formats the payments %j on a total of 0.30 with the status %s as %p',
+  (amounts, status, expected) => {
+    expect(formatPaymentProgress(calculateBalanceAfter(amounts), status, String)).toBe(expected);
+  },
+);
 
 test.each([
-  ['0.30', { label: 'Left to pay', amount: '0.00' }],
-  ['0.31', { label: 'Overpaid by', amount: '0.01' }],
-])('describes the balance after a payment of %s on 0.30 as %j', (amount, expected) => {
-  expect(describeBalance(calculateBalanceAfter([amount]))).toEqual(expected);
-});
+  ['0.30', 'Accepted', { label: 'Left to pay', amount: '0.00' }],
+  ['0.31', 'Accepted', { label: 'Overpaid by', amount: '0.01' }],
+  ['0.29', 'Declined', null],
+  ['0.31', 'Declined', { label: 'Overpaid by', amount: '0.01' }],
+] as const)(
+  'describes a payment of %s on a total of 0.30 with the status %s as %j',
+  (amount, status, expected) => {
+    expect(describeBalance(calculateBalanceAfter([amount]), status)).toEqual(expected);
+  },
+);

@@ -7,6 +7,7 @@ import {
   type PricedLine,
 } from './money';
 import type { Payment } from './schemas/payment';
+import type { QuoteStatus } from './schemas/quote';
 import { sumPayments } from './takings';
 
 export interface QuoteBalance {
@@ -25,27 +26,33 @@ export function calculateQuoteBalance(
   return { total, paid, balance: subtractMoney(total, paid) };
 }
 
-/** Returns null unless `paid` exceeds `total`. */
-function getOverpayment({ total, paid }: QuoteBalance): Money | null {
-  return isGreaterAmount(paid, total) ? subtractMoney(paid, total) : null;
+interface BalanceDescription {
+  label: 'Left to pay' | 'Overpaid by';
+  /** Never negative. */
+  amount: Money;
 }
 
-/** `$900.00 left`, `Paid in full`, `$50.00 overpaid`, or null if nothing is paid. */
+/** Returns null for a quote that is neither Accepted nor overpaid: nothing is owed on it. */
+export function describeBalance(
+  { total, paid, balance }: QuoteBalance,
+  status: QuoteStatus,
+): BalanceDescription | null {
+  if (isGreaterAmount(paid, total))
+    return { label: 'Overpaid by', amount: subtractMoney(paid, total) };
+  return status === 'Accepted' ? { label: 'Left to pay', amount: balance } : null;
+}
+
+/** `$900.00 left`, `$450.00 paid`, `Paid in full`, `$50.00 overpaid`, or null if nothing is paid. */
 export function formatPaymentProgress(
   quoteBalance: QuoteBalance,
+  status: QuoteStatus,
   formatMoney: (amount: Money) => string,
 ): string | null {
   const { paid, balance } = quoteBalance;
   if (paid === ZERO_MONEY) return null;
   if (balance === ZERO_MONEY) return 'Paid in full';
-  const overpayment = getOverpayment(quoteBalance);
-  return overpayment ? `${formatMoney(overpayment)} overpaid` : `${formatMoney(balance)} left`;
-}
 
-/** Returns the balance as a labelled amount that is never negative. */
-export function describeBalance(quoteBalance: QuoteBalance): { label: string; amount: Money } {
-  const overpayment = getOverpayment(quoteBalance);
-  return overpayment
-    ? { label: 'Overpaid by', amount: overpayment }
-    : { label: 'Left to pay', amount: quoteBalance.balance };
+  const description = describeBalance(quoteBalance, status);
+  if (!description) return `${formatMoney(paid)} paid`;
+  return `${formatMoney(description.amount)} ${description.label === 'Left to pay' ? 'left' : 'overpaid'}`;
 }

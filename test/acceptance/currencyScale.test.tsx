@@ -54,3 +54,12 @@ test.each(DOCUMENT_PATHS)(
     expect(extractNonZeroAmounts(text)).toEqual(['¥8,000']);
   },
 );
+
+test.each([
+  { buttonNames: ['Quotes', 'Crown quote', 'Edit'], label: 'Unit fee of line 1' },
+  { buttonNames: ['Payments', 'No desk file'], label: 'Amount' },
+])('fills the field $label with 8000 in JPY without decimals', async ({ buttonNames, label }) => {
+  await openFromMore(buttonNames);
+
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('8000');
+});

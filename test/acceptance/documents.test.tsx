@@ -21,7 +21,7 @@ async function openFromMore(buttonNames: string[]) {
       buildAppointment({ title: 'Filling', start: '2027-01-11T14:00', status: 'Completed' }),
       buildAppointment({ title: 'Check-up', start: '2027-01-11T09:00', status: 'No Show' }),
     ],
-    quotes: [buildQuote({ id: 'crown', deskFileId: 'ana', createdAt: '2027-01-04T08:00:00' })],
+    quotes: [buildQuote({ id: 'crown', deskFileId: 'ana', status: 'Accepted' })],
     quoteLines: [buildQuoteLine({ quoteId: 'crown', unitFee: toMoney('400') })],
     payments: [
       buildPayment({ deskFileId: 'ana', quoteId: 'crown', amount: toMoney('100') }),
@@ -89,6 +89,14 @@ test('offers the receipt of a payment after it is saved', async () => {
   await pressButton('Receipt');
 
   expect(screen.getByLabelText('Amount paid: $80.00')).toBeOnTheScreen();
+});
+
+test('offers no receipt while a payment has unsaved changes', async () => {
+  await openFromMore(['Payments', 'Ana Silva']);
+
+  await typeText('Amount', '80');
+
+  expect(screen.queryByRole('button', { name: 'Receipt' })).not.toBeOnTheScreen();
 });
 
 describe('day sheet', () => {

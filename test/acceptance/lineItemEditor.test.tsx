@@ -134,3 +134,42 @@ describe('a total that is too large to store', () => {
     expect((await saveLines())[1]).toMatchObject({ qty: 1, unitFee: '500000000.00' });
   });
 });
+
+describe('the title of a new plan', () => {
+  async function addService(name: string) {
+    await pressButton('Add service');
+    await pressButton(name);
+  }
+
+  async function enterPlanWithService() {
+    await renderApp(buildPlanSeedData());
+    await openTab('Plans');
+    await pressButton('New plan');
+    await addService('Crown');
+  }
+
+  test('follows the labels of the lines', async () => {
+    await enterPlanWithService();
+
+    await addService('Whitening');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Crown, Whitening');
+  });
+
+  test('stays as the user typed it', async () => {
+    await enterPlanWithService();
+    await typeText('Title', 'Upper jaw');
+
+    await addService('Whitening');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Upper jaw');
+  });
+});
+
+test('keeps a stored title when a line is removed', async () => {
+  await openLines();
+
+  await pressButton('Remove line 2');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Crown and whitening');
+});

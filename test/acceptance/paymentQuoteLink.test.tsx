@@ -2,25 +2,30 @@ import { screen } from '@testing-library/react-native';
 
 import { toMoney } from '../../src/domain/money';
 import { buildDeskFile, buildPayment, buildQuote, buildQuoteLine } from '../support/builders';
-import { openMoreItem, pressButton, typeText } from '../support/interactions';
+import { openMoreItem, openTab, pressButton, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
+const SEED_DATA = {
+  deskFiles: [
+    buildDeskFile({ id: 'ana', name: 'Ana Silva' }),
+    buildDeskFile({ id: 'ben', name: 'Ben Ito' }),
+    buildDeskFile({ id: 'wei', name: 'Wei Chen' }),
+  ],
+  quotes: [
+    buildQuote({ id: 'crown', title: 'Crown', deskFileId: 'ana' }),
+    buildQuote({ id: 'guard', title: 'Night guard' }),
+    buildQuote({ id: 'bridge', title: 'Bridge', deskFileId: 'wei', status: 'Accepted' }),
+  ],
+  quoteLines: [
+    buildQuoteLine({ quoteId: 'crown', unitFee: toMoney('400') }),
+    buildQuoteLine({ quoteId: 'guard', unitFee: toMoney('480') }),
+    buildQuoteLine({ quoteId: 'bridge', unitFee: toMoney('1000') }),
+  ],
+  payments: [buildPayment({ quoteId: 'crown', deskFileId: 'ana', amount: toMoney('250') })],
+};
+
 async function openEditor(buttonName = 'New payment') {
-  const app = await renderApp({
-    deskFiles: [
-      buildDeskFile({ id: 'ana', name: 'Ana Silva' }),
-      buildDeskFile({ id: 'ben', name: 'Ben Ito' }),
-    ],
-    quotes: [
-      buildQuote({ id: 'crown', title: 'Crown', deskFileId: 'ana' }),
-      buildQuote({ id: 'guard', title: 'Night guard' }),
-    ],
-    quoteLines: [
-      buildQuoteLine({ quoteId: 'crown', unitFee: toMoney('400') }),
-      buildQuoteLine({ quoteId: 'guard', unitFee: toMoney('480') }),
-    ],
-    payments: [buildPayment({ quoteId: 'crown', deskFileId: 'ana', amount: toMoney('250') })],
-  });
+  const app = await renderApp(SEED_DATA);
   await openMoreItem('Payments');
   await pressButton(buttonName);
   return app;
@@ -92,6 +97,34 @@ test('choosing another desk file clears the quote', async () => {
   await chooseDeskFile('Ben Ito');
 
   expect(screen.getByRole('button', { name: 'Choose a quote' })).toBeOnTheScreen();
+});
+
+test('choosing another desk file clears the amount that the quote prefilled', async () => {
+  await openEditor();
+  await chooseQuote('Crown');
+
+  await chooseDeskFile('Ben Ito');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+test('choosing a desk file selects its Accepted quote without prefilling an amount', async () => {
+  await openEditor();
+
+  await chooseDeskFile('Wei Chen');
+
+  expect(screen.getByLabelText(/^Quote: Bridge/)).toBeOnTheScreen();
+  expect(screen.getByText('$1,000.00 left to pay')).toBeOnTheScreen();
+});
+
+test("a payment added from a desk file starts with the file's Accepted quote", async () => {
+  await renderApp(SEED_DATA);
+  await openTab('Desk Files');
+  await pressButton('Wei Chen');
+
+  await pressButton('Add payment');
+
+  expect(screen.getByLabelText(/^Quote: Bridge/)).toBeOnTheScreen();
 });
 
 test('warns about an amount above the balance', async () => {

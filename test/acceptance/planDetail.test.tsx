@@ -37,10 +37,10 @@ test.each([
   expect(screen.getByRole('heading', { name: screenTitle })).toBeOnTheScreen();
 });
 
-describe('Set status', () => {
+describe('the status picker', () => {
   async function putPlanOnHold() {
     const app = await openPlanDetail();
-    await pressButton('Set status');
+    await pressButton('Status: Active');
     await selectOption('On Hold');
     return { readStatus: async () => (await app.readStoredRecords()).plans.get('plan')?.status };
   }

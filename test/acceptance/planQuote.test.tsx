@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listQuoteLines } from '../../src/data/queries/lineItemQueries';
 import { calculateTotal, toMoney } from '../../src/domain/money';
+import { buildQuote } from '../support/builders';
 import { flushUpdates, pressButton } from '../support/interactions';
 import { openPlanDetail } from '../support/openPlanDetail';
 import { buildPlanSeedData } from '../support/planFixtures';
@@ -53,6 +54,17 @@ test('makes one quote on a double tap', async () => {
   });
 
   expect(await readQuotes(app)).toMatchObject([{ total: '1350.00' }]);
+});
+
+test("lists the quote on the plan, but not the desk file's other quotes", async () => {
+  await openPlanDetail({ ...buildPlanSeedData(), quotes: [buildQuote({ deskFileId: 'daniel' })] });
+  await pressButton('Create quote');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Draft' })).toHaveTextContent(
+    /^Crown and whitening.*\$1,350\.00/,
+  );
 });
 
 test('makes a second quote after returning to the plan', async () => {

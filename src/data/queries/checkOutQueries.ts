@@ -23,7 +23,7 @@ function findPlanVisit(records: Records, appointment: Appointment): PlanVisit | 
   };
 }
 
-function listPayableQuotes(records: Records, deskFileId: string): PayableQuote[] {
+export function listPayableQuotes(records: Records, deskFileId: string): PayableQuote[] {
   return listQuotes(records, { filter: 'Accepted', deskFileId })
     .map(({ id, title }) => ({ id, title, balance: getQuoteBalance(records, id).balance }))
     .filter(({ balance }) => isGreaterAmount(balance, ZERO_MONEY))

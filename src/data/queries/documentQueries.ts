@@ -13,7 +13,7 @@ export function getReceipt(records: Records, payment: Payment): Receipt {
   return {
     payment,
     deskFile: findRecord(records, 'deskFiles', payment.deskFileId),
-    quote: quote && { title: quote.title, ...getQuoteBalance(records, quote.id) },
+    quote: quote && { ...quote, ...getQuoteBalance(records, quote.id) },
   };
 }
 

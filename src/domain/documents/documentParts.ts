@@ -2,6 +2,7 @@ import { html, type HtmlValue, type SafeHtml } from './html';
 import type { Formatters } from '../format/formatters';
 import { ZERO_MONEY, type Money } from '../money';
 import { describeBalance, type QuoteBalance } from '../quoteBalance';
+import type { QuoteStatus } from '../schemas/quote';
 
 interface LabelledAmount {
   label: string;
@@ -100,10 +101,15 @@ export function renderTotals(
   </table>`;
 }
 
-export function renderQuoteBalance(quoteBalance: QuoteBalance, formatters: Formatters): SafeHtml {
-  const totals = [{ label: 'Estimated total', amount: quoteBalance.total }];
-  if (quoteBalance.paid !== ZERO_MONEY) {
-    totals.push({ label: 'Paid so far', amount: quoteBalance.paid }, describeBalance(quoteBalance));
-  }
-  return renderTotals(totals, formatters);
+export function renderQuoteBalance(
+  quoteBalance: QuoteBalance,
+  status: QuoteStatus,
+  formatters: Formatters,
+): SafeHtml {
+  const total = { label: 'Estimated total', amount: quoteBalance.total };
+  if (quoteBalance.paid === ZERO_MONEY) return renderTotals([total], formatters);
+
+  const paid = { label: 'Paid so far', amount: quoteBalance.paid };
+  const balance = describeBalance(quoteBalance, status);
+  return renderTotals(balance ? [total, paid, balance] : [total, paid], formatters);
 }

@@ -11,10 +11,10 @@ import {
   extractText,
   MARKUP_TEXT,
 } from '../../../test/support/documents';
-import { toMoney } from '../money';
+import { toMoney, ZERO_MONEY } from '../money';
 import { calculateQuoteBalance } from '../quoteBalance';
 
-const quote = buildQuote();
+const quote = buildQuote({ status: 'Accepted' });
 const lines = [
   buildQuoteLine({ quoteId: quote.id, label: 'Crown', unitFee: toMoney('1050') }),
   buildQuoteLine({ quoteId: quote.id, label: 'Whitening', qty: 2, unitFee: toMoney('150') }),
@@ -38,6 +38,12 @@ test('lists the lines with their amounts and the total', () => {
   expect(buildText()).toContain(
     'Crown 1 $1,050.00 $1,050.00 Whitening 2 $150.00 $300.00 Estimated total $1,350.00',
   );
+});
+
+test('prints a line without a fee as included', () => {
+  const line = buildQuoteLine({ quoteId: quote.id, qty: 2, unitFee: ZERO_MONEY });
+
+  expect(buildText({ lines: [line] })).toContain('Crown 2 Included');
 });
 
 test('omits the balance while nothing is paid', () => {

@@ -8,8 +8,9 @@ import {
 } from './documentParts';
 import { html } from './html';
 import { getDeskFileLabel } from '../deskFileLabels';
+import { formatLineAmount } from '../lineItemLabels';
 import { getDatePart } from '../localDate';
-import { calculateLineTotal } from '../money';
+import { ZERO_MONEY } from '../money';
 import type { QuoteBalance } from '../quoteBalance';
 import type { DeskFile } from '../schemas/deskFile';
 import type { LineItem } from '../schemas/lineItem';
@@ -45,14 +46,18 @@ export function buildQuoteDocument(
     renderTable(lines, [
       { heading: 'Description', renderCell: ({ label }) => html`<b>${label}</b>` },
       { heading: 'Quantity', className: 'amount', renderCell: ({ qty }) => formatNumber(qty) },
-      { heading: 'Unit fee', className: 'amount', renderCell: (line) => formatMoney(line.unitFee) },
+      {
+        heading: 'Unit fee',
+        className: 'amount',
+        renderCell: ({ unitFee }) => unitFee !== ZERO_MONEY && formatMoney(unitFee),
+      },
       {
         heading: 'Amount',
         className: 'amount',
-        renderCell: (line) => formatMoney(calculateLineTotal(line)),
+        renderCell: (line) => formatLineAmount(line, formatters),
       },
     ]),
-    renderQuoteBalance(quoteBalance, formatters),
+    renderQuoteBalance(quoteBalance, quote.status, formatters),
     quote.notes !== '' && renderSection('Notes', renderMultilineText(quote.notes)),
   ];
 

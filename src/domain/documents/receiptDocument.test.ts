@@ -1,5 +1,5 @@
 import { buildReceiptDocument, type Receipt } from './receiptDocument';
-import { buildDeskFile, buildPayment } from '../../../test/support/builders';
+import { buildDeskFile, buildPayment, buildQuote } from '../../../test/support/builders';
 import {
   buildDocumentContext,
   countOccurrences,
@@ -10,7 +10,7 @@ import { toMoney } from '../money';
 
 const payment = buildPayment({ amount: toMoney('450'), method: 'Transfer', date: '2026-12-29' });
 const quote = {
-  title: 'Crown',
+  ...buildQuote({ title: 'Crown', status: 'Accepted' }),
   total: toMoney('1350'),
   paid: toMoney('450'),
   balance: toMoney('900'),
@@ -28,12 +28,18 @@ test("has the payment's date, method and amount", () => {
 test('names the desk file', () => {
   const deskFile = buildDeskFile({ name: 'Ana Silva', fileCode: 'A-100' });
 
-  expect(buildText({ deskFile })).toContain('From Ana Silva · A-100');
+  expect(buildText({ deskFile })).toContain('Payment received From Ana Silva · A-100');
 });
 
 test("prints the quote's balance with the date of printing", () => {
   expect(buildText({ quote })).toContain(
     'Balance as of Jan 12, 2027 Estimated total $1,350.00 Paid so far $450.00 Left to pay $900.00',
+  );
+});
+
+test('prints nothing left to pay on a Declined quote', () => {
+  expect(buildText({ quote: { ...quote, status: 'Declined' } })).toContain(
+    'Paid so far $450.00 Thank you.',
   );
 });
 

@@ -11,12 +11,13 @@ import { getDeskFileLabel } from '../deskFileLabels';
 import type { QuoteBalance } from '../quoteBalance';
 import type { DeskFile } from '../schemas/deskFile';
 import type { Payment } from '../schemas/payment';
+import type { Quote } from '../schemas/quote';
 
 export interface Receipt {
   payment: Payment;
   deskFile: DeskFile | undefined;
   /** The balance counts every payment on the quote, also those after this one. */
-  quote: (QuoteBalance & { title: string }) | undefined;
+  quote: (QuoteBalance & Pick<Quote, 'title' | 'status'>) | undefined;
 }
 
 export function buildReceiptDocument(
@@ -30,7 +31,7 @@ export function buildReceiptDocument(
   const body = [
     renderSummary(
       {
-        title: 'Payment received (optional)',
+        title: 'Payment received',
         subtitle: deskFile && `From ${getDeskFileLabel(deskFile)}`,
         label: 'Amount paid',
         amount: payment.amount,
@@ -45,7 +46,7 @@ export function buildReceiptDocument(
         { heading: 'Amount', className: 'amount', renderCell: ({ amount }) => formatMoney(amount) },
       ],
     ),
-    quote && renderSection(balanceHeading, renderQuoteBalance(quote, formatters)),
+    quote && renderSection(balanceHeading, renderQuoteBalance(quote, quote.status, formatters)),
     payment.note !== '' && renderSection('Note', renderMultilineText(payment.note)),
   ];
 

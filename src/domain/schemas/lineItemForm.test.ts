@@ -59,7 +59,10 @@ describe('parsePricedLines', () => {
     ]);
   });
 
-  test.each([{ unitFee: '10.005' }, { qty: '0' }])('returns null for %o', (invalidField) => {
-    expect(parsePricedLines([LINE, { ...LINE, ...invalidField }], '.')).toBeNull();
-  });
+  test.each([{ unitFee: '10.005' }, { unitFee: '1000000000' }, { qty: '0' }])(
+    'returns null for %o',
+    (invalidField) => {
+      expect(parsePricedLines([LINE, { ...LINE, ...invalidField }], '.')).toBeNull();
+    },
+  );
 });

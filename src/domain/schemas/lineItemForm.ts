@@ -1,17 +1,11 @@
 import * as v from 'valibot';
 
-import {
-  calculateTotal,
-  formatAmountInput,
-  parseAmount,
-  type DecimalSeparator,
-  type Money,
-  type PricedLine,
-} from '../money';
-import { cleanText } from '../text';
 import { feeSchema, QUANTITY_RANGE } from './fields';
 import { createAmountInputSchema, createIntegerInputSchema } from './inputs';
 import { lineItemSchema, type LineItem } from './lineItem';
+import type { Formatters } from '../format/formatters';
+import { calculateTotal, type DecimalSeparator, type Money, type PricedLine } from '../money';
+import { cleanText } from '../text';
 
 /** A line without its id, which the commit assigns. */
 export type LineItemFields = Omit<LineItem, 'id'>;
@@ -61,14 +55,9 @@ export function createLineListInputSchema(
 
 export function toLineItemFormValues(
   { serviceId, label, qty, unitFee }: LineItemFields,
-  decimalSeparator: DecimalSeparator,
+  { formatMoneyInput }: Formatters,
 ): LineItemFormValues {
-  return {
-    serviceId,
-    label,
-    qty: String(qty),
-    unitFee: formatAmountInput(unitFee, decimalSeparator),
-  };
+  return { serviceId, label, qty: String(qty), unitFee: formatMoneyInput(unitFee) };
 }
 
 /** Skips the lines that have no fee yet. Returns null if another line has an invalid number. */
@@ -76,13 +65,11 @@ export function parsePricedLines(
   lines: readonly LineItemFormValues[],
   decimalSeparator: DecimalSeparator,
 ): PricedLine[] | null {
-  const pricedLines: PricedLine[] = [];
-  for (const line of lines) {
-    if (cleanText(line.unitFee) === '') continue;
-    const quantity = v.safeParse(quantityInputSchema, line.qty);
-    const unitFee = parseAmount(line.unitFee, decimalSeparator);
-    if (!quantity.success || unitFee === null) return null;
-    pricedLines.push({ qty: quantity.output, unitFee });
-  }
-  return pricedLines;
+  const result = v.safeParse(
+    v.array(
+      v.object({ qty: quantityInputSchema, unitFee: createAmountInputSchema(decimalSeparator) }),
+    ),
+    lines.filter(({ unitFee }) => cleanText(unitFee) !== ''),
+  );
+  return result.success ? result.output : null;
 }

@@ -9,7 +9,7 @@ import {
   type EstimateFields,
   type EstimateFormValues,
 } from '../../domain/schemas/estimateForm';
-import { DateTimeButton } from '../../ui/DateTimeButton';
+import { DateField } from '../../ui/form/DateField';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { StepperField } from '../../ui/form/StepperField';
 import { InlineAmountInput } from '../../ui/InlineAmountInput';
@@ -31,7 +31,7 @@ export function EstimateTermFields({ control }: TermFieldProps): ReactNode {
         range={MINUTES_PER_VISIT_RANGE}
         step={15}
       />
-      <StartDateField control={control} />
+      <DateField control={control} name="startDate" label="Start date" />
       <StepperField
         control={control}
         name="intervalDays"
@@ -64,30 +64,6 @@ function DepositField({ control }: TermFieldProps): ReactNode {
         hasError={fieldState.invalid}
         onChangeText={onChange}
         onBlur={onBlur}
-      />
-    </FieldFrame>
-  );
-}
-
-function StartDateField({ control }: TermFieldProps): ReactNode {
-  const {
-    field: { ref: fieldRef, value, onChange },
-    fieldState,
-  } = useController({ control, name: 'startDate' });
-
-  return (
-    <FieldFrame
-      layout="row"
-      label="Start date"
-      errorMessage={fieldState.error?.message}
-      fieldRef={fieldRef}
-    >
-      <DateTimeButton
-        label="Start date"
-        mode="date"
-        value={value}
-        hasError={fieldState.invalid}
-        onChange={onChange}
       />
     </FieldFrame>
   );

@@ -71,7 +71,7 @@ export function EstimatorScreen({ navigation }: ScreenProps<'Estimator'>): React
       onSave={saveAsQuote}
       onSaved={() => navigation.replace('QuoteDetail', { quoteId })}
     >
-      <LineItemEditor form={form} isLabelOptional isTotalHidden />
+      <LineItemEditor form={form} isLabelOptional />
       <EstimateTermFields control={form.control} />
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { DayNavigationBar } from './DayNavigationBar';
 import { TakingsCard } from './TakingsCard';
@@ -9,22 +9,12 @@ import { useRecords } from '../../data/hooks';
 import { getDaySheet } from '../../data/queries/documentQueries';
 import { buildDaySheetDocument } from '../../domain/documents/daySheetDocument';
 import type { ScreenProps } from '../../navigation/routes';
-import { Card } from '../../ui/Card';
-import { useFormatters } from '../../ui/FormattersContext';
-import { RowGroup } from '../../ui/RowGroup';
+import { RowSection } from '../../ui/RowSection';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
-import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 import { TileRow } from '../../ui/TileRow';
-
-interface DaySectionProps {
-  title: string;
-  emptyMessage: string;
-  children: ReactElement[];
-}
 
 export function DaySheetScreen({
   route,
@@ -51,7 +41,7 @@ export function DaySheetScreen({
         <TileRow>
           <DocumentTiles buildDocument={(context) => buildDaySheetDocument(daySheet, context)} />
         </TileRow>
-        <DaySection title="Visits" emptyMessage="No visits on this day">
+        <RowSection title="Visits" emptyMessage="No visits on this day">
           {daySheet.appointments.map((appointment) => (
             <AppointmentRow
               key={appointment.id}
@@ -59,33 +49,13 @@ export function DaySheetScreen({
               onPress={openAppointment}
             />
           ))}
-        </DaySection>
-        <DaySection title="Payments" emptyMessage="No payments on this day">
+        </RowSection>
+        <RowSection title="Payments" emptyMessage="No payments on this day">
           {daySheet.payments.map((payment) => (
             <PaymentRow key={payment.id} payment={payment} onPress={openPayment} />
           ))}
-        </DaySection>
+        </RowSection>
       </ScrollContent>
     </Screen>
-  );
-}
-
-function DaySection({ title, emptyMessage, children: rows }: DaySectionProps): ReactNode {
-  const { formatNumber } = useFormatters();
-  if (rows.length > 0) {
-    return (
-      <Section title={title} detail={formatNumber(rows.length)}>
-        <RowGroup>{rows}</RowGroup>
-      </Section>
-    );
-  }
-  return (
-    <Section title={title}>
-      <Card>
-        <Text variant="secondary" color="textMuted">
-          {emptyMessage}
-        </Text>
-      </Card>
-    </Section>
   );
 }

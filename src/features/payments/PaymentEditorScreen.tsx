@@ -1,25 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useFormState } from 'react-hook-form';
 
 import { DeletePaymentButton } from './DeletePaymentButton';
-import { PaymentDateField } from './PaymentDateField';
 import { QuoteField } from './QuoteField';
-import { usePaymentForm } from './usePaymentForm';
+import { usePaymentForm, type PaymentControl } from './usePaymentForm';
 import { DeskFileField } from '../../components/DeskFileField';
+import { PaymentAmountField } from '../../components/PaymentAmountField';
 import { savePayment } from '../../data/commands/paymentCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { PAYMENT_METHODS, type Payment } from '../../domain/schemas/payment';
 import type { PaymentFields } from '../../domain/schemas/paymentForm';
 import type { ScreenProps, StackNavigation } from '../../navigation/routes';
-import { AmountField } from '../../ui/form/AmountField';
 import { ChoiceField } from '../../ui/form/ChoiceField';
+import { DateField } from '../../ui/form/DateField';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { NotesField } from '../../ui/form/NotesField';
+import { RowGroup } from '../../ui/RowGroup';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { StackHeader } from '../../ui/screen/StackHeader';
-import { FONT_FAMILIES, TEXT_STYLES } from '../../ui/theme/typography';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 
 interface PaymentFormProps {
@@ -44,8 +45,9 @@ export function PaymentEditorScreen({ route }: ScreenProps<'PaymentEditor'>): Re
 function PaymentForm({ payment, prefilledLinks }: PaymentFormProps): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const database = useDatabase();
+  const today = useCurrentDate();
   const showToast = useShowToast();
-  const { paymentId, form, selectQuote, clearMismatchedQuote } = usePaymentForm(
+  const { paymentId, form, selectQuote, matchQuoteToDeskFile } = usePaymentForm(
     payment ?? prefilledLinks,
   );
   const { control } = form;
@@ -64,28 +66,31 @@ function PaymentForm({ payment, prefilledLinks }: PaymentFormProps): ReactNode {
         <StackHeader
           title={payment ? 'Edit payment' : 'New payment'}
           backControl="cancel"
-          trailing={payment && <HeaderButton label="Receipt" onPress={openReceipt} />}
+          trailing={payment && <ReceiptButton control={control} onPress={openReceipt} />}
         />
       }
       onSave={saveFields}
     >
-      <AmountField
-        control={control}
-        name="amount"
-        label="Amount"
-        returnKeyType="done"
-        style={styles.amount}
-      />
+      <PaymentAmountField control={control} name="amount" label="Amount" />
       <ChoiceField control={control} name="method" label="Method" options={PAYMENT_METHODS} />
-      <DeskFileField control={control} name="deskFileId" onChange={clearMismatchedQuote} />
+      <DeskFileField control={control} name="deskFileId" onChange={matchQuoteToDeskFile} />
       <QuoteField control={control} paymentId={paymentId} onSelect={selectQuote} />
-      <PaymentDateField control={control} />
+      <RowGroup>
+        <DateField control={control} name="date" label="Date" maximumDate={today} />
+      </RowGroup>
       <NotesField control={control} name="note" label="Note (printed on the receipt)" />
       {payment && <DeletePaymentButton payment={payment} />}
     </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  amount: { minHeight: 58, fontFamily: FONT_FAMILIES.bold, fontSize: TEXT_STYLES.title.fontSize },
-});
+interface ReceiptButtonProps {
+  control: PaymentControl;
+  onPress: () => void;
+}
+
+/** Hidden while the form has unsaved changes, because the receipt shows the stored payment. */
+function ReceiptButton({ control, onPress }: ReceiptButtonProps): ReactNode {
+  const { isDirty } = useFormState({ control });
+  return !isDirty && <HeaderButton label="Receipt" onPress={onPress} />;
+}

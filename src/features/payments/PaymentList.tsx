@@ -2,7 +2,6 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { sumBy } from 'remeda';
 
 import { MonthTotalRow } from './MonthTotalRow';
-import { PaymentDayHeader } from './PaymentDayHeader';
 import { buildPaymentListItems, type PaymentListItem } from './paymentListItems';
 import { PaymentRow } from '../../components/PaymentRow';
 import { useRecords } from '../../data/hooks';
@@ -11,7 +10,10 @@ import {
   listPaymentDays,
   type PaymentScope,
 } from '../../data/queries/paymentQueries';
+import { sumPayments } from '../../domain/takings';
 import { CardSegment } from '../../ui/CardSegment';
+import { DayHeader } from '../../ui/DayHeader';
+import { useFormatters } from '../../ui/FormattersContext';
 import { VirtualList } from '../../ui/VirtualList';
 
 const PAYMENTS_PER_PAGE = 100;
@@ -34,6 +36,7 @@ export function PaymentList({
   onPress,
 }: PaymentListProps): ReactNode {
   const records = useRecords();
+  const { formatMoney } = useFormatters();
   const [minPaymentCount, setMinPaymentCount] = useState(PAYMENTS_PER_PAGE);
   const { days, hasEarlierDays } = useMemo(
     () => listPaymentDays(records, { ...scope, query, minPaymentCount }),
@@ -54,7 +57,12 @@ export function PaymentList({
         case 'month':
           return <MonthTotalRow startDate={item.startDate} />;
         case 'day':
-          return <PaymentDayHeader day={item.day} />;
+          return (
+            <DayHeader
+              date={item.day.date}
+              trailing={formatMoney(sumPayments(item.day.payments))}
+            />
+          );
         case 'payment':
           return (
             <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
@@ -63,7 +71,7 @@ export function PaymentList({
           );
       }
     },
-    [onPress],
+    [formatMoney, onPress],
   );
 
   return (

@@ -32,7 +32,7 @@ export const PaymentListHeader = memo(function PaymentListHeader({
   return (
     <View style={styles.header}>
       {!isSearching && <Banner kind="info" message="Records amounts only. Processes no cards." />}
-      {!isSearching && <TodayTakings />}
+      {!isSearching && !scope.deskFileId && <TodayTakings />}
       {isLimitedScope(scope) && <ScopeTotal scope={scope} onShowAll={onShowAll} />}
     </View>
   );

@@ -5,6 +5,7 @@ import { QuotePickerSheet } from './QuotePickerSheet';
 import { RemainingBalanceNotice } from './RemainingBalanceNotice';
 import type { PaymentControl } from './usePaymentForm';
 import { useRecord } from '../../data/hooks';
+import { Banner } from '../../ui/Banner';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { PickerBox } from '../../ui/form/PickerBox';
 
@@ -19,6 +20,7 @@ export function QuoteField({ control, paymentId, onSelect }: QuoteFieldProps): R
   const { value, onChange } = useController({ control, name: 'quoteId' }).field;
   const deskFileId = useWatch({ control, name: 'deskFileId' });
   const quote = useRecord('quotes', value);
+  const storedPayment = useRecord('payments', paymentId);
   const [isPicking, setIsPicking] = useState(false);
 
   function selectQuote(quoteId: string): void {
@@ -37,6 +39,9 @@ export function QuoteField({ control, paymentId, onSelect }: QuoteFieldProps): R
       />
       {quote && (
         <RemainingBalanceNotice control={control} quoteId={quote.id} paymentId={paymentId} />
+      )}
+      {quote && quote.status !== 'Accepted' && quote.id !== storedPayment?.quoteId && (
+        <Banner kind="info" message={`Saving makes this ${quote.status} quote Accepted.`} />
       )}
       {isPicking && (
         <QuotePickerSheet

@@ -29,7 +29,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
 
   const receipt = getReceipt(records, payment);
   const { deskFile, quote } = receipt;
-  const balance = quote && describeBalance(quote);
+  const balance = quote && describeBalance(quote, quote.status);
 
   return (
     <Screen>

@@ -33,11 +33,11 @@ export function RemainingBalanceNotice({
     const overpaymentText = formatMoney(subtractMoney(amount, balance));
     return <Banner kind="warning" message={`The quote will be overpaid by ${overpaymentText}.`} />;
   }
+  const remainingText =
+    amount === balance ? 'Nothing' : formatMoney(subtractMoney(balance, amount));
   return (
     <Text variant="secondary" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
-      {amount === balance
-        ? 'Nothing left to pay after this payment'
-        : `${formatMoney(subtractMoney(balance, amount))} left to pay after this payment`}
+      {`${remainingText} left to pay${amount === ZERO_MONEY ? '' : ' after this payment'}`}
     </Text>
   );
 }

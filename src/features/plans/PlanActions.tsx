@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { PlanStatusSheet } from './PlanStatusSheet';
 import { QuoteTotalSheet } from './QuoteTotalSheet';
 import { usePlanQuoteCreation } from './usePlanQuoteCreation';
 import { useDatabase } from '../../data/hooks';
@@ -26,8 +24,7 @@ export function PlanActions({ plan, lines }: PlanActionsProps): ReactNode {
   const database = useDatabase();
   const { navigate } = useNavigation<StackNavigation>();
   const createQuote = usePlanQuoteCreation(plan);
-  const [openSheet, setOpenSheet] = useState<'status' | 'quoteTotal' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isChoosingTotal, setIsChoosingTotal] = useState(false);
 
   function addVisit(): void {
     const [nextVisit] = listRemainingVisits(database.getRecords(), plan);
@@ -40,21 +37,19 @@ export function PlanActions({ plan, lines }: PlanActionsProps): ReactNode {
   async function startQuote(): Promise<void> {
     if (lines.length === 0) await createQuote(buildFlatFeeLines(plan, lines));
     else if (calculateTotal(lines) === plan.estimatedFee) await createQuote(lines);
-    else setOpenSheet('quoteTotal');
+    else setIsChoosingTotal(true);
   }
 
   return (
     <TileRow>
       <ActionTile icon={Plus} label="Add visit" onPress={addVisit} />
       <ActionTile icon={FileText} label="Create quote" onPress={startQuote} />
-      <ActionTile icon={Flag} label="Set status" onPress={() => setOpenSheet('status')} />
-      {openSheet === 'status' && <PlanStatusSheet plan={plan} onClose={closeSheet} />}
-      {openSheet === 'quoteTotal' && (
+      {isChoosingTotal && (
         <QuoteTotalSheet
           plan={plan}
           lines={lines}
           onSelectLines={createQuote}
-          onClose={closeSheet}
+          onClose={() => setIsChoosingTotal(false)}
         />
       )}
     </TileRow>

@@ -1,20 +1,21 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { DeletePlanButton } from './DeletePlanButton';
 import { PlanActions } from './PlanActions';
 import { PlanFeeSection } from './PlanFeeSection';
+import { PlanStatusPicker } from './PlanStatusPicker';
 import { PlanSummaryCard } from './PlanSummaryCard';
-import { PlanVisitsSection } from './PlanVisitsSection';
-import { DeskFileContactRow } from '../../components/DeskFileContactRow';
-import { StatusBadge } from '../../components/StatusBadge';
+import { AppointmentRow } from '../../components/AppointmentRow';
+import { DeskFileSection } from '../../components/DeskFileSection';
+import { QuoteRow } from '../../components/QuoteRow';
 import { useRecords } from '../../data/hooks';
 import { listPlanLines } from '../../data/queries/lineItemQueries';
 import { getPlanProgress, listPlanAppointments } from '../../data/queries/planQueries';
+import { listPlanQuotes } from '../../data/queries/planQuoteQueries';
 import { findRecord } from '../../data/records/Records';
-import { getDeskFileTitle } from '../../domain/deskFileLabels';
+import { getDeskFileLabel } from '../../domain/deskFileLabels';
 import type { ScreenProps } from '../../navigation/routes';
-import { NotesRow } from '../../ui/NotesRow';
-import { RowGroup } from '../../ui/RowGroup';
+import { RowSection } from '../../ui/RowSection';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 import { DetailHeading } from '../../ui/screen/DetailHeading';
 import { HeaderButton } from '../../ui/screen/HeaderButton';
@@ -22,59 +23,66 @@ import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 
-export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'>): ReactNode {
+export function PlanDetailScreen({
+  route,
+  navigation: { navigate },
+}: ScreenProps<'PlanDetail'>): ReactNode {
   const { planId } = route.params;
   const records = useRecords();
   const plan = records.plans.get(planId);
-  const lines = useMemo(() => listPlanLines(records, planId), [records, planId]);
-  const appointments = useMemo(() => listPlanAppointments(records, planId), [records, planId]);
   if (!plan) return <DeletedRecordScreen recordKind="plan" />;
+
   const deskFile = findRecord(records, 'deskFiles', plan.deskFileId);
+  const lines = listPlanLines(records, planId);
+  const appointments = listPlanAppointments(records, planId);
 
   return (
     <Screen>
       <StackHeader
         title="Plan"
-        trailing={
-          <HeaderButton
-            label="Edit"
-            onPress={() => navigation.navigate('PlanEditor', { planId })}
-          />
-        }
+        trailing={<HeaderButton label="Edit" onPress={() => navigate('PlanEditor', { planId })} />}
       />
       <ScrollContent>
         <DetailHeading
           title={plan.title}
-          subtitle={getDeskFileTitle(deskFile)}
+          subtitle={getDeskFileLabel(deskFile)}
           isSample={plan.isSample}
-          trailing={<StatusBadge status={plan.status} />}
+          trailing={<PlanStatusPicker plan={plan} />}
         />
         <PlanSummaryCard
           plan={plan}
           progress={getPlanProgress(records, plan)}
-          onBookVisits={() => navigation.navigate('PlanBooking', { planId })}
+          onBookVisits={() => navigate('PlanBooking', { planId })}
         />
         <PlanActions plan={plan} lines={lines} />
-        {(deskFile || plan.notes !== '') && (
-          <RowGroup>
-            {deskFile && (
-              <DeskFileContactRow
-                deskFile={deskFile}
-                hasCallButton
-                onPress={(deskFileId) => navigation.navigate('DeskFileDetail', { deskFileId })}
-              />
-            )}
-            {plan.notes !== '' && <NotesRow label="Notes" notes={plan.notes} />}
-          </RowGroup>
-        )}
-        <PlanVisitsSection
-          deskFileId={plan.deskFileId}
-          appointments={appointments}
-          onOpenAppointment={(appointmentId) =>
-            navigation.navigate('AppointmentDetail', { appointmentId })
-          }
-        />
+        <RowSection title="Quotes">
+          {listPlanQuotes(records, plan).map((quote) => (
+            <QuoteRow
+              key={quote.id}
+              quote={quote}
+              isDeskFileHidden
+              onPress={(quoteId) => navigate('QuoteDetail', { quoteId })}
+            />
+          ))}
+        </RowSection>
+        <RowSection title="Visits" emptyMessage="No visits booked for this plan">
+          {appointments.map((appointment) => (
+            <AppointmentRow
+              key={appointment.id}
+              appointment={appointment}
+              isDateVisible
+              isDeskFileHidden={appointment.deskFileId === plan.deskFileId}
+              onPress={(appointmentId) => navigate('AppointmentDetail', { appointmentId })}
+            />
+          ))}
+        </RowSection>
         <PlanFeeSection plan={plan} lines={lines} />
+        {deskFile && (
+          <DeskFileSection
+            deskFile={deskFile}
+            onPress={(deskFileId) => navigate('DeskFileDetail', { deskFileId })}
+          />
+        )}
         <DeletePlanButton plan={plan} appointmentCount={appointments.length} />
       </ScrollContent>
     </Screen>

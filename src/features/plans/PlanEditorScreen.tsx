@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { PlanFeeField } from './PlanFeeField';
 import { DeskFileField } from '../../components/DeskFileField';
 import { LineItemEditor } from '../../components/LineItemEditor';
+import { LineTitleField } from '../../components/LineTitleField';
 import { savePlan } from '../../data/commands/planCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { listPlanLines } from '../../data/queries/lineItemQueries';
 import { useRecordId } from '../../device/useRecordId';
-import { formatAmountInput } from '../../domain/money';
 import { PLANNED_VISITS_RANGE } from '../../domain/schemas/fields';
 import { toLineItemFormValues } from '../../domain/schemas/lineItemForm';
 import { PLAN_STATUSES, type CarePlan } from '../../domain/schemas/plan';
@@ -19,7 +19,6 @@ import { FieldFrame } from '../../ui/form/FieldFrame';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { NotesField } from '../../ui/form/NotesField';
 import { StepperField } from '../../ui/form/StepperField';
-import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RowGroup } from '../../ui/RowGroup';
@@ -40,17 +39,15 @@ interface PlanFormProps {
 function PlanForm({ plan, deskFileId }: PlanFormProps): ReactNode {
   const database = useDatabase();
   const navigation = useNavigation<StackNavigation>();
-  const { decimalSeparator } = useFormatters().locale;
+  const formatters = useFormatters();
   const planId = useRecordId(plan?.id);
-  const form = useAppForm(createPlanFormSchema(decimalSeparator), {
+  const form = useAppForm(createPlanFormSchema(formatters.locale.decimalSeparator), {
     title: plan?.title ?? '',
     deskFileId,
     lines: listPlanLines(database.getRecords(), planId).map((line) =>
-      toLineItemFormValues(line, decimalSeparator),
+      toLineItemFormValues(line, formatters),
     ),
-    feeOverride: plan?.feeOverridden
-      ? formatAmountInput(plan.estimatedFee, decimalSeparator)
-      : null,
+    feeOverride: plan?.feeOverridden ? formatters.formatMoneyInput(plan.estimatedFee) : null,
     plannedVisits: String(plan?.plannedVisits ?? 1),
     status: plan?.status ?? 'Draft',
     notes: plan?.notes ?? '',
@@ -65,15 +62,10 @@ function PlanForm({ plan, deskFileId }: PlanFormProps): ReactNode {
       onSave={(fields) => savePlan(database, planId, fields)}
       onSaved={plan ? undefined : () => navigation.replace('PlanDetail', { planId })}
     >
-      <TextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="Such as Crown and whitening"
-      />
       <DeskFileField control={control} name="deskFileId" />
+      <LineTitleField form={form} />
       <FieldFrame label="Services">
-        <LineItemEditor form={form} isTotalHidden />
+        <LineItemEditor form={form} />
       </FieldFrame>
       <RowGroup>
         <PlanFeeField control={control} />

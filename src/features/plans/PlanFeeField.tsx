@@ -3,7 +3,6 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { useLineItemTotal } from '../../components/useLineItemTotal';
-import { formatAmountInput } from '../../domain/money';
 import type { PlanFields, PlanFormValues } from '../../domain/schemas/planForm';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -20,14 +19,14 @@ interface PlanFeeFieldProps {
 
 /** Shows the sum of the lines until the user types another fee. */
 export function PlanFeeField({ control }: PlanFeeFieldProps): ReactNode {
-  const { locale, formatMoney } = useFormatters();
+  const { formatMoney, formatMoneyInput } = useFormatters();
   const {
     field: { ref: fieldRef, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'feeOverride' });
   const inputRef = useRef<TextInput>(null);
   const total = useLineItemTotal(control);
-  const totalText = total === null ? '' : formatAmountInput(total, locale.decimalSeparator);
+  const totalText = total === null ? '' : formatMoneyInput(total);
 
   return (
     <>

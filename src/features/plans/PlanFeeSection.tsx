@@ -6,6 +6,7 @@ import { calculateTotal } from '../../domain/money';
 import type { PlanLine } from '../../domain/schemas/lineItem';
 import type { CarePlan } from '../../domain/schemas/plan';
 import { useFormatters } from '../../ui/FormattersContext';
+import { NotesRow } from '../../ui/NotesRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
@@ -27,6 +28,7 @@ export function PlanFeeSection({ plan, lines }: PlanFeeSectionProps): ReactNode 
           <ValueRow label="Sum of lines">{formatMoney(calculateTotal(lines))}</ValueRow>
         )}
         <TotalRow label="Estimated fee" amount={plan.estimatedFee} />
+        {plan.notes !== '' && <NotesRow label="Notes" notes={plan.notes} />}
       </RowGroup>
     </Section>
   );

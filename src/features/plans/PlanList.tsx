@@ -39,7 +39,7 @@ export function PlanList({ onOpenPlan }: { onOpenPlan: (planId: string) => void 
       <Toolbar>
         <SearchField
           accessibilityLabel="Search plans"
-          placeholder="Title, name or file code"
+          placeholder="Title, note or desk file"
           value={typedQuery}
           onChangeText={setTypedQuery}
         />

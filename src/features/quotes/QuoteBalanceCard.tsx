@@ -25,13 +25,11 @@ function getPaidFraction({ total, paid }: QuoteBalance): number {
 export function QuoteBalanceCard({ status, quoteBalance }: QuoteBalanceCardProps): ReactNode {
   const { formatMoney } = useFormatters();
   const { total, paid, balance } = quoteBalance;
-  const hasPayments = paid !== ZERO_MONEY;
-  const isPaidInFull = hasPayments && balance === ZERO_MONEY;
-  // Nothing is owed on a quote that the patient has neither accepted nor started to pay.
-  const headline =
-    status === 'Accepted' || hasPayments
-      ? describeBalance(quoteBalance)
-      : { label: 'Estimated total', amount: total };
+  const isPaidInFull = paid !== ZERO_MONEY && balance === ZERO_MONEY;
+  const headline = describeBalance(quoteBalance, status) ?? {
+    label: 'Estimated total',
+    amount: total,
+  };
 
   return (
     <Card variant="hero" style={styles.card}>

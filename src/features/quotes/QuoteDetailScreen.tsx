@@ -1,14 +1,13 @@
 import Banknote from 'lucide-react-native/icons/banknote';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { DeleteQuoteButton } from './DeleteQuoteButton';
 import { QuoteBalanceCard } from './QuoteBalanceCard';
-import { QuoteStatusSection } from './QuoteStatusSection';
-import { DeskFileContactRow } from '../../components/DeskFileContactRow';
+import { QuoteStatusPicker } from './QuoteStatusPicker';
+import { DeskFileSection } from '../../components/DeskFileSection';
 import { DocumentTiles } from '../../components/DocumentTiles';
 import { LineItemRow } from '../../components/LineItemRow';
 import { PaymentRow } from '../../components/PaymentRow';
-import { StatusBadge } from '../../components/StatusBadge';
 import { TotalRow } from '../../components/TotalRow';
 import { useRecords } from '../../data/hooks';
 import { listQuoteLines } from '../../data/queries/lineItemQueries';
@@ -21,13 +20,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ActionTile } from '../../ui/ActionTile';
 import { NotesRow } from '../../ui/NotesRow';
 import { RowGroup } from '../../ui/RowGroup';
+import { RowSection } from '../../ui/RowSection';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 import { DetailHeading } from '../../ui/screen/DetailHeading';
 import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
-import { Section } from '../../ui/Section';
 import { TileRow } from '../../ui/TileRow';
 
 export function QuoteDetailScreen({
@@ -37,10 +36,6 @@ export function QuoteDetailScreen({
   const { quoteId } = route.params;
   const records = useRecords();
   const quote = records.quotes.get(quoteId);
-  const openPayment = useCallback(
-    (paymentId: string) => navigate('PaymentEditor', { paymentId }),
-    [navigate],
-  );
   if (!quote) return <DeletedRecordScreen recordKind="quote" />;
 
   const deskFile = findRecord(records, 'deskFiles', quote.deskFileId);
@@ -61,7 +56,7 @@ export function QuoteDetailScreen({
           title={quote.title}
           subtitle={getDeskFileLabel(deskFile)}
           isSample={quote.isSample}
-          trailing={<StatusBadge status={quote.status} />}
+          trailing={<QuoteStatusPicker quote={quote} />}
         />
         <QuoteBalanceCard status={quote.status} quoteBalance={quoteBalance} />
         <TileRow>
@@ -83,31 +78,21 @@ export function QuoteDetailScreen({
           <TotalRow label="Total" amount={quoteBalance.total} />
           {quote.notes !== '' && <NotesRow label="Notes" notes={quote.notes} />}
         </RowGroup>
-        {payments.length > 0 && (
-          <Section title="Payments">
-            <RowGroup isAnimated>
-              {payments.map((payment) => (
-                <PaymentRow
-                  key={payment.id}
-                  payment={payment}
-                  isDeskFileHidden
-                  onPress={openPayment}
-                />
-              ))}
-            </RowGroup>
-          </Section>
-        )}
-        <QuoteStatusSection quote={quote} />
+        <RowSection title="Payments">
+          {payments.map((payment) => (
+            <PaymentRow
+              key={payment.id}
+              payment={payment}
+              isDeskFileHidden={payment.deskFileId === quote.deskFileId}
+              onPress={(paymentId) => navigate('PaymentEditor', { paymentId })}
+            />
+          ))}
+        </RowSection>
         {deskFile && (
-          <Section title="Desk file">
-            <RowGroup>
-              <DeskFileContactRow
-                deskFile={deskFile}
-                hasCallButton
-                onPress={(deskFileId) => navigate('DeskFileDetail', { deskFileId })}
-              />
-            </RowGroup>
-          </Section>
+          <DeskFileSection
+            deskFile={deskFile}
+            onPress={(deskFileId) => navigate('DeskFileDetail', { deskFileId })}
+          />
         )}
         <DeleteQuoteButton quote={quote} paymentCount={payments.length} />
       </ScrollContent>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { QuoteTotalFooter } from './QuoteTotalFooter';
 import { DeskFileField } from '../../components/DeskFileField';
 import { LineItemEditor } from '../../components/LineItemEditor';
+import { LineTitleField } from '../../components/LineTitleField';
 import { saveQuote } from '../../data/commands/quoteCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { listQuoteLines } from '../../data/queries/lineItemQueries';
@@ -13,9 +14,9 @@ import { QUOTE_STATUSES, type Quote } from '../../domain/schemas/quote';
 import { createQuoteFormSchema } from '../../domain/schemas/quoteForm';
 import type { ScreenProps, StackNavigation } from '../../navigation/routes';
 import { ChoiceField } from '../../ui/form/ChoiceField';
+import { FieldFrame } from '../../ui/form/FieldFrame';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { NotesField } from '../../ui/form/NotesField';
-import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useFormatters } from '../../ui/FormattersContext';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
@@ -31,14 +32,14 @@ export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>): ReactN
 function QuoteForm({ initialValues }: { initialValues: Partial<Quote> }): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const database = useDatabase();
-  const { decimalSeparator } = useFormatters().locale;
+  const formatters = useFormatters();
   const quoteId = useRecordId(initialValues.id);
   const isNew = initialValues.id === undefined;
-  const form = useAppForm(createQuoteFormSchema(decimalSeparator), {
+  const form = useAppForm(createQuoteFormSchema(formatters.locale.decimalSeparator), {
     deskFileId: initialValues.deskFileId ?? null,
     title: initialValues.title ?? '',
     lines: listQuoteLines(database.getRecords(), quoteId).map((line) =>
-      toLineItemFormValues(line, decimalSeparator),
+      toLineItemFormValues(line, formatters),
     ),
     status: initialValues.status ?? 'Draft',
     notes: initialValues.notes ?? '',
@@ -58,8 +59,10 @@ function QuoteForm({ initialValues }: { initialValues: Partial<Quote> }): ReactN
       onSaved={isNew ? openNewQuote : undefined}
     >
       <DeskFileField control={control} name="deskFileId" />
-      <TextField control={control} name="title" label="Title" />
-      <LineItemEditor form={form} isTotalHidden />
+      <LineTitleField form={form} />
+      <FieldFrame label="Services">
+        <LineItemEditor form={form} />
+      </FieldFrame>
       <ChoiceField control={control} name="status" label="Status" options={QUOTE_STATUSES} />
       <NotesField control={control} name="notes" label="Notes (printed on the estimate)" />
     </FormScreen>
