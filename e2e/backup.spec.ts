@@ -3,19 +3,16 @@ import { range } from 'remeda';
 
 import type { AppPage } from './support/AppPage';
 import { backUpWithNewKey, pickBackupFile } from './support/backupActions';
+import { pickImportFile } from './support/spreadsheets';
 import { test } from './support/test';
 
 async function importDeskFiles(app: AppPage, rowCount: number) {
   const rows = range(0, rowCount).map(
     (index) => `P-${index},Zoë Number ${index},202-555-0142,p${index}@example.com`,
   );
-  const buffer = Buffer.from(['File code,Name,Phone,Email', ...rows].join('\n'));
+  const content = ['File code,Name,Phone,Email', ...rows].join('\n');
   await app.tapRow('Import from a spreadsheet');
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tapRow(/^Desk files/),
-  ]);
-  await fileChooser.setFiles({ name: 'patients.csv', mimeType: 'text/csv', buffer });
+  await pickImportFile(app, 'Desk files', { name: 'patients.csv', content });
   await app.tapButton(/^Import [\d,]+ desk files$/);
   await app.getVisibleText(/^Imported /).waitFor();
 }

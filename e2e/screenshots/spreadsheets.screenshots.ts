@@ -119,6 +119,15 @@ test('import of services', async ({ app }) => {
   await captureScreen(app, 'ImportScreen', 'nothing-new');
 });
 
+test('import of a file that is slow to open', async ({ app }) => {
+  await openDataItem(app, 'Import from a spreadsheet', {});
+  await app.page.evaluate(() => {
+    Blob.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await pickImportFile(app, 'Desk files', { name: 'patients.csv', content: buildPatientCsv(3) });
+  await captureScreen(app, 'ImportScreen', 'reading');
+});
+
 test('import onto a full disk', async ({ app }) => {
   await openDataItem(app, 'Import from a spreadsheet', {});
   await pickImportFile(app, 'Desk files', { name: 'patients.csv', content: buildPatientCsv(3) });

@@ -21,7 +21,7 @@ function readText({ bytes }: OutputFile) {
 test('says that the file is not encrypted', async () => {
   await openExport();
 
-  expect(screen.getByText(/isn’t encrypted/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn't encrypted/)).toBeOnTheScreen();
 });
 
 test('shares the desk files as a dated UTF-8 file', async () => {
@@ -52,7 +52,7 @@ test('reports nothing when the directory picker is cancelled', async () => {
 
   await pressButton('Save to a folder');
 
-  expect(screen.queryByText(/^Saved|Couldn’t export/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^Saved|Couldn't export/)).not.toBeOnTheScreen();
 });
 
 test('shows an error when the file cannot be written', async () => {
@@ -61,7 +61,7 @@ test('shows an error when the file cannot be written', async () => {
 
   await pressButton('Save to a folder');
 
-  expect(screen.getByText(/Couldn’t export/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn't export/)).toBeOnTheScreen();
 });
 
 test('disables Share for a table without records', async () => {

@@ -1,5 +1,5 @@
 import { importDeskFiles, importServices } from './importCommands';
-import { buildService } from '../../../test/support/builders';
+import { buildAppointment, buildService } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { buildPatientCsv } from '../../../test/support/csvFixtures';
 import { readStoredRecords } from '../../../test/support/testDatabase';
@@ -7,6 +7,7 @@ import { runTaskSync } from '../../domain/csv/batchedTask';
 import { readCsvTable } from '../../domain/csv/csvTable';
 import { matchDeskFileHeaders, suggestDeskFileMapping } from '../../domain/csv/deskFileColumns';
 import { matchServiceHeaders, suggestServiceMapping } from '../../domain/csv/serviceColumns';
+import { putRecord, removeRecord } from '../changes';
 
 function readDeskFileSource(rowCount: number) {
   const table = runTaskSync(readCsvTable(buildPatientCsv(rowCount), matchDeskFileHeaders));
@@ -74,12 +75,57 @@ test('replaces a sample service with the first imported service of its name', as
   ]);
 });
 
-test('removes the imported services and restores the replaced sample on undo', async () => {
+describe('undoImport', () => {
   const sample = buildService({ name: 'Cleaning', isSample: true });
-  const { database } = await createTestDatabase({ services: [sample] });
-  const { undoImport } = await importServices(database, readServiceSource('Cleaning,10\nExam,20'));
 
-  await undoImport();
+  async function importTwoDeskFiles() {
+    const { database } = await createTestDatabase();
+    const { undoImport } = await importDeskFiles(database, readDeskFileSource(2));
+    const [firstFile] = database.getRecords().deskFiles.values();
+    return { database, undoImport, firstFile };
+  }
 
-  expect([...database.getRecords().services.values()]).toEqual([sample]);
+  test('removes the imported services and restores the replaced sample', async () => {
+    const appointments = [buildAppointment({ serviceId: sample.id })];
+    const { database } = await createTestDatabase({ services: [sample], appointments });
+    const { undoImport } = await importServices(
+      database,
+      readServiceSource('Cleaning,10\nExam,20'),
+    );
+
+    await undoImport();
+
+    expect([...database.getRecords().services.values()]).toEqual([sample]);
+  });
+
+  test('does not restore a replaced sample that was deleted after the import', async () => {
+    const { database } = await createTestDatabase({ services: [sample] });
+    const { undoImport } = await importServices(database, readServiceSource('Cleaning,10'));
+    await database.commitChanges(() => [removeRecord('services', sample.id)]);
+
+    await undoImport();
+
+    expect(database.getRecords().services.size).toBe(0);
+  });
+
+  test('keeps and counts a desk file that was edited after the import', async () => {
+    const { database, undoImport, firstFile } = await importTwoDeskFiles();
+    const editedFile = { ...firstFile, notes: 'Prefers mornings' };
+    await database.commitChanges(() => [putRecord('deskFiles', editedFile)]);
+
+    const keptCount = await undoImport();
+
+    expect(keptCount).toBe(1);
+    expect([...database.getRecords().deskFiles.values()]).toEqual([editedFile]);
+  });
+
+  test('keeps a desk file that was linked after the import', async () => {
+    const { database, undoImport, firstFile } = await importTwoDeskFiles();
+    const appointment = buildAppointment({ deskFileId: firstFile.id });
+    await database.commitChanges(() => [putRecord('appointments', appointment)]);
+
+    await undoImport();
+
+    expect([...database.getRecords().deskFiles.values()]).toEqual([firstFile]);
+  });
 });

@@ -1,3 +1,4 @@
+import { revertImport, type ImportChange } from './revertImport';
 import type { ProgressListener } from '../../domain/batches';
 import { mapInBatches, runTask, type BatchedTask } from '../../domain/csv/batchedTask';
 import type { CsvTable } from '../../domain/csv/csvTable';
@@ -19,8 +20,8 @@ interface ImportOptions<Mapping> {
 
 export interface CompletedImport {
   importedCount: number;
-  /** Removes the imported records, and restores the samples that they replaced. */
-  undoImport: () => Promise<void>;
+  /** See `revertImport`. */
+  undoImport: (onProgress?: ProgressListener) => Promise<number>;
 }
 
 async function commitImport(
@@ -28,22 +29,21 @@ async function commitImport(
   buildChanges: (records: Records, context: CommitContext) => BatchedTask<RecordChange[]>,
   onProgress?: ProgressListener,
 ): Promise<CompletedImport> {
-  let undoChanges: RecordChange[] = [];
+  let importChanges: ImportChange[] = [];
   await database.commitChanges(
     async (records, context) => {
       const changes = await runTask(buildChanges(records, context));
-      undoChanges = changes.map(({ tableName, id }) => ({
-        tableName,
-        id,
-        record: records[tableName].get(id) ?? null,
+      importChanges = changes.map((change) => ({
+        ...change,
+        previousRecord: records[change.tableName].get(change.id) ?? null,
       }));
       return changes;
     },
     { requiredStage: 'deskFiles', onProgress },
   );
   return {
-    importedCount: undoChanges.length,
-    undoImport: () => database.commitChanges(() => undoChanges),
+    importedCount: importChanges.length,
+    undoImport: (onUndoProgress) => revertImport(database, importChanges, onUndoProgress),
   };
 }
 

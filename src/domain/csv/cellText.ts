@@ -1,3 +1,4 @@
+import type { DecimalSeparator } from '../money';
 import { cleanText } from '../text';
 
 const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
@@ -24,6 +25,9 @@ const CONVERTED_TEXT = new RegExp(`^['\\s]*(?:${CONVERTED_TEXT_PATTERNS.join('|'
 
 // Excel shows an integer of 12 or more digits in scientific notation.
 const SHORT_INTEGER = /^[1-9]\d{0,10}$/;
+// 06 12 34 56 78 is a number in no locale, and 020 7946 0958 in none with a decimal point.
+const PAIRED_DIGITS = /^\d{2,}(?: \d\d){3,}$/;
+const GROUPED_DIGITS = /^(?=.{8})\d{2,}(?: \d{3,})+$/;
 
 // Other programs keep leading zeros by writing ="00042".
 const STRING_FORMULA = /^="([^"]*)"$/;
@@ -31,8 +35,13 @@ const STRING_FORMULA = /^="([^"]*)"$/;
 const WHOLE_FLOAT = /^(\d+)\.0$/;
 
 /** Prefixes an apostrophe if a spreadsheet would not keep `text` as it is. */
-export function escapeCellText(text: string): string {
-  return CONVERTED_TEXT.test(text) && !SHORT_INTEGER.test(text) ? `'${text}` : text;
+export function escapeCellText(text: string, decimalSeparator: DecimalSeparator): string {
+  const isPreserved =
+    !CONVERTED_TEXT.test(text) ||
+    SHORT_INTEGER.test(text) ||
+    PAIRED_DIGITS.test(text) ||
+    (decimalSeparator === '.' && GROUPED_DIGITS.test(text));
+  return isPreserved ? text : `'${text}`;
 }
 
 /** Cleans `cell` as typed text is cleaned, and reverses `escapeCellText`. */

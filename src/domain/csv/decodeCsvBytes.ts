@@ -1,7 +1,7 @@
 import { CsvFileError } from './CsvFileError';
 
 export const FILE_FORMAT_MESSAGE =
-  'The file isn’t saved as CSV UTF-8. Open it in Excel, choose File › Save As › CSV UTF-8, and import that copy.';
+  "The file isn't saved as CSV UTF-8. Open it in Excel, choose File › Save As › CSV UTF-8, and import that copy.";
 
 export function decodeCsvBytes(bytes: Uint8Array): string {
   try {

@@ -35,6 +35,9 @@ function evaluateDeskFileRow(
 
   const match = matcher.findMatch(fields);
   if (!match) {
+    const similarFile = matcher.findSimilarFile(fields);
+    if (similarFile)
+      issues.push(`Will be added, but may be the same person as ${similarFile.fileCode}`);
     matcher.addDeskFile({ fields, rowNumber });
     return { rowNumber, label, status: 'new', fields, issues };
   }

@@ -18,7 +18,7 @@ test.each([
 
 test.each([
   ['Exam;42;;;all day', { durationMin: 30 }, '“all day” will be 30 min'],
-  ['Exam;42;;;;maybe', { active: true }, '“maybe” isn’t Yes or No'],
+  ['Exam;42;;;;maybe', { active: true }, "“maybe” isn't Yes or No"],
   ['Exam;;;95', { feeMin: '95.00' }, 'no minimum fee'],
   [`${'n'.repeat(81)};42`, { name: 'n'.repeat(80) }, 'from 81 to 80 characters'],
 ])('imports the row %s with a listed change', (line, expectedFields, expectedIssue) => {
@@ -31,7 +31,7 @@ test.each([
 
 test.each([
   ['Implant', 'it has no fee'],
-  ['Implant;on request', 'fee “on request” isn’t an amount'],
+  ['Implant;on request', "fee “on request” isn't an amount"],
   ['Implant;;95;60', 'minimum fee is above its maximum'],
   [';42', 'it has no name'],
   ['EXAM;42', 'it repeats row 2'],

@@ -36,8 +36,8 @@ test.each([
   ['Phone', 'ask at desk', { phone: null }, /“ask at desk” will be left out/],
   ['Email', 'a@b', { email: null }, /“a@b” will be left out/],
   ['Notes', 'n'.repeat(2001), { notes: 'n'.repeat(2000) }, /from 2001 to 2000 characters/],
-  ['Recall', '2027-02-31', { nextFollowUp: null }, /isn’t a date/],
-  ['Recall', '46419', { nextFollowUp: null }, /isn’t a date/],
+  ['Recall', '2027-02-31', { nextFollowUp: null }, /isn't a date/],
+  ['Recall', '46419', { nextFollowUp: null }, /isn't a date/],
 ])('lists an unusable %s cell (case %#)', (header, cell, expectedFields, expectedIssue) => {
   expect(parseCell(header, cell)).toMatchObject({
     fields: expectedFields,

@@ -50,7 +50,7 @@ function readPhone(texts: readonly string[], issues: string[]): string | null {
     if (v.is(phoneSchema, phone)) return phone;
     const reason = isScientificNotation(text)
       ? 'the spreadsheet cut off its digits'
-      : 'it isn’t a number like (202) 555-0142';
+      : "it isn't a number like (202) 555-0142";
     issues.push(`Phone ${quoteValue(text)} will be left out: ${reason}`);
   }
   return null;
@@ -59,7 +59,7 @@ function readPhone(texts: readonly string[], issues: string[]): string | null {
 function readEmail(texts: readonly string[], issues: string[]): string | null {
   for (const text of splitValues(texts)) {
     if (v.is(emailSchema, text)) return text;
-    issues.push(`Email ${quoteValue(text)} will be left out: it isn’t like name@example.com`);
+    issues.push(`Email ${quoteValue(text)} will be left out: it isn't like name@example.com`);
   }
   return null;
 }
@@ -79,7 +79,7 @@ function readFollowUpDate(
 
   const reason = isAmbiguous
     ? 'either the day or the month could come first'
-    : 'it isn’t a date like 2027-01-31';
+    : "it isn't a date like 2027-01-31";
   issues.push(`Follow-up ${quoteValue(text)} will be left out: ${reason}`);
   return null;
 }

@@ -19,7 +19,7 @@ function readDuration([text]: readonly string[], defaultMinutes: number, issues:
   if (durationMinutes === null) {
     const { min, max } = DURATION_RANGE;
     issues.push(
-      `Duration ${quoteValue(text)} will be ${defaultMinutes} min: it isn’t ${min} to ${max} minutes`,
+      `Duration ${quoteValue(text)} will be ${defaultMinutes} min: it isn't ${min} to ${max} minutes`,
     );
   }
   return durationMinutes ?? defaultMinutes;
@@ -28,7 +28,7 @@ function readDuration([text]: readonly string[], defaultMinutes: number, issues:
 function readActiveFlag([text]: readonly string[], issues: string[]): boolean {
   if (text === undefined) return true;
   const isActive = parseBoolean(text);
-  if (isActive === null) issues.push(`Will be active: ${quoteValue(text)} isn’t Yes or No`);
+  if (isActive === null) issues.push(`Will be active: ${quoteValue(text)} isn't Yes or No`);
   return isActive ?? true;
 }
 
@@ -43,7 +43,7 @@ function readFees(
   );
   const ranges = texts.map((text) => (text === undefined ? undefined : parseFeeRange(text)));
   const invalidText = texts.find((_, index) => ranges[index] === null);
-  if (invalidText) return { problem: `fee ${quoteValue(invalidText)} isn’t an amount like 120.50` };
+  if (invalidText) return { problem: `fee ${quoteValue(invalidText)} isn't an amount like 120.50` };
 
   const [fee, minimum, maximum] = ranges;
   const feeMin = (minimum ?? fee ?? maximum)?.feeMin;

@@ -50,5 +50,5 @@ export function buildSkippedResult(
   label: string | null,
   reason: string,
 ): RowResult<never> {
-  return { rowNumber, label, status: 'skipped', issues: [`Won’t be imported: ${reason}`] };
+  return { rowNumber, label, status: 'skipped', issues: [`Won't be imported: ${reason}`] };
 }

@@ -22,10 +22,14 @@ function getDelimiter({ decimalSeparator, regionCode }: Locale): string {
   return decimalSeparator === ',' || SEMICOLON_REGION_CODES.includes(regionCode) ? ';' : ',';
 }
 
-function formatCell<Item>(column: CsvColumn<Item>, item: Item, locale: Locale): string {
-  if ('getText' in column) return escapeCellText(column.getText(item) ?? '');
+function formatCell<Item>(
+  column: CsvColumn<Item>,
+  item: Item,
+  { decimalSeparator }: Locale,
+): string {
+  if ('getText' in column) return escapeCellText(column.getText(item) ?? '', decimalSeparator);
   if ('getValue' in column) return String(column.getValue(item) ?? '');
-  return formatAmountInput(column.getAmount(item), locale.decimalSeparator);
+  return formatAmountInput(column.getAmount(item), decimalSeparator);
 }
 
 /** Returns a header and one row per item, in the CSV dialect that Excel expects in `locale`. */

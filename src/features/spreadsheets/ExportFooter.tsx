@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { toKebabCase } from 'remeda';
 
-import { EXPORT_OPTIONS } from './exportOptions';
+import { RECORD_KINDS } from '../../components/recordKinds';
 import { useDatabase } from '../../data/hooks';
 import { buildCsvExport, type ExportTableName } from '../../data/queries/exportQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
@@ -19,7 +19,7 @@ import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 import { useSubmission } from '../../ui/useSubmission';
 
-const EXPORT_ERROR_MESSAGE = 'Couldn’t export — check the free storage and try again';
+const EXPORT_ERROR_MESSAGE = "Couldn't export — check the free storage and try again";
 
 interface ExportFooterProps {
   tableName: ExportTableName;
@@ -35,7 +35,7 @@ export function ExportFooter({ tableName, isDisabled }: ExportFooterProps): Reac
   const showToast = useShowToast();
   const { submitAction, hasFailed } = useSubmission();
   const [progress, setProgress] = useState<Progress | null>(null);
-  const pluralNoun = EXPORT_OPTIONS[tableName].title.toLowerCase();
+  const pluralNoun = RECORD_KINDS[tableName].title.toLowerCase();
 
   async function buildFile(): Promise<OutputFile> {
     const task = buildCsvExport(database.getRecords(), tableName, locale);

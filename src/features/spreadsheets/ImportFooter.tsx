@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { CompletedImport } from '../../data/commands/importCommands';
-import type { Progress, ProgressListener } from '../../domain/batches';
+import type { ProgressListener } from '../../domain/batches';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useFormatters } from '../../ui/FormattersContext';
 import { ScreenFooter } from '../../ui/screen/ScreenFooter';
-import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
+import { useRunWithProgress } from '../../ui/sheet/useRunWithProgress';
 import { useShowToast } from '../../ui/toast/ToastProvider';
-import { useRunCommand } from '../../ui/useRunCommand';
 import { SAVE_ERROR_MESSAGE, useSubmission } from '../../ui/useSubmission';
 
 interface ImportFooterProps {
@@ -30,20 +29,29 @@ export function ImportFooter({
   const { goBack } = useNavigation();
   const { formatCount } = useFormatters();
   const showToast = useShowToast();
-  const runCommand = useRunCommand();
+  const runWithProgress = useRunWithProgress();
   const { submitAction, isSubmitting, hasFailed } = useSubmission();
-  const [progress, setProgress] = useState<Progress | null>(null);
+
+  async function undoRows(completedImport: CompletedImport): Promise<void> {
+    try {
+      const keptCount = await runWithProgress('Undoing the import', completedImport.undoImport);
+      const keptText = `, except ${formatCount(keptCount, recordKind)} that you've used since`;
+      showToast({ message: `Import undone${keptCount > 0 ? keptText : ''}` });
+    } catch {
+      showToast({
+        message: "Couldn't undo the import",
+        kind: 'error',
+        action: { label: 'Try again', onPress: () => undoRows(completedImport) },
+      });
+    }
+  }
 
   async function importRows(): Promise<void> {
-    setProgress(null);
-    const { importedCount, undoImport } = await onImport(setProgress);
+    const completedImport = await runWithProgress(`Importing ${recordKind}s`, onImport);
     goBack();
     showToast({
-      message: `Imported ${formatCount(importedCount, recordKind)}`,
-      action: {
-        label: 'Undo',
-        onPress: () => runCommand(undoImport, { message: 'Import undone' }),
-      },
+      message: `Imported ${formatCount(completedImport.importedCount, recordKind)}`,
+      action: { label: 'Undo', onPress: () => undoRows(completedImport) },
     });
   }
 
@@ -58,7 +66,6 @@ export function ImportFooter({
         isDisabled={!newCount || pendingChoiceMessage !== null}
         onPress={() => submitAction(importRows)}
       />
-      {isSubmitting && <ProgressSheet title={`Importing ${recordKind}s`} progress={progress} />}
     </ScreenFooter>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { DeskFileImportReview } from './DeskFileImportReview';
+import { ImportReading } from './ImportReading';
 import { ImportStart } from './ImportStart';
 import { ServiceImportReview } from './ServiceImportReview';
 import { useImportFile } from './useImportFile';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
-import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
 
 export function ImportScreen(): ReactNode {
   const { state, pickFile, clearFile } = useImportFile();
@@ -20,11 +20,14 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Import" backControl="cancel" />
-      <ImportStart
-        errorMessage={state.status === 'failed' ? state.errorMessage : null}
-        onPickFile={pickFile}
-      />
-      {state.status === 'reading' && <ProgressSheet title="Reading the file" progress={null} />}
+      {state.status === 'reading' ? (
+        <ImportReading />
+      ) : (
+        <ImportStart
+          errorMessage={state.status === 'failed' ? state.errorMessage : null}
+          onPickFile={pickFile}
+        />
+      )}
     </Screen>
   );
 }

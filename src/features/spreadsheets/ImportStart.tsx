@@ -33,17 +33,17 @@ export function ImportStart({ errorMessage, onPickFile }: ImportStartProps): Rea
         <EmptyState
           icon={FileSpreadsheet}
           title="Bring in your records"
-          message="Choose a CSV file from your spreadsheet or practice software. You’ll see a preview before anything is saved."
+          message="Choose a CSV file from your spreadsheet or practice software. You'll see a preview before anything is saved."
         />
       ) : (
         <EmptyState
           icon={TriangleAlert}
           tone="amber"
-          title="Couldn’t import that file"
+          title="Couldn't import that file"
           message={errorMessage}
         />
       )}
-      <Section title="What’s in the file?">
+      <Section title="What's in the file?">
         <RowGroup>
           <MenuRow
             title="Desk files"

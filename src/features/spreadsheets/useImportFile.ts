@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useDevice } from '../../device/DeviceContext';
-import { yieldToEventLoop } from '../../domain/batches';
 import { runTask } from '../../domain/csv/batchedTask';
 import { CsvFileError } from '../../domain/csv/CsvFileError';
 import { readCsvTable, type CsvTable } from '../../domain/csv/csvTable';
@@ -13,7 +12,7 @@ import { useSubmission } from '../../ui/useSubmission';
 
 const HEADER_MATCHERS = { deskFiles: matchDeskFileHeaders, services: matchServiceHeaders };
 
-const READ_ERROR_MESSAGE = 'The file couldn’t be opened. Save it to this phone and try again.';
+const READ_ERROR_MESSAGE = "The file couldn't be opened. Save it to this phone and try again.";
 
 export type ImportTableName = keyof typeof HEADER_MATCHERS;
 
@@ -30,7 +29,7 @@ type ImportFileState =
 
 interface ImportFileControls {
   state: ImportFileState;
-  /** Opens the file picker and reads the chosen file. Cancelling changes nothing. */
+  /** Opens the file picker and reads the chosen file. */
   pickFile: (tableName: ImportTableName) => Promise<void>;
   clearFile: () => void;
 }
@@ -41,12 +40,12 @@ export function useImportFile(): ImportFileControls {
   const [state, setState] = useState<ImportFileState>({ status: 'idle' });
 
   async function readFile(tableName: ImportTableName): Promise<void> {
+    // Set first: pickFile may download the file, and decoding then blocks rendering.
+    setState({ status: 'reading' });
     const pickedFile = await files.pickFile(MAX_BYTE_COUNT);
-    if (pickedFile.kind === 'cancelled') return;
+    if (pickedFile.kind === 'cancelled') return setState({ status: 'idle' });
     if (pickedFile.kind === 'tooLarge') throw new CsvFileError(BYTE_LIMIT_MESSAGE);
 
-    setState({ status: 'reading' });
-    await yieldToEventLoop();
     const text = decodeCsvBytes(pickedFile.bytes);
     const table = await runTask(readCsvTable(text, HEADER_MATCHERS[tableName]));
     setState({ status: 'ready', file: { tableName, name: pickedFile.name, table } });
