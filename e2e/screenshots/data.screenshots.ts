@@ -3,11 +3,18 @@ import { readFile } from 'node:fs/promises';
 import { adaptToVariant, captureScreen, test } from './capture';
 import { PRACTICE } from './practice';
 import { VERSION_1_KEY } from '../../test/fixtures/version1';
+import type { AppPage } from '../support/AppPage';
 import { backUpWithNewKey, pickBackupFile, readDisplayedKey } from '../support/backupActions';
 import { writeDatabaseFile } from '../support/previewDatabase';
 
 const WRONG_KEY = 'K7QM 2XD9F 4RTB 8WNC 5HJ3A PE64';
 const settings = { ...PRACTICE.settings, lastBackupAt: '2027-01-08T17:30:00' };
+
+async function openFixtureBackup(app: AppPage) {
+  await pickBackupFile(app, await readFile('test/fixtures/version1.ddbackup'));
+  await app.typeText('Recovery key', VERSION_1_KEY);
+  await app.tapButton('Open backup');
+}
 
 test('the recovery key and a backup', async ({ app, page }) => {
   await app.openApp(adaptToVariant({ ...PRACTICE, settings }));
@@ -86,6 +93,20 @@ test('data on the first launch', async ({ app }) => {
   await captureScreen(app, 'EraseAllSheet', 'save-failed');
 });
 
+test('data while the records load', async ({ app }) => {
+  await app.launchAppWithoutHistory(PRACTICE);
+  await app.openMoreItem('Data');
+  await captureScreen(app, 'DataScreen', 'loading');
+});
+
+test('a restore over changes that no backup contains', async ({ app }) => {
+  const firstChangeSinceBackupAt = '2027-01-11T08:00:00';
+  await app.openApp({ ...PRACTICE, settings: { ...settings, firstChangeSinceBackupAt } });
+  await app.openMoreItem('Data');
+  await openFixtureBackup(app);
+  await captureScreen(app, 'ConfirmRestoreSheet', 'newer-changes');
+});
+
 test('data with an invalid row', async ({ app, page }) => {
   await app.openBlankPage();
   await writeDatabaseFile(page, new Uint8Array(await readFile('test/fixtures/version1.sqlite')));
@@ -100,9 +121,7 @@ test('a corrupt database', async ({ app, page }) => {
   await app.launchApp();
   await captureScreen(app, 'LoadErrorScreen', 'default');
 
-  await pickBackupFile(app, await readFile('test/fixtures/version1.ddbackup'));
-  await app.typeText('Recovery key', VERSION_1_KEY);
-  await app.tapButton('Open backup');
+  await openFixtureBackup(app);
   await captureScreen(app, 'LoadErrorScreen', 'destructive');
 });
 

@@ -1,14 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openBackupFile, TEST_KEY } from '../support/backupFiles';
-import { buildDeskFile } from '../support/builders';
+import { BACKUP_TIME, openBackupFile, TEST_KEY } from '../support/backupFiles';
+import { buildDeskFile, type SeedData } from '../support/builders';
 import { flushUpdates, openMoreItem, pressButton, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const deskFile = buildDeskFile({ name: 'Ana Silva' });
 
-async function openDataScreen(storedKey?: string) {
-  const app = await renderApp({ deskFiles: [deskFile] });
+/** By default, a phone with a stored key has made a backup before. */
+async function openDataScreen(
+  storedKey?: string,
+  settings: SeedData['settings'] = { lastBackupAt: storedKey ? BACKUP_TIME : null },
+) {
+  const app = await renderApp({ deskFiles: [deskFile], settings });
   if (storedKey) await app.adapters.recoveryKeyStore.writeKey(storedKey);
   await openMoreItem('Data');
   return app;
@@ -80,6 +84,26 @@ describe('the first backup', () => {
   });
 });
 
+describe('the first backup with a key from an earlier install', () => {
+  test('shows the key before it writes a file', async () => {
+    const { writeFile } = await openDataScreen(TEST_KEY, { lastBackupAt: null });
+
+    await pressButton('Back up now');
+
+    expect(readDisplayedKey()).toBe(TEST_KEY);
+    expect(writeFile).not.toHaveBeenCalled();
+  });
+
+  test('writes the file once the user has the key', async () => {
+    const { writeFile } = await openDataScreen(TEST_KEY, { lastBackupAt: null });
+    await pressButton('Back up now');
+
+    await pressButton('I wrote it down');
+
+    expect(writeFile).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('with a stored key', () => {
   test('one button writes a dated file that the key opens', async () => {
     const { writeFile } = await openDataScreen(TEST_KEY);
@@ -107,7 +131,7 @@ describe('with a stored key', () => {
     await pressButton('Back up now');
 
     expect(screen.getByRole('progressbar', { name: 'Saving the backup' })).toBeOnTheScreen();
-    expect((await readStoredRecords()).settings.lastBackupAt).toBeNull();
+    expect((await readStoredRecords()).settings.lastBackupAt).toBe(BACKUP_TIME);
   });
 
   test('keeps Last backup if the user cancels the directory picker', async () => {
@@ -116,7 +140,7 @@ describe('with a stored key', () => {
 
     await pressButton('Back up now');
 
-    expect(screen.getByLabelText('Last backup: Never')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last backup: 4 days ago')).toBeOnTheScreen();
   });
 
   test('offers a retry if the file is not written', async () => {
@@ -146,6 +170,44 @@ describe('with a stored key', () => {
     await pressButton('Recovery key');
 
     expect(readDisplayedKey()).toBe(TEST_KEY);
+  });
+
+  test('does not show the key if authentication fails', async () => {
+    const { adapters } = await openDataScreen(TEST_KEY);
+    adapters.authentication.authenticateUser.mockResolvedValue(false);
+
+    await pressButton('Recovery key');
+
+    expect(screen.getByText(/didn't confirm it's you/)).toBeOnTheScreen();
+    expect(screen.queryByText('Your recovery key')).not.toBeOnTheScreen();
+  });
+
+  test('shows the key without a second prompt if the app lock is on', async () => {
+    const { adapters } = await openDataScreen(TEST_KEY, { isAppLockEnabled: true });
+    adapters.authentication.authenticateUser.mockResolvedValue(false);
+
+    await pressButton('Recovery key');
+
+    expect(readDisplayedKey()).toBe(TEST_KEY);
+  });
+
+  test('writes the file if the app locks while the directory picker is open', async () => {
+    const settings = { isAppLockEnabled: true, lastBackupAt: BACKUP_TIME };
+    const { adapters, setAppState, writeFile } = await openDataScreen(TEST_KEY, settings);
+    let closePicker = () => {};
+    adapters.authentication.authenticateUser.mockResolvedValue(false);
+    adapters.files.pickDirectory.mockReturnValue(
+      new Promise((resolve) => (closePicker = () => resolve({ writeFile }))),
+    );
+    await pressButton('Back up now');
+
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + 600_000);
+    await setAppState('active');
+    await flushUpdates(closePicker);
+
+    expect(screen.getByText('Dental Desk is locked')).toBeOnTheScreen();
+    expect(writeFile).toHaveBeenCalledTimes(1);
   });
 
   test('offers no new key if the keychain cannot be read', async () => {

@@ -142,13 +142,32 @@ describe('Erase all', () => {
     expect(await adapters.recoveryKeyStore.readKey()).toBeNull();
   });
 
+  test('returns a tab that showed an erased record to its root', async () => {
+    await renderApp({ deskFiles: [buildDeskFile({ name: 'Ana Silva' })] });
+    await openTab('Desk Files');
+    await pressButton(/Ana Silva/);
+
+    await eraseAll();
+    await openTab('Desk Files');
+
+    expect(screen.getByText('No desk files yet')).toBeOnTheScreen();
+  });
+
+  test('stays on the Data screen', async () => {
+    await renderApp();
+
+    await eraseAll();
+
+    expect(screen.getByLabelText('Last backup: Never')).toBeOnTheScreen();
+  });
+
   test('keeps the records and the key if the write fails', async () => {
     const app = await renderApp({ deskFiles: [buildDeskFile()] });
     app.driver.isDiskFull = true;
 
     await eraseAll();
 
-    expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't finish erasing — try again")).toBeOnTheScreen();
     expect((await app.readStoredRecords()).deskFiles.size).toBe(1);
     expect(app.adapters.recoveryKeyStore.deleteKey).not.toHaveBeenCalled();
   });
@@ -159,6 +178,6 @@ describe('Erase all', () => {
 
     await eraseAll();
 
-    expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't finish erasing — try again")).toBeOnTheScreen();
   });
 });

@@ -21,11 +21,10 @@ export async function eraseAllData(
     sampleSeeded: true,
     currencyCode: getLocale().currencyCode,
   });
+  // These come first, so that no copy remains once the app looks empty.
+  await databaseDriver.deleteArchivedFiles();
+  await files.deleteTemporaryFiles();
   await database.replaceAllData({ tables: {}, settings });
-  await Promise.all([
-    databaseDriver.deleteArchivedFiles(),
-    files.deleteTemporaryFiles(),
-    // With the key, the phone's next owner could open a backup file that was left on it.
-    recoveryKeyStore.deleteKey(),
-  ]);
+  // With the key, the phone's next owner could open a backup file that was left on it.
+  await recoveryKeyStore.deleteKey();
 }

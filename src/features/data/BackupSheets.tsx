@@ -26,6 +26,15 @@ export function BackupSheets({ flow }: { flow: BackupFlow }): ReactNode {
           onClose={closeStep}
         />
       );
+    case 'keyReminder':
+      return (
+        <RecoveryKeySheet
+          recoveryKey={step.recoveryKey}
+          continueLabel="I wrote it down"
+          onContinue={step.onContinue}
+          onClose={closeStep}
+        />
+      );
     case 'progress':
       return <ProgressSheet title={step.title} progress={step.progress} />;
     case 'failure':

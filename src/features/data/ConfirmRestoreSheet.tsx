@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { mapValues } from 'remeda';
 
 import { formatRecordTotals } from './backupLabels';
-import { RecordCounts } from './RecordCounts';
+import { RecordCounts } from '../../components/RecordCounts';
 import type { Backup } from '../../data/backup/backupCodec';
 import { useDatabase, useRecords } from '../../data/hooks';
 import { getDatePart, getTimePart } from '../../domain/localDate';
+import { Banner } from '../../ui/Banner';
 import { useFormatters } from '../../ui/FormattersContext';
 import { ListRow } from '../../ui/ListRow';
 import { ConfirmSheet } from '../../ui/sheet/ConfirmSheet';
@@ -23,9 +24,12 @@ export function ConfirmRestoreSheet({ backup, ...handlers }: ConfirmRestoreSheet
   const dateText = formatters.formatDate(getDatePart(backup.createdAt), 'monthDayYear');
   const timeText = formatters.formatTime(getTimePart(backup.createdAt));
   const countByTable = mapValues(backup.data.tables, (rows) => rows.length);
+  const hasLoadFailed = database.getLoadError() !== null;
+  const hasChangesWithoutBackup =
+    !hasLoadFailed && records.settings.firstChangeSinceBackupAt !== null;
 
   function describeConsequence(): string {
-    if (database.getLoadError()) {
+    if (hasLoadFailed) {
       return "The app will use these records. The file that couldn't be opened stays on this phone.";
     }
     return records.deskFiles.size + records.appointments.size === 0
@@ -41,6 +45,12 @@ export function ConfirmRestoreSheet({ backup, ...handlers }: ConfirmRestoreSheet
       cancelLabel="Cancel"
       {...handlers}
     >
+      {hasChangesWithoutBackup && (
+        <Banner
+          kind="warning"
+          message="Your latest changes aren't in any backup. To keep a copy, cancel and back up first."
+        />
+      )}
       <RecordCounts
         header={<ListRow title={`Made ${dateText}, ${timeText}`} />}
         countByTable={{ deskFiles: 0, appointments: 0, ...countByTable }}

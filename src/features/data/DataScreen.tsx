@@ -8,6 +8,7 @@ import { LastBackupCard } from './LastBackupCard';
 import { RemoveSamplesSheet } from './RemoveSamplesSheet';
 import { RestoreSheets } from './RestoreSheets';
 import { useBackupFlow } from './useBackupFlow';
+import { useResetOtherTabs } from './useResetOtherTabs';
 import { useRestoreFlow } from './useRestoreFlow';
 import { useHasLoaded } from '../../data/hooks';
 import { Screen } from '../../ui/screen/Screen';
@@ -20,7 +21,8 @@ import { RADII } from '../../ui/theme/metrics';
 export function DataScreen(): ReactNode {
   const hasLoaded = useHasLoaded('history');
   const backupFlow = useBackupFlow();
-  const restoreFlow = useRestoreFlow();
+  const resetOtherTabs = useResetOtherTabs();
+  const restoreFlow = useRestoreFlow(resetOtherTabs);
   const [openSheet, setOpenSheet] = useState<'removeSamples' | 'eraseAll' | null>(null);
 
   return (
@@ -48,7 +50,9 @@ export function DataScreen(): ReactNode {
       <BackupSheets flow={backupFlow} />
       <RestoreSheets flow={restoreFlow} />
       {openSheet === 'removeSamples' && <RemoveSamplesSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'eraseAll' && <EraseAllSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'eraseAll' && (
+        <EraseAllSheet onErased={resetOtherTabs} onClose={() => setOpenSheet(null)} />
+      )}
     </Screen>
   );
 }

@@ -13,9 +13,13 @@ import { useFormSubmission } from '../../ui/form/useFormSubmission';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useShowToast } from '../../ui/toast/ToastProvider';
-import { SAVE_ERROR_MESSAGE } from '../../ui/useSubmission';
 
-export function EraseAllSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface EraseAllSheetProps {
+  onErased: () => void;
+  onClose: () => void;
+}
+
+export function EraseAllSheet({ onErased, onClose }: EraseAllSheetProps): ReactNode {
   const database = useDatabase();
   const adapters = useDevice();
   const formatters = useFormatters();
@@ -24,6 +28,7 @@ export function EraseAllSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useAppForm(eraseFormSchema, { confirmation: '' });
   const { submitForm, isSubmitting, hasFailed } = useFormSubmission(form, async () => {
     await eraseAllData(database, adapters);
+    onErased();
     showToast({ message: 'Everything was erased' });
     onClose();
   });
@@ -45,7 +50,7 @@ export function EraseAllSheet({ onClose }: { onClose: () => void }): ReactNode {
             autoCorrect={false}
             returnKeyType="done"
           />
-          {hasFailed && <Banner kind="error" message={SAVE_ERROR_MESSAGE} />}
+          {hasFailed && <Banner kind="error" message="Couldn't finish erasing — try again" />}
           <Button label="Erase all" variant="danger" isBusy={isSubmitting} onPress={submitForm} />
         </>
       }

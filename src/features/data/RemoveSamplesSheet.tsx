@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { RecordCounts } from './RecordCounts';
+import { RecordCounts } from '../../components/RecordCounts';
 import { removeSampleData } from '../../data/commands/eraseCommands';
 import { useDatabase } from '../../data/hooks';
 import { summarizeSampleData } from '../../data/queries/sampleDataQueries';

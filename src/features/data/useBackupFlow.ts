@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { authorizeKeyAccess } from './authorizeKeyAccess';
 import { useSheetStep, type SheetStep } from './useSheetStep';
 import { saveBackup } from '../../data/commands/backupCommands';
 import { useDatabase } from '../../data/hooks';
@@ -15,6 +16,7 @@ import { useSubmission } from '../../ui/useSubmission';
 type BackupStep =
   | { kind: 'newKey'; recoveryKey: RecoveryKey; onConfirm: () => Promise<void> }
   | { kind: 'storedKey'; recoveryKey: RecoveryKey }
+  | { kind: 'keyReminder'; recoveryKey: RecoveryKey; onContinue: () => void }
   | { kind: 'failure' };
 
 export interface BackupFlow extends Pick<SheetStep<BackupStep>, 'step' | 'closeStep'> {
@@ -28,12 +30,13 @@ const READING_TITLE = 'Reading your records';
 export function useBackupFlow(): BackupFlow {
   const database = useDatabase();
   const adapters = useDevice();
-  const { encryption, files, recoveryKeyStore } = adapters;
+  const { authentication, encryption, files, recoveryKeyStore } = adapters;
   const showToast = useShowToast();
   const { submitAction } = useSubmission();
   const { step, setStep, showProgress, closeStep } = useSheetStep<BackupStep>();
   // Reused if the user closes the sheet, since the key may already be on paper.
   const unconfirmedKeyRef = useRef<RecoveryKey>(null);
+  const confirmedKeyRef = useRef<RecoveryKey>(null);
 
   async function writeBackup(recoveryKey: RecoveryKey): Promise<void> {
     try {
@@ -55,7 +58,7 @@ export function useBackupFlow(): BackupFlow {
     }
   }
 
-  async function offerNewKey(onStored: (recoveryKey: RecoveryKey) => void): Promise<void> {
+  async function offerNewKey(onStored: () => void): Promise<void> {
     const recoveryKey =
       unconfirmedKeyRef.current ??
       encodeRecoveryKey(await encryption.generateRandomBytes(KEY_BYTE_COUNT));
@@ -64,10 +67,16 @@ export function useBackupFlow(): BackupFlow {
     async function storeKey(): Promise<void> {
       await recoveryKeyStore.writeKey(recoveryKey);
       unconfirmedKeyRef.current = null;
-      onStored(recoveryKey);
+      confirmedKeyRef.current = recoveryKey;
+      onStored();
     }
 
     setStep({ kind: 'newKey', recoveryKey, onConfirm: storeKey });
+  }
+
+  async function revealStoredKey(keyStep: BackupStep): Promise<void> {
+    if (await authorizeKeyAccess(database, authentication)) setStep(keyStep);
+    else showToast({ message: "The phone didn't confirm it's you — try again", kind: 'error' });
   }
 
   function runWithStoredKey(
@@ -83,18 +92,28 @@ export function useBackupFlow(): BackupFlow {
     });
   }
 
-  return {
-    step,
-    closeStep,
-    startBackup: () =>
-      runWithStoredKey((storedKey) =>
-        storedKey ? writeBackup(storedKey) : offerNewKey(writeBackup),
-      ),
-    showRecoveryKey: () =>
-      runWithStoredKey((storedKey) =>
-        storedKey
-          ? setStep({ kind: 'storedKey', recoveryKey: storedKey })
-          : offerNewKey(() => showToast({ message: 'Recovery key saved' })),
-      ),
-  };
+  function startBackup(): Promise<void> {
+    return runWithStoredKey((recoveryKey) => {
+      if (!recoveryKey) return offerNewKey(startBackup);
+      const hasBackup = database.getRecords().settings.lastBackupAt !== null;
+      if (hasBackup || recoveryKey === confirmedKeyRef.current) return writeBackup(recoveryKey);
+
+      // The iOS keychain outlives an uninstall, so this user may never have seen the stored key.
+      function acceptKey(): void {
+        confirmedKeyRef.current = recoveryKey;
+        void startBackup();
+      }
+      return revealStoredKey({ kind: 'keyReminder', recoveryKey, onContinue: acceptKey });
+    });
+  }
+
+  function showRecoveryKey(): Promise<void> {
+    return runWithStoredKey((recoveryKey) =>
+      recoveryKey
+        ? revealStoredKey({ kind: 'storedKey', recoveryKey })
+        : offerNewKey(() => showToast({ message: 'Recovery key saved' })),
+    );
+  }
+
+  return { step, closeStep, startBackup, showRecoveryKey };
 }

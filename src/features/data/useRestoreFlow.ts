@@ -1,5 +1,4 @@
-import { doNothing } from 'remeda';
-
+import { authorizeKeyAccess } from './authorizeKeyAccess';
 import { useSheetStep, type SheetStep } from './useSheetStep';
 import {
   decryptBackup,
@@ -36,7 +35,7 @@ const MAX_BACKUP_BYTE_COUNT = 400_000_000;
 const OPENING_TITLE = 'Opening the backup';
 const RESTORING_TITLE = 'Restoring your records';
 
-export function useRestoreFlow(): RestoreFlow {
+export function useRestoreFlow(onRestored?: () => void): RestoreFlow {
   const database = useDatabase();
   const { authentication, encryption, files, recoveryKeyStore } = useDevice();
   const showToast = useShowToast();
@@ -58,13 +57,13 @@ export function useRestoreFlow(): RestoreFlow {
     setStep({ kind: 'confirmation', backup, recoveryKey });
   }
 
-  async function readStoredKey(): Promise<RecoveryKey | null> {
-    // After a failed load, the app lock setting may be unreadable, and the lock inactive.
-    const isAuthorized =
-      !database.getLoadError() ||
-      !(await authentication.isDeviceSecured()) ||
-      (await authentication.authenticateUser('Use the recovery key on this phone'));
-    return isAuthorized ? recoveryKeyStore.readKey() : null;
+  async function readMatchingKey(container: BackupContainer): Promise<RecoveryKey | null> {
+    const recoveryKey = await recoveryKeyStore.readKey();
+    const canUseKey =
+      recoveryKey !== null &&
+      (await isMatchingKey(container, { encryption, recoveryKey })) &&
+      (await authorizeKeyAccess(database, authentication));
+    return canUseKey ? recoveryKey : null;
   }
 
   async function pickBackup(): Promise<void> {
@@ -75,12 +74,9 @@ export function useRestoreFlow(): RestoreFlow {
 
     const container = parseBackupFile(file.bytes);
     // A keychain error must not prevent a restore with the typed key.
-    const recoveryKey = await readStoredKey().catch(() => null);
-    if (recoveryKey && (await isMatchingKey(container, { encryption, recoveryKey }))) {
-      await openBackup(container, recoveryKey);
-    } else {
-      setStep({ kind: 'keyEntry', container });
-    }
+    const recoveryKey = await readMatchingKey(container).catch(() => null);
+    if (recoveryKey) await openBackup(container, recoveryKey);
+    else setStep({ kind: 'keyEntry', container });
   }
 
   async function submitKey(container: BackupContainer, typedKey: RecoveryKey): Promise<void> {
@@ -91,8 +87,15 @@ export function useRestoreFlow(): RestoreFlow {
     await openBackup(container, typedKey).catch(showReadFailure);
   }
 
-  async function storeKeyIfMissing(recoveryKey: RecoveryKey): Promise<void> {
-    if (!(await recoveryKeyStore.readKey())) await recoveryKeyStore.writeKey(recoveryKey);
+  /**
+   * Later backups use the key that the user typed last, since a written copy of it exists.
+   * Resolves to true if `recoveryKey` replaced another key.
+   */
+  async function storeKey(recoveryKey: RecoveryKey): Promise<boolean> {
+    const previousKey = await recoveryKeyStore.readKey();
+    if (previousKey === recoveryKey) return false;
+    await recoveryKeyStore.writeKey(recoveryKey);
+    return previousKey !== null;
   }
 
   function showWriteProgress(progress: Progress): void {
@@ -108,10 +111,14 @@ export function useRestoreFlow(): RestoreFlow {
     } catch {
       return setStep({ kind: 'failure', reason: 'writeFailed' });
     }
-    // If this fails, the next backup sets up a new key.
-    await storeKeyIfMissing(recoveryKey).catch(doNothing());
+    onRestored?.();
+    const isKeyReplaced = await storeKey(recoveryKey).catch(() => false);
     setStep(null);
-    showToast({ message: 'Backup restored' });
+    showToast({
+      message: isKeyReplaced
+        ? 'Backup restored. New backups use the key you typed.'
+        : 'Backup restored',
+    });
   }
 
   return {
