@@ -23,7 +23,8 @@ export async function writeDatabaseFile(page: Page, bytes: Uint8Array) {
 
 /** Opens the preview's database file from Node. `page` must be on the preview's origin. */
 export function createPageDriver(page: Page): DatabaseDriver {
-  const rejectArchiving = () => Promise.reject(new Error('The page driver does not archive files'));
+  const rejectCall = () =>
+    Promise.reject(new Error('The page driver opens only the database file'));
   return {
     createPersister: createSqlJsPersister,
     openConnection: async () =>
@@ -31,8 +32,8 @@ export function createPageDriver(page: Page): DatabaseDriver {
         readBytes: () => readDatabaseFile(page),
         writeBytes: (bytes) => writeDatabaseFile(page, bytes),
       }),
-    archiveDatabaseFile: rejectArchiving,
-    unarchiveDatabaseFile: rejectArchiving,
-    deleteArchivedFiles: rejectArchiving,
+    openStagingConnection: rejectCall,
+    promoteStagingFile: rejectCall,
+    deleteArchivedFiles: rejectCall,
   };
 }

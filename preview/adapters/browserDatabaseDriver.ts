@@ -1,31 +1,35 @@
-import { del, get, set, update } from 'idb-keyval';
+import { del, delMany, get, set, update } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { createSqlJsPersister } from './createSqlJsPersister';
 import { openSqlJsConnection } from './sqlJsConnection';
-import type { DatabaseDriver } from '../../src/device/DatabaseDriver';
+import type { DatabaseDriver, SqlConnection } from '../../src/device/DatabaseDriver';
 
 const DATABASE_KEY = 'database';
+const STAGING_KEY = 'stagingDatabase';
 const ARCHIVE_KEY = 'archivedDatabases';
+
+async function openFile(fileKey: string): Promise<SqlConnection> {
+  return openSqlJsConnection(await initSqlJs({ locateFile: () => wasmUrl }), {
+    readBytes: () => get(fileKey),
+    writeBytes: (bytes) => set(fileKey, bytes),
+  });
+}
 
 /** SQLite in WebAssembly, with its file in IndexedDB. */
 export const browserDatabaseDriver: DatabaseDriver = {
   createPersister: createSqlJsPersister,
-  openConnection: async () =>
-    openSqlJsConnection(await initSqlJs({ locateFile: () => wasmUrl }), {
-      readBytes: () => get(DATABASE_KEY),
-      writeBytes: (bytes) => set(DATABASE_KEY, bytes),
-    }),
-  archiveDatabaseFile: async () => {
+  openConnection: () => openFile(DATABASE_KEY),
+  openStagingConnection: async () => {
+    await del(STAGING_KEY);
+    return openFile(STAGING_KEY);
+  },
+  promoteStagingFile: async () => {
     const bytes = await get(DATABASE_KEY);
     await update(ARCHIVE_KEY, (archivedFiles = []) => [...archivedFiles, bytes]);
-    await del(DATABASE_KEY);
+    await set(DATABASE_KEY, await get(STAGING_KEY));
+    await del(STAGING_KEY);
   },
-  unarchiveDatabaseFile: async () => {
-    const archivedFiles = (await get<Uint8Array[]>(ARCHIVE_KEY)) ?? [];
-    await set(DATABASE_KEY, archivedFiles.at(-1));
-    await set(ARCHIVE_KEY, archivedFiles.slice(0, -1));
-  },
-  deleteArchivedFiles: () => del(ARCHIVE_KEY),
+  deleteArchivedFiles: () => delMany([ARCHIVE_KEY, STAGING_KEY]),
 };

@@ -22,12 +22,13 @@ export interface PersisterOptions {
 export interface DatabaseDriver {
   openConnection: () => Promise<SqlConnection>;
   createPersister: (options: PersisterOptions) => Persister<Persists.StoreOrMergeableStore>;
+  /** Opens a new, empty file beside the database file. Deletes an earlier staging file. */
+  openStagingConnection: () => Promise<SqlConnection>;
   /**
-   * Renames the database file within its directory, so that the next connection creates an empty
-   * one. No connection may be open.
+   * Archives the database file within its directory, and gives the staging file its name. No
+   * connection may be open.
    */
-  archiveDatabaseFile: () => Promise<void>;
-  /** Undoes the last `archiveDatabaseFile`. No connection may be open. */
-  unarchiveDatabaseFile: () => Promise<void>;
+  promoteStagingFile: () => Promise<void>;
+  /** Also deletes a staging file that was never promoted. */
   deleteArchivedFiles: () => Promise<void>;
 }

@@ -1,6 +1,10 @@
 import initSqlJs from 'sql.js';
 
-import { openSqlJsConnection, queryRows } from '../../preview/adapters/sqlJsConnection';
+import {
+  openSqlJsConnection,
+  queryRows,
+  type DatabaseFile,
+} from '../../preview/adapters/sqlJsConnection';
 import type { DatabaseDriver, SqlValue } from '../../src/device/DatabaseDriver';
 import { createExpoPersister } from '../../src/device/expo/createExpoPersister';
 
@@ -21,43 +25,54 @@ export interface TestDriver extends DatabaseDriver {
 }
 
 const sqlJsPromise = initSqlJs();
+// Compiling the WebAssembly takes real time, which fake timers cannot advance.
+beforeAll(() => sqlJsPromise);
 
 /** Real SQLite (sql.js) under the persister that the phone uses, with fault injection. */
 export function createTestDriver(): TestDriver {
+  let stagingBytes: Uint8Array | undefined;
+
+  async function openFile(file: DatabaseFile) {
+    const connection = await openSqlJsConnection(await sqlJsPromise, file);
+    return {
+      closeAsync: connection.closeAsync,
+      async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
+        await driver.beforeStatement?.(sql);
+        if (driver.isDiskFull && /^(INSERT|UPDATE|DELETE|CREATE|VACUUM)/.test(sql)) {
+          throw new Error('database or disk is full');
+        }
+        const rows = await connection.getAllAsync<Row>(sql, parameters);
+        await driver.afterStatement?.(sql);
+        return rows;
+      },
+    };
+  }
+
   const driver: TestDriver = {
     bytes: undefined,
     archivedFiles: [],
     isDiskFull: false,
     createPersister: createExpoPersister,
 
-    async openConnection() {
-      const connection = await openSqlJsConnection(await sqlJsPromise, {
+    openConnection: () =>
+      openFile({
         readBytes: async () => driver.bytes,
         writeBytes: async (bytes) => {
           driver.bytes = bytes;
         },
-      });
-      return {
-        closeAsync: connection.closeAsync,
-        async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
-          await driver.beforeStatement?.(sql);
-          if (driver.isDiskFull && /^(INSERT|UPDATE|DELETE|CREATE|VACUUM)/.test(sql)) {
-            throw new Error('database or disk is full');
-          }
-          const rows = await connection.getAllAsync<Row>(sql, parameters);
-          await driver.afterStatement?.(sql);
-          return rows;
+      }),
+
+    openStagingConnection: () =>
+      openFile({
+        readBytes: async () => undefined,
+        writeBytes: async (bytes) => {
+          stagingBytes = bytes;
         },
-      };
-    },
+      }),
 
-    async archiveDatabaseFile() {
+    async promoteStagingFile() {
       if (driver.bytes) driver.archivedFiles.push(driver.bytes);
-      driver.bytes = undefined;
-    },
-
-    async unarchiveDatabaseFile() {
-      driver.bytes = driver.archivedFiles.pop();
+      driver.bytes = stagingBytes;
     },
 
     async deleteArchivedFiles() {

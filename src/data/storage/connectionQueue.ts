@@ -17,7 +17,9 @@ export interface ConnectionQueue {
   closeConnection: () => Promise<void>;
 }
 
-export function createConnectionQueue(driver: DatabaseDriver): ConnectionQueue {
+export function createConnectionQueue(
+  driver: Pick<DatabaseDriver, 'openConnection'>,
+): ConnectionQueue {
   let connection: SqlConnection | null = null;
 
   async function closeConnection(): Promise<void> {

@@ -133,7 +133,19 @@ describe('after a failed load', () => {
     expect(summarizeRecords(database.getRecords())).toEqual(NEW_SUMMARY);
   });
 
-  test('puts the damaged file back if the write fails', async () => {
+  test('leaves the damaged file in place until the new one is complete', async () => {
+    const { database, driver } = await openCorruptDatabase();
+    const filesDuringWrite = new Set<Uint8Array>();
+    driver.afterStatement = (sql) => {
+      if (/^(INSERT|COMMIT)/.test(sql)) filesDuringWrite.add(driver.bytes);
+    };
+
+    await database.replaceAllData(NEW_DATA);
+
+    expect([...filesDuringWrite]).toEqual([CORRUPT_BYTES]);
+  });
+
+  test('keeps the damaged file if the write fails', async () => {
     const { database, driver } = await openCorruptDatabase();
     driver.beforeStatement = (sql) => {
       if (sql.startsWith('INSERT')) throw new Error('database or disk is full');

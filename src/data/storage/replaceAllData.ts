@@ -1,6 +1,6 @@
 import { isDeepEqual } from 'remeda';
 
-import type { ConnectionQueue } from './connectionQueue';
+import { createConnectionQueue, type ConnectionQueue } from './connectionQueue';
 import type { DatabaseState } from './databaseState';
 import { readAllData } from './readAllData';
 import type { StoredData } from './storedData';
@@ -53,20 +53,19 @@ async function replaceContent(
   }
 }
 
+// The file is swapped only when complete: a launch would take an empty one for a new install.
 async function replaceFile(
   data: StoredData,
   { queue, driver, onProgress }: ReplaceOptions,
 ): Promise<void> {
-  await queue.closeConnection();
-  await driver.archiveDatabaseFile();
+  const staging = createConnectionQueue({ openConnection: driver.openStagingConnection });
   try {
-    await writeAllData(await queue.getConnection(), data, onProgress);
-  } catch (error) {
-    // Otherwise the next load would take the empty file for a first launch.
-    await queue.closeConnection();
-    await driver.unarchiveDatabaseFile();
-    throw error;
+    await writeAllData(await staging.getConnection(), data, onProgress);
+  } finally {
+    await staging.closeConnection();
   }
+  await queue.closeConnection();
+  await driver.promoteStagingFile();
 }
 
 /**

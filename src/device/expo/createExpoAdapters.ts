@@ -4,7 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 
 import type { DeviceAdapters } from '../DeviceAdapters';
-import { createExpoDatabaseDriver } from './expoDatabaseDriver';
+import { expoDatabaseDriver } from './expoDatabaseDriver';
 import { expoEncryption } from './expoEncryption';
 import { expoFiles } from './expoFiles';
 import { createExpoPrinter } from './expoPrinter';
@@ -18,7 +18,7 @@ const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DE
 
 export function createExpoAdapters(): DeviceAdapters {
   return {
-    databaseDriver: createExpoDatabaseDriver(),
+    databaseDriver: expoDatabaseDriver,
     datePicker: nativeDatePicker,
     files: expoFiles,
     printer: createExpoPrinter(),

@@ -1,21 +1,24 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { createExpoDatabaseDriver } from './expoDatabaseDriver';
+import { expoDatabaseDriver } from './expoDatabaseDriver';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
-const expoDatabaseDriver = createExpoDatabaseDriver();
 const directory = new Directory(Paths.document, 'SQLite');
 
 function listFileNames() {
-  return directory.list().map(({ name }) => name);
+  return directory
+    .list()
+    .map(({ name }) => name)
+    .sort();
 }
 
 beforeEach(() => {
   directory.create();
   new File(directory, 'dental-desk.db').write('pages');
   new File(directory, 'dental-desk.db-journal').write('journal');
+  new File(directory, 'staging.db').write('new pages');
 });
 
 afterEach(() => directory.delete());
@@ -26,27 +29,34 @@ test('opens a new connection instead of the cached one', async () => {
   expect(openDatabaseAsync).toHaveBeenCalledWith('dental-desk.db', { useNewConnection: true });
 });
 
-test('archives the database and its journal in the same directory', async () => {
-  await expoDatabaseDriver.archiveDatabaseFile();
+test('deletes an earlier staging file and its journal before it opens a new one', async () => {
+  new File(directory, 'staging.db-journal').write('journal');
+
+  await expoDatabaseDriver.openStagingConnection();
+
+  expect(listFileNames()).toEqual(['dental-desk.db', 'dental-desk.db-journal']);
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('staging.db', { useNewConnection: true });
+});
+
+test('archives the database and its journal in the same directory on promotion', async () => {
+  await expoDatabaseDriver.promoteStagingFile();
 
   expect(listFileNames()).toEqual([
     expect.stringMatching(/^damaged-\d+-dental-desk\.db$/),
     expect.stringMatching(/^damaged-\d+-dental-desk\.db-journal$/),
+    'dental-desk.db',
   ]);
 });
 
-test('replaces the new database with the archived one on unarchiving', async () => {
-  await expoDatabaseDriver.archiveDatabaseFile();
-  new File(directory, 'dental-desk.db').write('new pages');
+test('replaces the database with the staging file on promotion', async () => {
+  await expoDatabaseDriver.promoteStagingFile();
 
-  await expoDatabaseDriver.unarchiveDatabaseFile();
-
-  expect(await new File(directory, 'dental-desk.db').text()).toBe('pages');
+  expect(await new File(directory, 'dental-desk.db').text()).toBe('new pages');
 });
 
-test('deletes the archived files and keeps the current database', async () => {
-  await expoDatabaseDriver.archiveDatabaseFile();
-  new File(directory, 'dental-desk.db').write('new pages');
+test('deletes the archived and staging files and keeps the current database', async () => {
+  await expoDatabaseDriver.promoteStagingFile();
+  new File(directory, 'staging.db').write('partial pages');
 
   await expoDatabaseDriver.deleteArchivedFiles();
 

@@ -1,12 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { DatabaseDriver } from '../DatabaseDriver';
+import type { DatabaseDriver, SqlConnection } from '../DatabaseDriver';
 import { createExpoPersister } from './createExpoPersister';
 
 const DATABASE_FILE_NAME = 'dental-desk.db';
-// A journal is part of its database: it holds the pages of an unfinished transaction.
-const FILE_NAMES = [DATABASE_FILE_NAME, `${DATABASE_FILE_NAME}-journal`];
+const STAGING_FILE_NAME = 'staging.db';
 const ARCHIVE_PREFIX = 'damaged-';
 
 // This is expo-sqlite's default directory, which withBackupExclusion keeps out of cloud backups.
@@ -14,36 +13,40 @@ function getDatabaseDirectory(): Directory {
   return new Directory(Paths.document, 'SQLite');
 }
 
-function findFile(fileName: string): File | undefined {
-  const file = new File(getDatabaseDirectory(), fileName);
-  return file.exists ? file : undefined;
+/** A database's name also matches its journal, which holds an unfinished transaction's pages. */
+function listFiles(namePrefix: string): (File | Directory)[] {
+  return getDatabaseDirectory()
+    .list()
+    .filter(({ name }) => name.startsWith(namePrefix));
 }
 
-export function createExpoDatabaseDriver(): DatabaseDriver {
-  let lastArchivePrefix: string | null = null;
-
-  return {
-    createPersister: createExpoPersister,
-
-    // Without useNewConnection, a reopen after an error would return the cached connection.
-    openConnection: () => openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true }),
-
-    archiveDatabaseFile: async () => {
-      lastArchivePrefix = `${ARCHIVE_PREFIX}${Date.now()}-`;
-      for (const fileName of FILE_NAMES) findFile(fileName)?.rename(lastArchivePrefix + fileName);
-    },
-
-    unarchiveDatabaseFile: async () => {
-      if (lastArchivePrefix === null) throw new Error('No archiveDatabaseFile call to undo');
-      for (const fileName of FILE_NAMES) findFile(fileName)?.delete();
-      for (const fileName of FILE_NAMES) findFile(lastArchivePrefix + fileName)?.rename(fileName);
-      lastArchivePrefix = null;
-    },
-
-    deleteArchivedFiles: async () => {
-      for (const entry of getDatabaseDirectory().list()) {
-        if (entry.name.startsWith(ARCHIVE_PREFIX)) entry.delete();
-      }
-    },
-  };
+function deleteFiles(namePrefix: string): void {
+  for (const file of listFiles(namePrefix)) file.delete();
 }
+
+// Without useNewConnection, a reopen after an error would return the cached connection.
+function openFile(fileName: string): Promise<SqlConnection> {
+  return openDatabaseAsync(fileName, { useNewConnection: true });
+}
+
+export const expoDatabaseDriver: DatabaseDriver = {
+  createPersister: createExpoPersister,
+
+  openConnection: () => openFile(DATABASE_FILE_NAME),
+
+  openStagingConnection: async () => {
+    deleteFiles(STAGING_FILE_NAME);
+    return openFile(STAGING_FILE_NAME);
+  },
+
+  promoteStagingFile: async () => {
+    const archivePrefix = `${ARCHIVE_PREFIX}${Date.now()}-`;
+    for (const file of listFiles(DATABASE_FILE_NAME)) file.rename(archivePrefix + file.name);
+    new File(getDatabaseDirectory(), STAGING_FILE_NAME).rename(DATABASE_FILE_NAME);
+  },
+
+  deleteArchivedFiles: async () => {
+    deleteFiles(ARCHIVE_PREFIX);
+    deleteFiles(STAGING_FILE_NAME);
+  },
+};
