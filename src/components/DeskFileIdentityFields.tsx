@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
+import { DuplicateNameWarning } from './DuplicateNameWarning';
 import type { DeskFileFields, DeskFileFormValues } from '../domain/schemas/deskFile';
 import { TextField } from '../ui/form/TextField';
 
 interface DeskFileIdentityFieldsProps {
   control: Control<DeskFileFormValues, unknown, DeskFileFields>;
+  isNewFile: boolean;
   isNameFocused?: boolean;
   phoneReturnKeyType?: 'next' | 'done';
 }
 
 export function DeskFileIdentityFields({
   control,
+  isNewFile,
   isNameFocused,
   phoneReturnKeyType = 'next',
 }: DeskFileIdentityFieldsProps): ReactNode {
@@ -32,6 +35,7 @@ export function DeskFileIdentityFields({
         autoFocus={isNameFocused}
         autoCorrect={false}
       />
+      {isNewFile && <DuplicateNameWarning control={control} />}
       <TextField
         control={control}
         name="phone"

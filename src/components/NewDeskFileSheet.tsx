@@ -37,7 +37,7 @@ export function NewDeskFileSheet({ query, onCreate, onClose }: NewDeskFileSheetP
       onSave={createDeskFile}
       onClose={onClose}
     >
-      <DeskFileIdentityFields control={form.control} phoneReturnKeyType="done" />
+      <DeskFileIdentityFields control={form.control} isNewFile phoneReturnKeyType="done" />
     </FormSheet>
   );
 }

@@ -67,6 +67,14 @@ test('blocks the code a-100 when A-100 exists', async () => {
   expect(await readDeskFiles()).toHaveLength(1);
 });
 
+test('warns of a desk file that has the same name', async () => {
+  await openNewDeskFile({ deskFiles: [buildDeskFile({ fileCode: 'A-100', name: 'Ana Silva' })] });
+
+  await typeText('Name (optional)', 'ana silva ');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Ana Silva already has a desk file: A-100');
+});
+
 test('prefills the next free code', async () => {
   await openNewDeskFile({ deskFiles: [buildDeskFile({ fileCode: 'A-0099' })] });
 

@@ -37,7 +37,7 @@ export const COMMANDS: Record<
   (database: Database, id: string, links: Links) => Promise<void>
 > = {
   saveDeskFile: (database, id) => saveDeskFile(database, id, buildDeskFile({ id })),
-  saveService: (database, id) => saveService(database, id, buildService({ id })),
+  saveService: (database, id) => saveService(database, id, buildService({ id, name: id })),
   saveChair: (database, id) => saveChair(database, id, id),
   addAppointment: (database, id, links) =>
     addAppointment(database, id, buildAppointment({ id, ...links })),

@@ -26,7 +26,7 @@ export function DeleteDeskFileButton({ deskFile, links }: DeleteDeskFileButtonPr
   return (
     <DeleteButton
       recordKind="desk file"
-      recordName={deskFile.fileCode}
+      recordName={deskFile.name ? `${deskFile.fileCode} (${deskFile.name})` : deskFile.fileCode}
       message={
         linkedRecordCount > 0
           ? `${formatCount(linkedRecordCount, 'linked record')} will be kept and unlinked.`

@@ -39,7 +39,7 @@ function DeskFileForm({ deskFile }: { deskFile: DeskFile | undefined }): ReactNo
       onSave={saveFields}
       onSaved={deskFile ? undefined : openNewDeskFile}
     >
-      <DeskFileIdentityFields control={control} isNameFocused={!deskFile} />
+      <DeskFileIdentityFields control={control} isNewFile={!deskFile} isNameFocused={!deskFile} />
       <TextField
         control={control}
         name="email"
