@@ -57,6 +57,26 @@ describe('until the user sets a time', () => {
   });
 });
 
+test.each([
+  [`${TODAY}T09:45`, 'Chair 1'],
+  [`${TODAY}T14:00`, 'Chair 2'],
+])('with Chair 1 booked at %s, assigns a start at 14:00 to %s', async (start, name) => {
+  await openNewAppointment({ chairs, appointments: [buildAppointment({ start })] });
+
+  await pickDateTime('Start time', '14:00');
+
+  expect(screen.getByRole('radio', { name })).toBeChecked();
+});
+
+test('keeps the chosen chair when the start changes', async () => {
+  await openNewAppointment({ chairs });
+  await selectOption('Chair 2');
+
+  await pickDateTime('Start time', '14:00');
+
+  expect(screen.getByRole('radio', { name: 'Chair 2' })).toBeChecked();
+});
+
 test('keeps a time chip when a service no longer fits it', async () => {
   await openNewAppointment({ appointments: [buildAppointment({ start: `${TODAY}T10:15` })] });
   await selectOption('9:45 AM');

@@ -61,7 +61,7 @@ export function useAppointmentForm(
     if (!service) return;
     if (!hasTypedTitleRef.current) setFormValues(form, { title: service.name });
     setFormValues(form, { end: addMinutes(form.getValues('start'), service.durationMin) });
-    timeSelection.updateAutomaticTime();
+    timeSelection.updateAutomaticSlot();
   }
 
   function applyDeskFileChange(deskFileId: string | null): void {
@@ -71,7 +71,7 @@ export function useAppointmentForm(
       ? canLinkPlan(plan, deskFileId)
       : deskFileId === defaultValues.deskFileId;
     if (!canKeepPlan) setFormValues(form, { planId: null });
-    timeSelection.updateAutomaticTime();
+    timeSelection.updateAutomaticSlot();
   }
 
   function recordTypedTitle(title: string): void {

@@ -2,7 +2,9 @@ import { useRef, useState } from 'react';
 
 import { setFormValues, type AppointmentForm } from './appointmentForm';
 import { useDatabase } from '../../data/hooks';
+import { listChairs } from '../../data/queries/chairQueries';
 import { findFirstFreeTime } from '../../data/queries/freeTimeQueries';
+import { listOverlappingAppointments } from '../../data/queries/overlapQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { getValidDurationMinutes } from '../../domain/appointmentEdit';
 import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
@@ -22,8 +24,8 @@ export interface TimeSelection {
   selectDay: (date: LocalDate) => void;
   selectTime: (time: TimeRange | TimeSlot) => void;
   selectChair: (chairId: string) => void;
-  /** Moves the visit to the first free time that fits, unless the user has set its time. */
-  updateAutomaticTime: () => void;
+  /** Assigns the first free time or, if the user has set the time of a new visit, a free chair. */
+  updateAutomaticSlot: () => void;
 }
 
 export function useTimeSelection(
@@ -39,11 +41,19 @@ export function useTimeSelection(
     appointment || prefill.start ? null : { startDate: getSearchStartDate(prefill.date, now) },
   );
 
-  function updateAutomaticTime(chairId = requiredChairId): void {
-    if (!searchRangeRef.current) return;
+  function assignFirstFreeChair(): void {
+    const records = database.getRecords();
+    const { start, end } = form.getValues();
+    const chair = listChairs(records).find(
+      ({ id }) => listOverlappingAppointments(records, { start, end, chairId: id }).length === 0,
+    );
+    if (chair) setFormValues(form, { chairId: chair.id });
+  }
+
+  function assignFirstFreeTime(searchRange: SearchRange, chairId: string | undefined): void {
     const values = form.getValues();
     const freeTime = findFirstFreeTime(database.getRecords(), {
-      ...searchRangeRef.current,
+      ...searchRange,
       durationMinutes: getValidDurationMinutes(values),
       deskFileId: values.deskFileId,
       chairId,
@@ -54,21 +64,27 @@ export function useTimeSelection(
     if (freeTime) setFormValues(form, pickTimeSlot(freeTime));
   }
 
+  function updateAutomaticSlot(chairId = requiredChairId): void {
+    if (searchRangeRef.current) assignFirstFreeTime(searchRangeRef.current, chairId);
+    else if (!appointment && chairId === undefined) assignFirstFreeChair();
+  }
+
   return {
     requiredChairId,
-    updateAutomaticTime,
+    updateAutomaticSlot,
     selectDay: (date) => {
       searchRangeRef.current = { startDate: date, dayCount: 1 };
-      updateAutomaticTime();
+      updateAutomaticSlot();
     },
     selectTime: (time) => {
       searchRangeRef.current = null;
       setFormValues(form, time);
+      updateAutomaticSlot();
     },
     selectChair: (chairId) => {
       setRequiredChairId(chairId);
       setFormValues(form, { chairId });
-      updateAutomaticTime(chairId);
+      updateAutomaticSlot(chairId);
     },
   };
 }
