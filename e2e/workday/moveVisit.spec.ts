@@ -32,7 +32,7 @@ test('moves a visit to another day in 3 taps from its detail', async ({ app }) =
     await app.tapButton('9:00 AM');
   });
 
-  await expect(app.getVisibleText(/^Moved to/)).toBeVisible();
+  await expect(app.getVisibleText(/ moved to /)).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(3);
   expect((await app.readStoredRecords()).appointments.get('filling')).toMatchObject({
     start: '2027-01-14T09:00',
@@ -48,7 +48,7 @@ test('calls a waitlisted patient and gives them a cancelled time in 2 taps', asy
     await app.tapButton('Move here: Ben Okoro');
   });
 
-  await expect(app.getVisibleText(/^Moved to/)).toBeVisible();
+  await expect(app.getVisibleText(/ moved to /)).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(2);
   expect((await app.readStoredRecords()).appointments.get('waitlisted')).toMatchObject({
     start: `${TODAY}T14:00`,

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 
 import { NextStepFields } from './check-out/NextStepFields';
 import { PaymentFields } from './check-out/PaymentFields';
+import { RecordedPaymentsNotice } from './check-out/RecordedPaymentsNotice';
 import { checkOutAppointment, undoCheckOut } from '../data/commands/checkOutCommands';
 import { useDatabase, useHasLoaded, useRecords } from '../data/hooks';
 import { getCheckOut } from '../data/queries/checkOutQueries';
@@ -16,6 +17,7 @@ import {
   type PlanVisit,
 } from '../domain/checkOut';
 import { getDeskFileTitle } from '../domain/deskFileLabels';
+import { getDatePart } from '../domain/localDate';
 import { createCheckOutFormSchema, type CheckOutFields } from '../domain/schemas/checkOutForm';
 import { joinDetails } from '../domain/text';
 import { FormSheet } from '../ui/form/FormSheet';
@@ -28,6 +30,8 @@ import { useRunCommand } from '../ui/useRunCommand';
 interface CheckOutCallbacks {
   /** Called after the commit, and before `onClose`. */
   onBookNextVisit: (prefill: AppointmentPrefill) => void;
+  /** Called after `onBookNextVisit`, so that Back from the receipt shows the editor. */
+  onOpenReceipt: (paymentId: string) => void;
   onClose: () => void;
 }
 
@@ -53,15 +57,17 @@ function formatPlanVisit({ plan, visitNumber }: PlanVisit): string {
 function CheckOutForm({
   checkOut,
   onBookNextVisit,
+  onOpenReceipt,
   onClose,
 }: CheckOutCallbacks & { checkOut: CheckOut }): ReactNode {
   const { appointment, deskFile, planVisit } = checkOut;
+  const visitDate = getDatePart(appointment.start);
   const database = useDatabase();
   const today = useCurrentDate();
   const paymentId = useRecordId();
   const showToast = useShowToast();
   const runCommand = useRunCommand();
-  const { locale, formatMoney } = useFormatters();
+  const { locale, formatMoney, formatRelativeDate } = useFormatters();
   const hasLoadedHistory = useHasLoaded('history');
 
   const defaultValues = getCheckOutDefaults(checkOut);
@@ -86,18 +92,26 @@ function CheckOutForm({
     });
     if (fields.isBookingNextVisit)
       onBookNextVisit(buildNextVisitPrefill(checkOut, fields.recallDate, today));
+    if (fields.isOpeningReceipt && fields.amount !== null) onOpenReceipt(paymentId);
   }
 
   return (
     <FormSheet
       form={form}
       title={deskFile ? `Check out ${getDeskFileTitle(deskFile)}` : 'Check out'}
-      subtitle={joinDetails(appointment.title, planVisit && formatPlanVisit(planVisit))}
+      subtitle={joinDetails(
+        visitDate !== today && formatRelativeDate(visitDate, today),
+        appointment.title,
+        planVisit && formatPlanVisit(planVisit),
+      )}
       saveLabel="Complete visit"
       saveIcon={Check}
       onSave={completeVisit}
       onClose={onClose}
     >
+      {deskFile && (
+        <RecordedPaymentsNotice deskFileId={deskFile.id} excludedPaymentId={paymentId} />
+      )}
       {hasLoadedHistory ? (
         <PaymentFields form={form} checkOut={checkOut} />
       ) : (

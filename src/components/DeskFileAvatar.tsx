@@ -13,6 +13,8 @@ const AVATAR_TONES: readonly ToneName[] = ['blue', 'teal', 'violet', 'amber'];
 
 const AVATAR_SIZES = {
   small: { diameter: 30, textVariant: 'caption' },
+  /** As wide as an IconTile. */
+  tile: { diameter: 36, textVariant: 'caption' },
   medium: { diameter: 42, textVariant: 'secondary' },
   large: { diameter: 60, textVariant: 'title' },
 } as const;

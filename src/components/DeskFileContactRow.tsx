@@ -25,7 +25,7 @@ export function DeskFileContactRow({
       title={getDeskFileTitle(deskFile)}
       subtitle={joinDetails(name && fileCode, phone && formatInlinePhone(phone))}
       isSample={deskFile.isSample}
-      leading={<DeskFileAvatar deskFile={deskFile} />}
+      leading={<DeskFileAvatar deskFile={deskFile} size="tile" />}
       trailingControls={hasCallButton && <CallButton deskFile={deskFile} />}
       onPress={() => onPress(deskFile.id)}
     />

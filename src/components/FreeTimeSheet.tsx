@@ -6,9 +6,10 @@ import { FreeTimeGrid } from './FreeTimeGrid';
 import { NoFreeTimesCard } from './NoFreeTimesCard';
 import { WeekNavigationBar } from './WeekNavigationBar';
 import { WeekStrip } from './WeekStrip';
-import { useRecords } from '../data/hooks';
+import { useRecord, useRecords } from '../data/hooks';
 import { findFirstFreeTime, listFreeTimes } from '../data/queries/freeTimeQueries';
 import { useCurrentTime } from '../device/CurrentTimeProvider';
+import { getDeskFileTitle } from '../domain/deskFileLabels';
 import { getSearchStartDate, type FreeTimeCriteria } from '../domain/findFreeTimes';
 import { formatDuration } from '../domain/format/timeFormatters';
 import {
@@ -19,6 +20,7 @@ import {
   type LocalDateTime,
 } from '../domain/localDate';
 import { spreadFreeTimes } from '../domain/spreadFreeTimes';
+import { joinDetails } from '../domain/text';
 import type { TimeSlot } from '../domain/timeSlot';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/sheet/Sheet';
@@ -50,6 +52,7 @@ export function FreeTimeSheet({
   onClose,
 }: FreeTimeSheetProps): ReactNode {
   const records = useRecords();
+  const deskFile = useRecord('deskFiles', criteria.deskFileId);
   const now = useCurrentTime();
   const [date, setDate] = useState(() => {
     const startDate = getSearchStartDate(initialDate, now);
@@ -68,7 +71,10 @@ export function FreeTimeSheet({
     <>
       <Sheet
         title={title}
-        subtitle={`Free times for ${formatDuration(criteria.durationMinutes)}`}
+        subtitle={joinDetails(
+          deskFile && getDeskFileTitle(deskFile),
+          `Free times for ${formatDuration(criteria.durationMinutes)}`,
+        )}
         onClose={onClose}
         footer={
           <Button

@@ -1,6 +1,8 @@
 import { rescheduleAppointment, undoReschedule } from '../data/commands/rescheduleCommands';
 import { useDatabase } from '../data/hooks';
+import { findRecord } from '../data/records/Records';
 import { useCurrentDate } from '../device/CurrentTimeProvider';
+import { getVisitSubject } from '../domain/deskFileLabels';
 import { applyTimeSlot } from '../domain/rescheduling';
 import type { Appointment } from '../domain/schemas/appointment';
 import type { TimeSlot } from '../domain/timeSlot';
@@ -19,7 +21,9 @@ export function useAppointmentReschedule(): MoveAppointment {
   const runCommand = useRunCommand();
 
   return (appointment, slot) => {
-    const message = `Moved to ${formatVisitTime(slot.start, today, formatters)}`;
+    const deskFile = findRecord(database.getRecords(), 'deskFiles', appointment.deskFileId);
+    const timeText = formatVisitTime(slot.start, today, formatters);
+    const message = `${getVisitSubject(appointment, deskFile)} moved to ${timeText}`;
     const isUnconfirmed = applyTimeSlot(appointment, slot).status !== appointment.status;
     return runCommand(() => rescheduleAppointment(database, appointment.id, slot), {
       message: isUnconfirmed ? `${message}. It needs confirming again.` : message,

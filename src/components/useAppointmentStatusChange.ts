@@ -6,7 +6,7 @@ import {
 } from '../data/commands/appointmentStatusCommands';
 import { useDatabase } from '../data/hooks';
 import { findRecord } from '../data/records/Records';
-import { getDeskFileTitle } from '../domain/deskFileLabels';
+import { getVisitSubject } from '../domain/deskFileLabels';
 import type { Appointment, AppointmentStatus } from '../domain/schemas/appointment';
 import { useRunCommand } from '../ui/useRunCommand';
 
@@ -28,10 +28,11 @@ export function useAppointmentStatusChange(): ChangeStatus {
   const runCommand = useRunCommand();
 
   return useCallback<ChangeStatus>(
-    ({ id, title, deskFileId }, status) => {
+    (appointment, status) => {
+      const { id, deskFileId } = appointment;
       const deskFile = findRecord(database.getRecords(), 'deskFiles', deskFileId);
       return runCommand(() => changeAppointmentStatus(database, id, status), {
-        message: `${deskFile ? getDeskFileTitle(deskFile) : title} ${RESULT_PHRASES[status]}`,
+        message: `${getVisitSubject(appointment, deskFile)} ${RESULT_PHRASES[status]}`,
         undoCommand: () => undoAppointmentStatus(database, id, status),
       });
     },

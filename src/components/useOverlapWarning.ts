@@ -10,6 +10,12 @@ export function useOverlapWarning(booking: Booking): string | null {
   const formatters = useFormatters();
   return useRecordsSelector((records) => {
     const overlaps = listOverlappingAppointments(records, booking);
-    return formatOverlapWarning(booking, overlaps, listChairs(records), formatters);
+    return formatOverlapWarning(
+      booking,
+      overlaps,
+      listChairs(records),
+      records.deskFiles,
+      formatters,
+    );
   });
 }

@@ -4,15 +4,20 @@ import { createFormatters } from './format/formatters';
 import { DEFAULT_LOCALE } from './format/locale';
 import { DEFAULT_SETTINGS } from './schemas/settings';
 import { createTimeRange } from './timeSlot';
-import { buildAppointment, buildChair, TODAY } from '../../test/support/builders';
+import { buildAppointment, buildChair, buildDeskFile, TODAY } from '../../test/support/builders';
 
 const formatters = createFormatters(DEFAULT_LOCALE, 'USD');
 const chairs: ChairList = [buildChair(), buildChair({ id: 'chair2', name: 'Chair 2' })];
+const deskFiles = new Map([['ana', buildDeskFile({ name: 'Ana Silva' })]]);
 const slot = { ...createTimeRange(`${TODAY}T10:00`, 60), chairId: null };
 const filling = buildAppointment({ title: 'Filling', start: `${TODAY}T10:30` });
 
 test.each([
   [null, []],
+  [
+    'Overlaps Filling (Ana Silva), 10:30 – 11:00 AM, in Chair 1.',
+    [{ ...filling, deskFileId: 'ana' }],
+  ],
   ['Overlaps Filling, 10:30 – 11:00 AM, in Chair 1.', [filling]],
   [
     'Overlaps Filling, 10:30 – 11:00 AM, for the same desk file.',
@@ -27,7 +32,7 @@ test.each([
     [filling, buildAppointment()],
   ],
 ])('formatOverlapWarning returns %j', (expected, overlaps) => {
-  expect(formatOverlapWarning(slot, overlaps, chairs, formatters)).toBe(expected);
+  expect(formatOverlapWarning(slot, overlaps, chairs, deskFiles, formatters)).toBe(expected);
 });
 
 test.each([

@@ -1,8 +1,10 @@
 import { getChairLabel, resolveChair, type ChairList } from './chairs';
+import { getDeskFileTitle } from './deskFileLabels';
 import type { Formatters } from './format/formatters';
 import { getDatePart } from './localDate';
 import { getOpenIntervals, isWithinOpeningHours, type PracticeHours } from './openingHours';
 import type { Appointment } from './schemas/appointment';
+import type { DeskFile } from './schemas/deskFile';
 import type { TimeRange, TimeSlot } from './timeSlot';
 
 /** Names the first of `overlaps` and counts the others. Returns null if there is none. */
@@ -10,16 +12,20 @@ export function formatOverlapWarning(
   slot: TimeSlot,
   overlaps: readonly Appointment[],
   chairs: ChairList,
+  deskFiles: ReadonlyMap<string, DeskFile>,
   { formatCount, formatDate, formatTimeRange }: Formatters,
 ): string | null {
   const [first, ...others] = overlaps;
   if (!first) return null;
 
   const date = getDatePart(first.start);
+  const deskFile = first.deskFileId === null ? undefined : deskFiles.get(first.deskFileId);
   const chairLabel = getChairLabel(chairs, first.chairId);
   const isSameChair = resolveChair(chairs, first.chairId) === resolveChair(chairs, slot.chairId);
   const parts = [
-    `Overlaps ${first.title}`,
+    deskFile
+      ? `Overlaps ${first.title} (${getDeskFileTitle(deskFile)})`
+      : `Overlaps ${first.title}`,
     date !== getDatePart(slot.start) && formatDate(date, 'monthDay'),
     formatTimeRange(first.start, first.end),
     isSameChair ? chairLabel && `in ${chairLabel}` : 'for the same desk file',

@@ -1,13 +1,12 @@
 import { getLastContactAttempt, type Call } from './call';
-import { getDeskFileTitle } from './deskFileLabels';
+import { getDeskFileTitle, getVisitSubject } from './deskFileLabels';
 import { formatInlineDate } from './format/formatInlineDate';
 import type { Formatters } from './format/formatters';
 import { getDatePart, getTimePart, type LocalDate } from './localDate';
 
-/** The desk file's title, or the title of a visit that has no desk file. */
 export function getCallTitle(call: Call): string {
-  if (call.reason !== 'Recall' && !call.deskFile) return call.appointment.title;
-  return getDeskFileTitle(call.deskFile);
+  if (call.reason === 'Recall') return getDeskFileTitle(call.deskFile);
+  return getVisitSubject(call.appointment, call.deskFile);
 }
 
 /** The visit's title or a recall's file code, unless `getCallTitle` returns it. */

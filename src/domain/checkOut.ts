@@ -55,9 +55,11 @@ export function getCheckOutDefaults({ planVisit, payableQuotes }: CheckOut): Che
     amount: '',
     method: 'Cash',
     quoteId: (planQuote ?? payableQuotes[0])?.id ?? null,
+    paymentDate: null,
     recallDate: null,
     isBookingNextVisit: planVisit?.plan.status === 'Active' && planVisit.toBookCount > 0,
     isCompletingPlan: false,
+    isOpeningReceipt: false,
   };
 }
 

@@ -10,6 +10,14 @@ export function getDeskFileTitle(deskFile: DeskFileIdentity | undefined): string
   return deskFile ? (deskFile.name ?? deskFile.fileCode) : UNLINKED_LABEL;
 }
 
+/** The patient, or the title of a visit that has no desk file. */
+export function getVisitSubject(
+  visit: { title: string },
+  deskFile: DeskFileIdentity | undefined,
+): string {
+  return deskFile ? getDeskFileTitle(deskFile) : visit.title;
+}
+
 /** The name and the code. */
 export function getDeskFileLabel(deskFile: DeskFileIdentity | undefined): string {
   return deskFile ? joinDetails(deskFile.name, deskFile.fileCode) : UNLINKED_LABEL;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DESK_FILE_ID, openAppointment } from '../support/appointmentScreens';
-import { buildAppointment, buildPlan, TODAY } from '../support/builders';
+import { buildAppointment, buildPayment, buildPlan, TODAY } from '../support/builders';
 import { openTab, pressButton } from '../support/interactions';
 
 test("calls the desk file's phone", async () => {
@@ -97,4 +97,34 @@ test('books a missed visit again with its links and duration, and keeps the miss
     { status: 'No Show' },
     { ...links, status: 'Scheduled', start: '2027-01-13T08:00', end: '2027-01-13T09:15' },
   ]);
+});
+
+describe('a completed visit', () => {
+  test("lists only the desk file's payments of its date", async () => {
+    const payments = [
+      buildPayment({ deskFileId: DESK_FILE_ID, method: 'Transfer' }),
+      buildPayment({ deskFileId: DESK_FILE_ID, date: '2027-01-11' }),
+      buildPayment(),
+    ];
+
+    await openAppointment({ status: 'Completed' }, { payments });
+
+    expect(screen.getByRole('button', { name: '$100.00' })).toHaveTextContent(/^Transfer/);
+  });
+
+  test('adds a payment with the desk file filled in', async () => {
+    await openAppointment({ status: 'Completed' });
+
+    await pressButton('Add payment');
+
+    expect(screen.getByRole('button', { name: /^Desk file: Ana Silva/ })).toBeOnTheScreen();
+  });
+
+  test('opens the editor a week later for the next visit', async () => {
+    await openAppointment({ status: 'Completed' });
+
+    await pressButton('Book the next visit');
+
+    expect(screen.getByLabelText('Start date: Tue, Jan 19')).toBeOnTheScreen();
+  });
 });

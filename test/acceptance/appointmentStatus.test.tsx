@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openAppointment } from '../support/appointmentScreens';
+import { NOW } from '../support/builders';
 import { flushUpdates, openTab, pressButton } from '../support/interactions';
 
 const ACTION_LABELS = [
@@ -11,13 +12,14 @@ const ACTION_LABELS = [
   'Cancel visit',
   'Reschedule',
   'Book again',
+  'Book the next visit',
 ];
 
 test.each([
   ['Scheduled', ['Confirm', 'Check in', 'No show', 'Cancel visit', 'Reschedule']],
   ['Confirmed', ['Check in', 'No show', 'Cancel visit', 'Reschedule']],
   ['Checked In', ['Check out']],
-  ['Completed', []],
+  ['Completed', ['Book the next visit']],
   ['Cancelled', ['Book again']],
   ['No Show', ['Book again']],
 ] as const)('offers a %s visit the actions %j', async (status, expected) => {
@@ -51,6 +53,15 @@ test("sets the desk file's last visit to the start of a completed appointment", 
   await pressButton('Back');
 
   expect(screen.getByLabelText('Last visit: Today, 10:00 AM')).toBeOnTheScreen();
+});
+
+test('moves a visit to now after a check-in before its day', async () => {
+  const { readAppointment } = await openAppointment({ start: '2027-01-19T10:00' });
+  await pressButton('Check in');
+
+  await pressButton('Move to now');
+
+  expect(await readAppointment()).toMatchObject({ start: NOW, status: 'Checked In' });
 });
 
 test('reverts a move from its toast', async () => {

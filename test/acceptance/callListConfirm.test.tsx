@@ -59,6 +59,29 @@ test('confirms a visit and advances the progress', async () => {
   expect(screen.getByText('2 of 2 confirmed')).toBeOnTheScreen();
 });
 
+test('keeps the row of a visit in its position after confirming it', async () => {
+  await openCallList({ deskFiles: [deskFile], appointments: [appointment] });
+
+  await pressButton('Confirm Ana Silva');
+
+  expect(screen.getByRole('button', { name: 'Ana Silva' })).toHaveTextContent(/Confirmed$/);
+  expect(screen.queryByText('Already confirmed')).not.toBeOnTheScreen();
+});
+
+test('offers the time of a cancelled visit to a waitlisted one', async () => {
+  const waitlistedVisit = buildAppointment({
+    deskFileId: 'ben',
+    start: '2027-02-01T09:00',
+    isWaitlisted: true,
+  });
+  await openCallList({ ...SEED_DATA, appointments: [appointment, waitlistedVisit] });
+  await pressButton('Ana Silva');
+
+  await pressButton('Cancel visit');
+
+  expect(screen.getByRole('button', { name: 'Move here: Ben Ito' })).toBeOnTheScreen();
+});
+
 test('confirms a visit without a desk file, under its title', async () => {
   const { readAppointment } = await openCallList({
     appointments: [{ ...appointment, deskFileId: null }],

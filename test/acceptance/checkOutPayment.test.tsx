@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { TODAY } from '../support/builders';
+import { buildPayment, TODAY } from '../support/builders';
 import { ACCEPTED_QUOTES, buildCheckedInVisit, openCheckOut } from '../support/checkOutFixtures';
-import { flushUpdates, pressButton, selectOption, typeText } from '../support/interactions';
+import {
+  flushUpdates,
+  pressButton,
+  pressControl,
+  selectOption,
+  typeText,
+} from '../support/interactions';
 
 test('completes the visit and records no payment unless an amount was given', async () => {
   const { readStoredRecords } = await openCheckOut(ACCEPTED_QUOTES);
@@ -64,6 +70,28 @@ test("warns of an amount above the quote's balance", async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('This overpays the quote by $0.01.');
 });
 
+test("warns of the desk file's payments of today", async () => {
+  const payments = [TODAY, '2027-01-11'].map((date) => buildPayment({ deskFileId: 'file', date }));
+
+  await openCheckOut({ payments });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Already paid today: $100.00 (Cash).');
+});
+
+test.each([
+  ['95', 'Receipt'],
+  ['', 'Today'],
+])('with Show the receipt and the amount "%s", ends on %s', async (amount, name) => {
+  await openCheckOut();
+  await selectOption('Max fee $130.00');
+  await pressControl('checkbox', 'Show the receipt');
+  await typeText('Payment received (optional)', amount);
+
+  await pressButton('Complete visit');
+
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
 test('leaves the visit open while the amount is invalid', async () => {
   const { readStoredRecords } = await openCheckOut();
   await typeText('Payment received (optional)', '10.005');
@@ -81,6 +109,16 @@ test('dates an evening payment on the local day', async () => {
   await pressButton('Complete visit');
 
   expect(await readPayments()).toMatchObject([{ date: '2027-01-10' }]);
+});
+
+test("dates the payment of yesterday's visit on the chosen day", async () => {
+  const { readPayments } = await openCheckOut(buildCheckedInVisit({ start: '2027-01-11T16:00' }));
+  await typeText('Payment received (optional)', '60');
+  await selectOption('Yesterday');
+
+  await pressButton('Complete visit');
+
+  expect(await readPayments()).toMatchObject([{ date: '2027-01-11' }]);
 });
 
 test('records the payment of a visit without a desk file', async () => {

@@ -44,7 +44,7 @@ describe('a Confirmed visit moved to another day', () => {
 
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
     expect(
-      screen.getByText('Moved to Thu, Jan 14, 1:00 PM. It needs confirming again.'),
+      screen.getByText('Ana Silva moved to Thu, Jan 14, 1:00 PM. It needs confirming again.'),
     ).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -15,10 +16,16 @@ import { RowGroup } from '../../ui/RowGroup';
 
 export function NextStepFields(props: CheckOutFieldProps): ReactNode {
   const { deskFile, planVisit } = props.checkOut;
+  const hasAmount = useWatch({
+    control: props.form.control,
+    name: 'amount',
+    compute: (text) => text.trim() !== '',
+  });
   return (
     <>
       <FieldFrame label="What comes next">
         <RowGroup>
+          {hasAmount && <ReceiptField {...props} />}
           {planVisit?.isLastVisit && <CompletePlanField {...props} />}
           <BookNextVisitField {...props} />
           {deskFile && <RecallField {...props} />}
@@ -26,6 +33,19 @@ export function NextStepFields(props: CheckOutFieldProps): ReactNode {
       </FieldFrame>
       <RecallDateChips {...props} />
     </>
+  );
+}
+
+function ReceiptField({ form: { control } }: CheckOutFieldProps): ReactNode {
+  const { value, onChange } = useController({ control, name: 'isOpeningReceipt' }).field;
+  return (
+    <NextStepRow
+      icon={Receipt}
+      title="Show the receipt"
+      subtitle="Print it or share it as a PDF"
+      isChecked={value}
+      onChange={onChange}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CheckOutFieldProps } from './CheckOutFieldProps';
 import { PayableQuoteField } from './PayableQuoteField';
+import { PaymentDateField } from './PaymentDateField';
 import { listSuggestedAmounts, type PayableQuote } from '../../domain/checkOut';
 import {
   formatAmountInput,
@@ -38,6 +39,7 @@ export function PaymentFields(props: CheckOutFieldProps): ReactNode {
         <OverpaymentWarning {...props} />
       </View>
       <ChoiceField control={control} name="method" label="Method" options={PAYMENT_METHODS} />
+      <PaymentDateField {...props} />
       {props.checkOut.payableQuotes.length > 0 && <PayableQuoteField {...props} />}
     </>
   );

@@ -34,9 +34,11 @@ async function prepareCheckOut(status: AppointmentStatus = 'Checked In') {
       amount: toMoney('450'),
       method: 'Cash',
       quoteId: null,
+      paymentDate: null,
       recallDate: '2027-07-12',
       isBookingNextVisit: false,
       isCompletingPlan: true,
+      isOpeningReceipt: false,
     },
   };
 

@@ -32,7 +32,7 @@ export function checkOutAppointment(
   database: Database,
   { checkOut, paymentId, fields }: CheckOutRequest,
 ): Promise<void> {
-  const { amount, method, quoteId, recallDate, isCompletingPlan } = fields;
+  const { amount, method, quoteId, paymentDate, recallDate, isCompletingPlan } = fields;
 
   return database.commitChanges((records, { now }) => {
     const appointment = requireRecord(records, 'appointments', checkOut.appointment.id);
@@ -46,8 +46,9 @@ export function checkOutAppointment(
     }
     if (amount !== null) {
       const { deskFileId } = appointment;
-      const payment = { id: paymentId, amount, method, quoteId, deskFileId, note: '' };
-      changes.push(putRecord('payments', { ...payment, date: getDatePart(now), createdAt: now }));
+      const date = paymentDate ?? getDatePart(now);
+      const payment = { id: paymentId, amount, date, method, quoteId, deskFileId, note: '' };
+      changes.push(putRecord('payments', { ...payment, createdAt: now }));
     }
     if (deskFile) {
       const date = getRecallDateAfterVisit(appointment, deskFile.nextFollowUp, recallDate);

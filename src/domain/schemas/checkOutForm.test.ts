@@ -7,9 +7,11 @@ function parseWithAmount(amount: string) {
     amount,
     method: 'Cash',
     quoteId: null,
+    paymentDate: null,
     recallDate: null,
     isBookingNextVisit: false,
     isCompletingPlan: false,
+    isOpeningReceipt: false,
   });
 }
 

@@ -11,10 +11,14 @@ export interface CheckOutFields {
   amount: Money | null;
   method: PaymentMethod;
   quoteId: string | null;
+  /** Null dates the payment on the day of the commit. */
+  paymentDate: LocalDate | null;
   /** Null sets no new recall date. */
   recallDate: LocalDate | null;
   isBookingNextVisit: boolean;
   isCompletingPlan: boolean;
+  /** Ignored if `amount` is null. */
+  isOpeningReceipt: boolean;
 }
 
 export type CheckOutFormValues = Omit<CheckOutFields, 'amount'> & { amount: string };
@@ -28,8 +32,10 @@ export function createCheckOutFormSchema(
     ),
     method: v.picklist(PAYMENT_METHODS),
     quoteId: linkSchema,
+    paymentDate: v.nullable(dateSchema),
     recallDate: v.nullable(dateSchema),
     isBookingNextVisit: v.boolean(),
     isCompletingPlan: v.boolean(),
+    isOpeningReceipt: v.boolean(),
   });
 }

@@ -1,63 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactNode } from 'react';
 
 import { AppointmentLinks } from './AppointmentLinks';
+import { EarlyCheckInNotice } from './EarlyCheckInNotice';
+import { FillTimeRow } from './FillTimeRow';
 import { StatusCard } from './StatusCard';
-import { WaitlistSheet } from './WaitlistSheet';
+import { VisitPayments } from './VisitPayments';
 import { CheckOutSheet } from '../../components/CheckOutSheet';
 import { RescheduleSheet } from '../../components/RescheduleSheet';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
 import { useOverlapWarning } from '../../components/useOverlapWarning';
+import { useTimeSlotLabel } from '../../components/useTimeSlotLabel';
+import { useWaitlistSheet } from '../../components/useWaitlistSheet';
 import { deleteAppointment } from '../../data/commands/appointmentCommands';
-import { useDatabase, useRecords } from '../../data/hooks';
-import { listChairs } from '../../data/queries/chairQueries';
-import { listWaitlistOffers } from '../../data/queries/waitlistQueries';
-import { useCurrentTime } from '../../device/CurrentTimeProvider';
+import { useDatabase } from '../../data/hooks';
+import { getCheckOut } from '../../data/queries/checkOutQueries';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
 import { isOpenStatus } from '../../domain/appointmentStatus';
-import { getChairLabel } from '../../domain/chairs';
+import { buildNextVisitPrefill } from '../../domain/checkOut';
 import { getDatePart } from '../../domain/localDate';
 import { buildRebookingPrefill } from '../../domain/rebooking';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
-import { joinDetails } from '../../domain/text';
-import { formatVisitTimeRange } from '../../domain/visitTimeLabels';
 import type { StackNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { DeleteButton } from '../../ui/DeleteButton';
-import { useFormatters } from '../../ui/FormattersContext';
-import { MenuRow } from '../../ui/MenuRow';
 import { NotesRow } from '../../ui/NotesRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { DetailHeading } from '../../ui/screen/DetailHeading';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 
 export function AppointmentDetails({ appointment }: { appointment: Appointment }): ReactNode {
-  const { id, title, status, notes } = appointment;
+  const { id, title, deskFileId, start, status, notes } = appointment;
   const { navigate } = useNavigation<StackNavigation>();
   const database = useDatabase();
-  const records = useRecords();
-  const now = useCurrentTime();
-  const formatters = useFormatters();
+  const today = useCurrentDate();
+  const timeLabel = useTimeSlotLabel(appointment);
   const changeStatus = useAppointmentStatusChange();
   const overlapWarning = useOverlapWarning({ ...appointment, excludedAppointmentId: id });
-  const [openSheet, setOpenSheet] = useState<'checkOut' | 'reschedule' | 'waitlist' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'checkOut' | 'reschedule' | null>(null);
+  const { waitlistSheet, openWaitlistSheet } = useWaitlistSheet();
 
-  const offers = status === 'Cancelled' ? listWaitlistOffers(records, appointment, now) : [];
-  const timeLabel = joinDetails(
-    formatVisitTimeRange(appointment, getDatePart(now), formatters),
-    getChairLabel(listChairs(records), appointment.chairId),
-  );
   const closeSheet = (): void => setOpenSheet(null);
   const openEditor = (prefill: AppointmentPrefill): void => navigate('AppointmentEditor', prefill);
 
   async function moveToStatus(target: AppointmentStatus): Promise<void> {
     if (target === 'Completed') return setOpenSheet('checkOut');
-    const isCancelled = (await changeStatus(appointment, target)) && target === 'Cancelled';
-    if (isCancelled && listWaitlistOffers(database.getRecords(), appointment, now).length > 0) {
-      setOpenSheet('waitlist');
-    }
+    const hasChanged = await changeStatus(appointment, target);
+    if (hasChanged && target === 'Cancelled') openWaitlistSheet(appointment);
+  }
+
+  function bookAgain(): void {
+    if (status !== 'Completed') return openEditor(buildRebookingPrefill(appointment));
+    const checkOut = getCheckOut(database.getRecords(), appointment);
+    openEditor(buildNextVisitPrefill(checkOut, checkOut.deskFile?.nextFollowUp ?? null, today));
   }
 
   return (
@@ -68,30 +65,22 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
         isSample={appointment.isSample}
         trailing={<StatusBadge status={status} />}
       />
-      <StatusCard
-        appointment={appointment}
-        onMove={moveToStatus}
-        onBookAgain={() => openEditor(buildRebookingPrefill(appointment))}
-      />
+      <StatusCard appointment={appointment} onMove={moveToStatus} onBookAgain={bookAgain} />
+      <EarlyCheckInNotice appointment={appointment} />
       {isOpenStatus(status) && overlapWarning !== null && (
         <Banner kind="warning" message={overlapWarning} />
       )}
-      {offers.length > 0 && (
-        <RowGroup>
-          <MenuRow
-            title="Fill this time"
-            subtitle={`${formatters.formatCount(offers.length, 'visit wants', 'visits want')} an earlier time`}
-            icon={Hourglass}
-            tone="amber"
-            onPress={() => setOpenSheet('waitlist')}
-          />
-        </RowGroup>
+      {status === 'Cancelled' && (
+        <FillTimeRow cancelledVisit={appointment} onPress={openWaitlistSheet} />
       )}
       <AppointmentLinks appointment={appointment} onReschedule={() => setOpenSheet('reschedule')} />
       {notes !== '' && (
         <RowGroup>
           <NotesRow label="Desk notes" notes={notes} />
         </RowGroup>
+      )}
+      {status === 'Completed' && deskFileId !== null && (
+        <VisitPayments deskFileId={deskFileId} date={getDatePart(start)} />
       )}
       <DeleteButton
         recordKind="appointment"
@@ -100,14 +89,17 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
         onDelete={() => deleteAppointment(database, id)}
       />
       {openSheet === 'checkOut' && (
-        <CheckOutSheet appointmentId={id} onBookNextVisit={openEditor} onClose={closeSheet} />
+        <CheckOutSheet
+          appointmentId={id}
+          onBookNextVisit={openEditor}
+          onOpenReceipt={(paymentId) => navigate('Receipt', { paymentId })}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'reschedule' && (
         <RescheduleSheet appointment={appointment} onClose={closeSheet} />
       )}
-      {openSheet === 'waitlist' && offers.length > 0 && (
-        <WaitlistSheet freedTimeLabel={timeLabel} offers={offers} onClose={closeSheet} />
-      )}
+      {waitlistSheet}
     </ScrollContent>
   );
 }

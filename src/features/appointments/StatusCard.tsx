@@ -11,7 +11,7 @@ import { StatusSteps } from './StatusSteps';
 import { undoAppointmentStatus } from '../../data/commands/appointmentStatusCommands';
 import { useDatabase } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { canMoveStatus, isMissedStatus } from '../../domain/appointmentStatus';
+import { canMoveStatus, isMissedStatus, isOpenStatus } from '../../domain/appointmentStatus';
 import { getDatePart } from '../../domain/localDate';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import { Button } from '../../ui/Button';
@@ -81,8 +81,12 @@ export function StatusCard({ appointment, onMove, onBookAgain }: StatusCardProps
           ))}
         </TileRow>
       ))}
-      {isMissedStatus(status) && (
-        <Button label="Book again" icon={CalendarPlus} onPress={onBookAgain} />
+      {!isOpenStatus(status) && (
+        <Button
+          label={status === 'Completed' ? 'Book the next visit' : 'Book again'}
+          icon={CalendarPlus}
+          onPress={onBookAgain}
+        />
       )}
       {previousStatus && (
         <Button

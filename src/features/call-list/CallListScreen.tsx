@@ -2,19 +2,19 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { View } from 'react-native';
 import { fromKeys } from 'remeda';
 
-import { buildCallListItems, type CallListItem } from './callListItems';
+import type { CallListItem } from './callListItems';
 import { CallOptionsSheet } from './CallOptionsSheet';
 import { CallRow } from './CallRow';
 import { ConfirmationDayHeader } from './ConfirmationDayHeader';
 import { NoCallsState } from './NoCallsState';
+import { useCallListItems } from './useCallListItems';
 import { RescheduleSheet } from '../../components/RescheduleSheet';
 import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
+import { useWaitlistSheet } from '../../components/useWaitlistSheet';
 import { useRecords } from '../../data/hooks';
 import { countCalls } from '../../data/queries/callListQueries';
-import { listCalls } from '../../data/queries/listCalls';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { CALL_REASONS, type Call } from '../../domain/call';
-import { getDatePart, type LocalDate } from '../../domain/localDate';
 import { buildRebookingPrefill } from '../../domain/rebooking';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { ScreenProps } from '../../navigation/routes';
@@ -31,8 +31,9 @@ import { VirtualList } from '../../ui/VirtualList';
 export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNode {
   const records = useRecords();
   const now = useCurrentTime();
-  const { formatNumber, formatRelativeDate } = useFormatters();
+  const { formatNumber } = useFormatters();
   const changeStatus = useAppointmentStatusChange();
+  const { waitlistSheet, openWaitlistSheet } = useWaitlistSheet();
   const [selectedCall, setSelectedCall] = useState<Call | null>(null);
   const [movingAppointment, setMovingAppointment] = useState<Appointment | null>(null);
 
@@ -43,10 +44,7 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
   const [reason, setReason] = useState(
     () => CALL_REASONS.find((option) => callCounts[option] > 0) ?? 'Confirm',
   );
-  const items = useMemo(() => {
-    const formatDay = (date: LocalDate): string => formatRelativeDate(date, getDatePart(now));
-    return buildCallListItems(reason, listCalls(records, reason, now), formatDay);
-  }, [records, reason, now, formatRelativeDate]);
+  const items = useCallListItems(reason);
 
   const runMainAction = useCallback(
     (call: Call) => {
@@ -67,6 +65,10 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
     [changeStatus, navigation],
   );
 
+  async function cancelVisit(appointment: Appointment): Promise<void> {
+    if (await changeStatus(appointment, 'Cancelled')) openWaitlistSheet(appointment);
+  }
+
   function renderItem({ item }: { item: CallListItem }): ReactElement {
     switch (item.kind) {
       case 'header':
@@ -75,7 +77,7 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
         return <ConfirmationDayHeader {...item.progress} />;
       case 'row':
         return (
-          <View style={{ paddingBottom: item.isLast ? SPACING.md : 0 }}>
+          <View style={{ paddingBottom: item.isLast ? SPACING.sm : 0 }}>
             <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
               <CallRow {...item.call} onPress={setSelectedCall} onMainAction={runMainAction} />
             </CardSegment>
@@ -107,6 +109,7 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
         <CallOptionsSheet
           call={selectedCall}
           onReschedule={setMovingAppointment}
+          onCancelVisit={cancelVisit}
           onClose={() => setSelectedCall(null)}
         />
       )}
@@ -116,6 +119,7 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
           onClose={() => setMovingAppointment(null)}
         />
       )}
+      {waitlistSheet}
     </Screen>
   );
 }

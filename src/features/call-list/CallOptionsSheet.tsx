@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
@@ -17,6 +18,7 @@ import { buildCallMessage } from '../../domain/callMessage';
 import { formatInlinePhone } from '../../domain/deskFileLabels';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { joinDetails } from '../../domain/text';
+import { formatVisitTime } from '../../domain/visitTimeLabels';
 import type { StackNavigation } from '../../navigation/routes';
 import { useFormatters } from '../../ui/FormattersContext';
 import { MenuRow } from '../../ui/MenuRow';
@@ -27,12 +29,14 @@ import { useExternalApps } from '../../ui/useExternalApps';
 interface CallOptionsSheetProps {
   call: Call;
   onReschedule: (appointment: Appointment) => void;
+  onCancelVisit: (appointment: Appointment) => void;
   onClose: () => void;
 }
 
 export function CallOptionsSheet({
   call,
   onReschedule,
+  onCancelVisit,
   onClose,
 }: CallOptionsSheetProps): ReactNode {
   const { navigate } = useNavigation<StackNavigation>();
@@ -41,6 +45,10 @@ export function CallOptionsSheet({
   const { openMessaging } = useExternalApps();
   const { recordNoAnswer, postponeRecall, removeFromWaitlist } = useCallOutcomes();
   const message = buildCallMessage(call, useSettings(), formatters);
+  const timeText =
+    call.reason === 'Confirm'
+      ? formatVisitTime(call.appointment.start, today, formatters)
+      : formatCallTime(call, today, formatters);
   const { deskFile } = call;
   const phone = deskFile?.phone;
 
@@ -52,7 +60,7 @@ export function CallOptionsSheet({
   return (
     <Sheet
       title={getCallTitle(call)}
-      subtitle={joinDetails(formatCallTime(call, today, formatters), getCallSubject(call))}
+      subtitle={joinDetails(timeText, getCallSubject(call))}
       onClose={onClose}
     >
       <RowGroup>
@@ -80,6 +88,14 @@ export function CallOptionsSheet({
             tone="blue"
             title="Reschedule"
             onPress={() => closeAndRun(() => onReschedule(call.appointment))}
+          />
+        )}
+        {call.reason === 'Confirm' && (
+          <MenuRow
+            icon={CalendarX}
+            tone="red"
+            title="Cancel visit"
+            onPress={() => closeAndRun(() => onCancelVisit(call.appointment))}
           />
         )}
         {call.reason === 'Recall' && (

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DayProgress } from './callListItems';
-import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { getRelativeDayName } from '../../domain/format/dateFormatters';
-import { useFormatters } from '../../ui/FormattersContext';
-import { SectionHeader } from '../../ui/SectionHeader';
+import { DayHeader } from '../../ui/DayHeader';
 import { SegmentedBar, splitIntoSteps } from '../../ui/SegmentedBar';
 import { SPACING } from '../../ui/theme/metrics';
 
@@ -14,9 +11,6 @@ export function ConfirmationDayHeader({
   confirmedCount,
   visitCount,
 }: DayProgress): ReactNode {
-  const today = useCurrentDate();
-  const dateText = useFormatters().formatWeekdayDate(date, today);
-  const dayName = getRelativeDayName(date, today);
   const segments = splitIntoSteps([
     { tone: 'teal', weight: confirmedCount },
     { tone: null, weight: visitCount - confirmedCount },
@@ -24,11 +18,7 @@ export function ConfirmationDayHeader({
 
   return (
     <View>
-      <SectionHeader
-        title={dayName ?? dateText}
-        detail={dayName && dateText}
-        trailing={`${confirmedCount} of ${visitCount} confirmed`}
-      />
+      <DayHeader date={date} trailing={`${confirmedCount} of ${visitCount} confirmed`} />
       <View style={styles.bar}>
         <SegmentedBar segments={segments} />
       </View>

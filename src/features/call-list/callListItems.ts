@@ -21,7 +21,11 @@ export type CallListItem = { key: string } & (
   | { kind: 'row'; call: Call; isFirst: boolean; isLast: boolean }
 );
 
-type DayFormatter = (date: LocalDate) => string;
+interface ConfirmationOptions {
+  formatDay: (date: LocalDate) => string;
+  /** Any other confirmed visit keeps its row, so that no row moves under a double tap. */
+  initiallyConfirmedIds: ReadonlySet<string>;
+}
 
 function buildRowItems(calls: readonly Call[]): CallListItem[] {
   return calls.map((call, index) => ({
@@ -39,15 +43,25 @@ function buildSectionItems(title: string, detail: string, calls: readonly Call[]
 }
 
 // The confirmed visits follow the last day, so that they never push a pending call out of view.
-function buildConfirmationItems(calls: readonly Call[], formatDay: DayFormatter): CallListItem[] {
+function buildConfirmationItems(
+  calls: readonly Call[],
+  { formatDay, initiallyConfirmedIds }: ConfirmationOptions,
+): CallListItem[] {
   const callsByDate = groupBy(calls.filter(isAppointmentCall), ({ appointment }) =>
     getDatePart(appointment.start),
   );
   const pendingItems: CallListItem[] = [];
   const confirmedItems: CallListItem[] = [];
   for (const [date, dayCalls] of entries(callsByDate)) {
-    const [confirmedCalls, pendingCalls] = partition(dayCalls, isConfirmedCall);
-    const progress = { date, confirmedCount: confirmedCalls.length, visitCount: dayCalls.length };
+    const [confirmedCalls, pendingCalls] = partition(
+      dayCalls,
+      (call) => isConfirmedCall(call) && initiallyConfirmedIds.has(call.appointment.id),
+    );
+    const progress = {
+      date,
+      confirmedCount: dayCalls.filter(isConfirmedCall).length,
+      visitCount: dayCalls.length,
+    };
     pendingItems.push({ key: date, kind: 'dayHeader', progress }, ...buildRowItems(pendingCalls));
     confirmedItems.push(...buildSectionItems('Already confirmed', formatDay(date), confirmedCalls));
   }
@@ -57,11 +71,11 @@ function buildConfirmationItems(calls: readonly Call[], formatDay: DayFormatter)
 export function buildCallListItems(
   reason: CallReason,
   calls: readonly Call[],
-  formatDay: DayFormatter,
+  confirmationOptions: ConfirmationOptions,
 ): CallListItem[] {
   switch (reason) {
     case 'Confirm':
-      return buildConfirmationItems(calls, formatDay);
+      return buildConfirmationItems(calls, confirmationOptions);
     case 'Recall':
       return buildSectionItems('Due for a visit', 'None booked', calls);
     case 'Rebook':

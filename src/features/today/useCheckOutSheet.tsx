@@ -19,6 +19,7 @@ export function useCheckOutSheet(): CheckOutSheetState {
       <CheckOutSheet
         appointmentId={appointmentId}
         onBookNextVisit={(editorParams) => navigate('AppointmentEditor', editorParams)}
+        onOpenReceipt={(paymentId) => navigate('Receipt', { paymentId })}
         onClose={() => setAppointmentId(null)}
       />
     ),

@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
 
+import { useAppointmentReschedule } from './useAppointmentReschedule';
+import { useTimeSlotLabel } from './useTimeSlotLabel';
 import { WaitlistOfferRow } from './WaitlistOfferRow';
-import { useAppointmentReschedule } from '../../components/useAppointmentReschedule';
-import type { WaitlistOffer } from '../../data/queries/waitlistQueries';
-import { Button } from '../../ui/Button';
-import { FieldFrame } from '../../ui/form/FieldFrame';
-import { RowGroup } from '../../ui/RowGroup';
-import { Sheet } from '../../ui/sheet/Sheet';
-import { useSubmission } from '../../ui/useSubmission';
+import type { WaitlistOffer } from '../data/queries/waitlistQueries';
+import type { TimeSlot } from '../domain/timeSlot';
+import { Button } from '../ui/Button';
+import { FieldFrame } from '../ui/form/FieldFrame';
+import { RowGroup } from '../ui/RowGroup';
+import { Sheet } from '../ui/sheet/Sheet';
+import { useSubmission } from '../ui/useSubmission';
 
 interface WaitlistSheetProps {
-  freedTimeLabel: string;
+  freedSlot: TimeSlot;
   offers: readonly WaitlistOffer[];
   onClose: () => void;
 }
 
-export function WaitlistSheet({ freedTimeLabel, offers, onClose }: WaitlistSheetProps): ReactNode {
+export function WaitlistSheet({ freedSlot, offers, onClose }: WaitlistSheetProps): ReactNode {
+  const freedTimeLabel = useTimeSlotLabel(freedSlot);
   const moveAppointment = useAppointmentReschedule();
   // Ignores a tap on a second row while the first move is being saved.
   const { submitAction } = useSubmission();

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CallButton } from '../../components/CallButton';
-import { useRecord } from '../../data/hooks';
-import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { getDeskFileTitle } from '../../domain/deskFileLabels';
-import type { Appointment } from '../../domain/schemas/appointment';
-import { Button } from '../../ui/Button';
-import { useFormatters } from '../../ui/FormattersContext';
-import { ListRow } from '../../ui/ListRow';
-import { SPACING } from '../../ui/theme/metrics';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { CallButton } from './CallButton';
+import { useRecord } from '../data/hooks';
+import { useCurrentDate } from '../device/CurrentTimeProvider';
+import { getDeskFileTitle, getVisitSubject } from '../domain/deskFileLabels';
+import type { Appointment } from '../domain/schemas/appointment';
+import { Button } from '../ui/Button';
+import { useFormatters } from '../ui/FormattersContext';
+import { ListRow } from '../ui/ListRow';
+import { SPACING } from '../ui/theme/metrics';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
 interface WaitlistOfferRowProps {
   appointment: Appointment;
@@ -25,7 +25,7 @@ export function WaitlistOfferRow({ appointment, onMove }: WaitlistOfferRowProps)
   const moveButton = (
     <Button
       label="Move here"
-      accessibilityLabel={`Move here: ${deskFile ? getDeskFileTitle(deskFile) : appointment.title}`}
+      accessibilityLabel={`Move here: ${getVisitSubject(appointment, deskFile)}`}
       isCompact
       onPress={onMove}
       style={isNarrow && styles.stackedButton}
