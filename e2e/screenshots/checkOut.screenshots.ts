@@ -1,6 +1,6 @@
 import { adaptToVariant, captureScreen, test } from './capture';
 import { PRACTICE } from './practice';
-import { buildAppointment, TODAY } from '../../test/support/builders';
+import { buildAppointment, buildPayment, TODAY } from '../../test/support/builders';
 
 test('check-out of a plan visit', async ({ app }) => {
   await app.openApp(adaptToVariant(PRACTICE));
@@ -34,8 +34,8 @@ test('check-out of the last plan visit', async ({ app }) => {
   await captureScreen(app, 'CheckOutSheet', 'done');
 });
 
-test('check-out without a desk file', async ({ app }) => {
-  const appointment = buildAppointment({ start: `${TODAY}T09:00`, status: 'Checked In' });
+test("check-out of yesterday's visit without a desk file", async ({ app }) => {
+  const appointment = buildAppointment({ start: '2027-01-11T16:00', status: 'Checked In' });
   await app.openApp(adaptToVariant({ appointments: [appointment] }));
   await app.tapButton(/^Check out/);
   await captureScreen(app, 'CheckOutSheet', 'no-desk-file');
@@ -45,4 +45,17 @@ test('check-out on the first launch', async ({ app }) => {
   await app.launchApp(`${TODAY}T10:30`);
   await app.tapButton(/^Check out/);
   await captureScreen(app, 'CheckOutSheet', 'first-launch');
+});
+
+test('check-out after an earlier payment', async ({ app }) => {
+  const payments = [buildPayment({ deskFileId: 'Daniel' })];
+  await app.openApp(adaptToVariant({ ...PRACTICE, payments }));
+  await app.tapButton(/^Check out/);
+  await captureScreen(app, 'CheckOutSheet', 'already-paid');
+});
+
+test('check-out while the history loads', async ({ app }) => {
+  await app.launchAppWithoutHistory(adaptToVariant(PRACTICE));
+  await app.tapButton(/^Check out/);
+  await captureScreen(app, 'CheckOutSheet', 'loading');
 });

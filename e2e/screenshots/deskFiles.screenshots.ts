@@ -36,6 +36,9 @@ test('desk files without records', async ({ app }) => {
   await app.openTab('Desk Files');
   await captureScreen(app, 'DeskFilesScreen', 'empty');
   await app.tapButton('Add desk file');
+  await captureScreen(app, 'DeskFileEditorScreen', 'empty');
+  await app.typeText('Name (optional)', 'Ana Silva');
+  await app.typeText('Phone (optional)', '(202) 555-0142');
   await app.tapButton('Save');
   await captureScreen(app, 'DeskFileDetailScreen', 'done');
 });
@@ -44,4 +47,16 @@ test('desk files on the first launch', async ({ app }) => {
   await app.launchApp();
   await app.openTab('Desk Files');
   await captureScreen(app, 'DeskFilesScreen', 'first-launch');
+  await app.tapRow('Ana Silva');
+  await captureScreen(app, 'DeskFileDetailScreen', 'first-launch');
+  await app.tapButton('Back');
+  await app.tapButton('New desk file');
+  await app.typeText('Name (optional)', 'Ana Silva');
+  await captureScreen(app, 'DeskFileEditorScreen', 'duplicate-name');
+});
+
+test('More while the history loads', async ({ app }) => {
+  await app.launchAppWithoutHistory();
+  await app.openTab('More');
+  await captureScreen(app, 'MoreScreen', 'loading');
 });

@@ -1,0 +1,9 @@
+import { adaptToVariant } from './capture';
+import { PRACTICE } from './practice';
+import type { AppPage } from '../support/AppPage';
+
+export async function openDeskFile(app: AppPage, name: string) {
+  await app.openApp(adaptToVariant(PRACTICE));
+  await app.openTab('Desk Files');
+  await app.tapRow(name);
+}
