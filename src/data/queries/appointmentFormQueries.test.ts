@@ -1,8 +1,4 @@
-import {
-  buildNewAppointmentValues,
-  listSuggestedServices,
-  type AppointmentPrefill,
-} from './appointmentFormQueries';
+import { buildNewAppointmentValues, listSuggestedServices } from './appointmentFormQueries';
 import {
   buildAppointment,
   buildChair,
@@ -13,6 +9,7 @@ import {
   TODAY,
 } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
+import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
 import { DEFAULT_SETTINGS } from '../../domain/schemas/settings';
 
 describe('buildNewAppointmentValues', () => {

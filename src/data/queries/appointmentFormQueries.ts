@@ -4,58 +4,26 @@ import { findFirstFreeTime } from './freeTimeQueries';
 import { listAppointmentsDuring } from './overlapQueries';
 import { listActiveServices } from './serviceQueries';
 import { DEFAULT_DURATION_MINUTES } from '../../domain/appointmentEdit';
+import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
 import { getSearchStartDate, roundUpToGrid } from '../../domain/findFreeTimes';
 import { isOpenPlan } from '../../domain/isOpenPlan';
 import {
   addDays,
   addMinutes,
-  getDatePart,
   getMinuteOfDay,
   getStartOfDay,
   getTimePart,
   type LocalDate,
   type LocalDateTime,
 } from '../../domain/localDate';
-import type { Appointment } from '../../domain/schemas/appointment';
 import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
 import type { CarePlan } from '../../domain/schemas/plan';
 import type { Service } from '../../domain/schemas/service';
-import {
-  createTimeRange,
-  getDurationMinutes,
-  pickTimeSlot,
-  type TimeSlot,
-} from '../../domain/timeSlot';
+import { createTimeRange, pickTimeSlot, type TimeSlot } from '../../domain/timeSlot';
 import { findRecord, type Records } from '../records/Records';
 
 const SUGGESTED_SERVICE_COUNT = 8;
 const SERVICE_USAGE_DAY_COUNT = 30;
-
-export interface AppointmentPrefill {
-  deskFileId?: string;
-  planId?: string;
-  serviceId?: string;
-  chairId?: string;
-  title?: string;
-  /** Overrides the service's duration. */
-  durationMinutes?: number;
-  start?: LocalDateTime;
-  /** The date from which to search for the first free time. */
-  date?: LocalDate;
-}
-
-/** Returns the prefill that books a missed visit again. */
-export function buildRebookingPrefill(appointment: Appointment): AppointmentPrefill {
-  return {
-    title: appointment.title,
-    deskFileId: appointment.deskFileId ?? undefined,
-    serviceId: appointment.serviceId ?? undefined,
-    planId: appointment.planId ?? undefined,
-    durationMinutes: getDurationMinutes(appointment),
-    // The search skips the missed day, whose first free time can be the cancelled one.
-    date: addDays(getDatePart(appointment.start), 1),
-  };
-}
 
 function findInitialSlot(
   records: Records,
