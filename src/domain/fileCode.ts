@@ -16,10 +16,14 @@ export function getFileCodeKey(fileCode: string): string {
   return fileCode.toLowerCase();
 }
 
-/** Pads each number, so that comparing the keys as strings puts `A-2` before `A-10`. */
+/**
+ * Pads each number, so that comparing the keys as strings puts `A-2` before `A-10`. Only duplicate
+ * codes have equal sort keys: the length of a number distinguishes `A-2` from `A-02`.
+ */
 export function getFileCodeSortKey(fileCode: string): string {
-  return getFileCodeKey(fileCode).replace(/\d+/g, (digits) =>
-    digits.padStart(MAX_FILE_CODE_LENGTH, '0'),
+  return getFileCodeKey(fileCode).replace(
+    /\d+/g,
+    (digits) => digits.padStart(MAX_FILE_CODE_LENGTH, '0') + digits.length,
   );
 }
 

@@ -1,6 +1,6 @@
 import { firstBy } from 'remeda';
 
-import { createFileCodeGenerator, getFileCodeKey } from '../../domain/fileCode';
+import { createFileCodeGenerator } from '../../domain/fileCode';
 import type { LocalDate, LocalDateTime } from '../../domain/localDate';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { matchesSearchTerms, parsePhoneQuery, parseSearchTerms } from '../../domain/search';
@@ -10,21 +10,23 @@ import type { Records } from '../records/Records';
 export function searchDeskFiles(records: Records, query: string): DeskFile[] {
   const terms = parseSearchTerms(query);
   const queryDigits = parsePhoneQuery(query);
-  const [firstTerm = ''] = terms;
-  // Testing firstTerm inline spares most entries a call, which is most of an interpreter's cost.
-  return records.indexes.deskFiles.search
-    .getSortedEntries()
-    .filter(
-      (entry) =>
-        (entry.searchText.includes(firstTerm) && matchesSearchTerms(entry.searchText, terms)) ||
-        (queryDigits !== null && entry.phoneDigits.includes(queryDigits)),
-    )
-    .map(({ deskFile }) => deskFile);
+  // Every match contains each of these parts, whichever of the two conditions it meets.
+  const requiredParts = queryDigits === null ? terms : terms.flatMap((term) => term.split(/\D+/));
+  const requiredText = firstBy(requiredParts, [({ length }) => length, 'desc']) ?? '';
+  const candidates = records.indexes.deskFiles.search.findEntries(requiredText);
+  const matches = terms.every((term) => term === requiredText)
+    ? candidates
+    : candidates.filter(
+        ({ searchText }) =>
+          matchesSearchTerms(searchText, terms) ||
+          (queryDigits !== null && searchText.includes(queryDigits)),
+      );
+  return matches.map(({ deskFile }) => deskFile);
 }
 
 /** Compares case-insensitively. */
 export function findDeskFileByCode(records: Records, fileCode: string): DeskFile | undefined {
-  return records.indexes.deskFiles.byCodeKey.get(getFileCodeKey(fileCode))[0];
+  return records.indexes.deskFiles.search.findByCode(fileCode);
 }
 
 /** Returns the field error for `fileCode` if a file other than `deskFileId` has it. */
@@ -58,10 +60,11 @@ export function getLastVisit(records: Records, deskFileId: string): LocalDateTim
 /** Returns the recall date or, without one, the due date of the first open follow-up. */
 export function getNextFollowUpDate(records: Records, deskFile: DeskFile): LocalDate | null {
   if (deskFile.nextFollowUp !== null) return deskFile.nextFollowUp;
-  const openFollowUps = records.indexes.followUps.byDeskFile
-    .get(deskFile.id)
-    .filter(({ done }) => !done);
-  return firstBy(openFollowUps, ({ dueDate }) => dueDate)?.dueDate ?? null;
+  let firstDueDate: LocalDate | null = null;
+  for (const { done, dueDate } of records.indexes.followUps.byDeskFile.get(deskFile.id)) {
+    if (!done && (firstDueDate === null || dueDate < firstDueDate)) firstDueDate = dueDate;
+  }
+  return firstDueDate;
 }
 
 /** True if the file has an open appointment on `today` or later. */

@@ -1,7 +1,8 @@
 import { calculateCollectedTotal, listPaymentDays } from './paymentQueries';
 import { buildDeskFile, buildPayment, buildQuote } from '../../../test/support/builders';
-import { createTestRecords } from '../../../test/support/createTestDatabase';
+import { createTestDatabase, createTestRecords } from '../../../test/support/createTestDatabase';
 import { toMoney } from '../../domain/money';
+import { putRecord } from '../changes';
 import type { Records } from '../records/Records';
 
 let records: Records;
@@ -30,6 +31,25 @@ test.each([
   ['2027-01-11', '2027-01-11', '0.00'],
 ])('totals the payments from %s through %s as %s', (startDate, endDate, expected) => {
   expect(calculateCollectedTotal(records, startDate, endDate)).toBe(expected);
+});
+
+test('updates the totals of both days when a payment changes its date', async () => {
+  const payment = buildPayment({ date: '2027-01-10' });
+  const payments = [
+    payment,
+    buildPayment({ date: '2027-01-10' }),
+    buildPayment({ date: '2027-01-11' }),
+  ];
+  const { database } = await createTestDatabase({ payments });
+  const calculateTotals = () =>
+    ['2027-01-10', '2027-01-11'].map((date) =>
+      calculateCollectedTotal(database.getRecords(), date, date),
+    );
+  calculateTotals();
+
+  await database.commitChanges(() => [putRecord('payments', { ...payment, date: '2027-01-11' })]);
+
+  expect(calculateTotals()).toEqual(['100.00', '200.00']);
 });
 
 test('groups the payments by day, latest first', () => {

@@ -1,16 +1,11 @@
-import { fromKeys } from 'remeda';
-
 import { createRecordMatcher } from './recordMatcher';
-import { createSearchTextGetter } from './searchTextCache';
+import { getCachedTextBuilder } from './searchTextCache';
 import type { LocalDate } from '../../domain/localDate';
-import type { Money } from '../../domain/money';
+import { sumMoney, type Money } from '../../domain/money';
 import { sortPaymentsLatestFirst } from '../../domain/recordOrder';
-import { PAYMENT_METHODS, type Payment } from '../../domain/schemas/payment';
-import type { Quote } from '../../domain/schemas/quote';
-import { buildSearchText } from '../../domain/search';
-import { sumPayments } from '../../domain/takings';
+import type { Payment } from '../../domain/schemas/payment';
 import { createGroupIndex, type GroupIndex } from '../records/groupIndex';
-import type { Records } from '../records/Records';
+import { findRecord, type Records } from '../records/Records';
 
 /** Both dates are inclusive. An omitted property sets no limit. */
 export interface PaymentScope {
@@ -31,20 +26,16 @@ export interface PaymentDay {
   payments: Payment[];
 }
 
-const getQuoteTitleText = createSearchTextGetter<Quote>(({ title }) => [title]);
-const getNoteText = createSearchTextGetter<Payment>(({ note }) => [note]);
-const METHOD_TEXTS = fromKeys(PAYMENT_METHODS, (method) => buildSearchText(method));
-
 function createPaymentMatcher(records: Records, query: string): (payment: Payment) => boolean {
+  const getSearchText = getCachedTextBuilder(records);
   return createRecordMatcher(
     records,
     query,
-    (payment, term) =>
-      payment.amount.includes(term) ||
-      METHOD_TEXTS[payment.method].includes(term) ||
-      (payment.note !== '' && getNoteText(payment).includes(term)) ||
-      (payment.quoteId !== null &&
-        getQuoteTitleText(records.quotes.get(payment.quoteId)).includes(term)),
+    ({ amount, method, note, quoteId }, term) =>
+      amount.includes(term) ||
+      getSearchText(method).includes(term) ||
+      getSearchText(note).includes(term) ||
+      getSearchText(findRecord(records, 'quotes', quoteId)?.title ?? '').includes(term),
   );
 }
 
@@ -68,7 +59,8 @@ export function calculateCollectedTotal(
   startDate: LocalDate,
   endDate: LocalDate,
 ): Money {
-  return sumPayments(listPayments(records, { startDate, endDate }));
+  const { byDate, dailyTotals } = records.indexes.payments;
+  return sumMoney(byDate.listKeys(startDate, endDate).map(dailyTotals.getTotal));
 }
 
 /** Returns the latest whole days that have a matching payment, latest first. */

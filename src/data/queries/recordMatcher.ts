@@ -1,4 +1,4 @@
-import { createSearchTextGetter } from './searchTextCache';
+import { getCachedTextBuilder } from './searchTextCache';
 import { parseSearchTerms } from '../../domain/search';
 import type { Records } from '../records/Records';
 
@@ -9,11 +9,6 @@ interface TitledRecord {
   note?: string;
   deskFileId: string | null;
 }
-
-const getTitleAndNotesText = createSearchTextGetter<TitledRecord>(({ title, notes, note }) => [
-  title,
-  notes ?? note ?? null,
-]);
 
 /** A record matches if each word of `query` is in its own text or its desk file's name or code. */
 export function createRecordMatcher<Item extends { deskFileId: string | null }>(
@@ -36,7 +31,14 @@ export function filterByTitleOrDeskFile<Item extends TitledRecord>(
   query: string,
 ): Item[] {
   if (query === '') return [...items];
+  const getSearchText = getCachedTextBuilder(records);
   return items.filter(
-    createRecordMatcher(records, query, (item, term) => getTitleAndNotesText(item).includes(term)),
+    createRecordMatcher(
+      records,
+      query,
+      (item, term) =>
+        getSearchText(item.title).includes(term) ||
+        getSearchText(item.notes ?? item.note ?? '').includes(term),
+    ),
   );
 }

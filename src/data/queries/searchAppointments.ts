@@ -1,6 +1,7 @@
 import { sortBy, sumBy } from 'remeda';
 
 import { createRecordMatcher } from './recordMatcher';
+import { getCachedTextBuilder } from './searchTextCache';
 import { addDays, getDatePart, type LocalDate } from '../../domain/localDate';
 import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
@@ -12,13 +13,14 @@ import type { Records } from '../records/Records';
 const MAX_CANDIDATE_COUNT = 3000;
 
 /** Returns a superset of the matches of `term`, or null if it exceeds MAX_CANDIDATE_COUNT. */
-function findCandidates({ indexes }: Records, term: string): Appointment[] | null {
-  const { byTitle, byDeskFile } = indexes.appointments;
-  const titleGroups = byTitle.findGroups(term);
+function findCandidates(records: Records, term: string): Appointment[] | null {
+  const { byTitle, byDeskFile } = records.indexes.appointments;
+  const getSearchText = getCachedTextBuilder(records);
+  const titleGroups = byTitle.findGroups((title) => getSearchText(title).includes(term));
   if (sumBy(titleGroups, ({ size }) => size) > MAX_CANDIDATE_COUNT) return null;
 
   const candidates = titleGroups.flatMap((group) => [...group]);
-  for (const { identityText, deskFile } of indexes.deskFiles.search.getSortedEntries()) {
+  for (const { identityText, deskFile } of records.indexes.deskFiles.search.findEntries(term)) {
     if (!identityText.includes(term)) continue;
     candidates.push(...byDeskFile.get(deskFile.id));
     if (candidates.length > MAX_CANDIDATE_COUNT) return null;
@@ -44,7 +46,7 @@ export function searchAppointments(
   records: Records,
   { query, today, limit }: { query: string; today: LocalDate; limit: number },
 ): Appointment[] {
-  const { getSearchText } = records.indexes.appointments.byTitle;
+  const getSearchText = getCachedTextBuilder(records);
   const isMatch = createRecordMatcher<Appointment>(records, query, ({ title }, term) =>
     getSearchText(title).includes(term),
   );

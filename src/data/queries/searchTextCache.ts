@@ -1,20 +1,20 @@
 import { buildSearchText } from '../../domain/search';
+import type { Indexes } from '../records/indexes';
+import type { Records } from '../records/Records';
 
-/**
- * Returns a function that builds a record's search text once. Records are immutable, so an entry
- * is never stale. The text of an undefined record is empty.
- */
-export function createSearchTextGetter<Item extends object>(
-  getFields: (record: Item) => (string | null)[],
-): (record: Item | undefined) => string {
-  const textsByRecord = new WeakMap<Item, string>();
-  return (record) => {
-    if (!record) return '';
-    let text = textsByRecord.get(record);
-    if (text === undefined) {
-      text = buildSearchText(...getFields(record));
-      textsByRecord.set(record, text);
+// Keyed by the indexes, so that erasing or restoring the records also frees their texts.
+const cachesByIndexes = new WeakMap<Indexes, Map<string, string>>();
+
+/** Returns `buildSearchText` for one field, memoized so that a keystroke normalizes only its query. */
+export function getCachedTextBuilder({ indexes }: Records): (text: string) => string {
+  const cache = cachesByIndexes.get(indexes) ?? new Map<string, string>();
+  cachesByIndexes.set(indexes, cache);
+  return (text) => {
+    let searchText = cache.get(text);
+    if (searchText === undefined) {
+      searchText = buildSearchText(text);
+      cache.set(text, searchText);
     }
-    return text;
+    return searchText;
   };
 }

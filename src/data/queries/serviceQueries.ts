@@ -1,8 +1,7 @@
 import { sortBy } from 'remeda';
 
-import { createSearchTextGetter } from './searchTextCache';
 import type { Service } from '../../domain/schemas/service';
-import { matchesSearchTerms, parseSearchTerms } from '../../domain/search';
+import { buildSearchText, matchesSearchTerms, parseSearchTerms } from '../../domain/search';
 import type { Records } from '../records/Records';
 
 interface ServiceLinkCounts {
@@ -11,17 +10,15 @@ interface ServiceLinkCounts {
   quoteLineCount: number;
 }
 
-const getServiceSearchText = createSearchTextGetter<Service>(({ name }) => [name]);
-
 /** Sorted by name, ignoring case and accents. */
 export function listServices(records: Records): Service[] {
-  return sortBy([...records.services.values()], getServiceSearchText);
+  return sortBy([...records.services.values()], ({ name }) => buildSearchText(name));
 }
 
 /** Keeps the order of `services`, so that a keystroke sorts nothing. */
 export function filterServices(services: readonly Service[], query: string): Service[] {
   const terms = parseSearchTerms(query);
-  return services.filter((service) => matchesSearchTerms(getServiceSearchText(service), terms));
+  return services.filter(({ name }) => matchesSearchTerms(buildSearchText(name), terms));
 }
 
 export function listActiveServices(records: Records): Service[] {

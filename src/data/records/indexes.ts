@@ -1,13 +1,13 @@
 import { createCountIndex, type CountIndex } from './countIndex';
+import { createDailyTotalIndex, type DailyTotalIndex } from './dailyTotalIndex';
 import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
 import { createGroupIndex, type GroupIndex } from './groupIndex';
 import { createRecallIndex, type RecallIndex } from './recallIndex';
 import type { RecordIndex } from './RecordIndex';
 import { createSortedIndex, type SortedIndex } from './sortedIndex';
 import { createStatusIndex, type StatusIndex } from './statusIndex';
-import { createTitleSearchIndex, type TitleSearchIndex } from './titleSearchIndex';
+import { createTitleIndex, type TitleIndex } from './titleIndex';
 import { isOpenStatus } from '../../domain/appointmentStatus';
-import { getFileCodeKey } from '../../domain/fileCode';
 import { getDatePart, type LocalDate } from '../../domain/localDate';
 import {
   compareByDueDate,
@@ -15,7 +15,6 @@ import {
   compareByLatestCreation,
 } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
-import type { DeskFile } from '../../domain/schemas/deskFile';
 import type { FollowUp } from '../../domain/schemas/followUp';
 import type { PlanLine, QuoteLine } from '../../domain/schemas/lineItem';
 import type { Payment } from '../../domain/schemas/payment';
@@ -29,7 +28,6 @@ type ServiceCountIndex = CountIndex<{ serviceId: string | null }, string | null>
 /** The in-memory indexes by table name. Each is updated per changed record. */
 export type Indexes = {
   deskFiles: {
-    byCodeKey: GroupIndex<DeskFile>;
     recalls: RecallIndex;
     search: DeskFileSearchIndex;
     samples: SampleIndex;
@@ -40,7 +38,7 @@ export type Indexes = {
     byDeskFile: GroupIndex<Appointment>;
     byPlan: GroupIndex<Appointment>;
     byStatusAndDate: StatusIndex<Appointment, GroupIndex<Appointment, LocalDate>>;
-    byTitle: TitleSearchIndex<Appointment>;
+    byTitle: TitleIndex<Appointment>;
     openByDeskFile: GroupIndex<Appointment>;
     /** Has only the appointments that end on a later date than they start. */
     overnightByEndDate: GroupIndex<Appointment, LocalDate>;
@@ -65,6 +63,7 @@ export type Indexes = {
     byDate: GroupIndex<Payment, LocalDate>;
     byDeskFile: GroupIndex<Payment>;
     byQuote: GroupIndex<Payment>;
+    dailyTotals: DailyTotalIndex;
   };
   followUps: {
     byDeskFile: GroupIndex<FollowUp>;
@@ -85,10 +84,10 @@ function createServiceCountIndex(): ServiceCountIndex {
 export function createIndexes(): Indexes {
   const appointmentsByDeskFile = createGroupIndex<Appointment>(({ deskFileId }) => deskFileId);
   const recalls = createRecallIndex(appointmentsByDeskFile);
+  const paymentsByDate = createGroupIndex<Payment>(({ date }) => date);
 
   return {
     deskFiles: {
-      byCodeKey: createGroupIndex(({ fileCode }) => getFileCodeKey(fileCode)),
       recalls,
       search: createDeskFileSearchIndex(),
       samples: createSampleIndex(),
@@ -101,7 +100,7 @@ export function createIndexes(): Indexes {
       byStatusAndDate: createStatusIndex(() =>
         createGroupIndex<Appointment>(({ start }) => getDatePart(start)),
       ),
-      byTitle: createTitleSearchIndex(),
+      byTitle: createTitleIndex(),
       openByDeskFile: createGroupIndex(({ status, deskFileId }) =>
         isOpenStatus(status) ? deskFileId : null,
       ),
@@ -132,9 +131,10 @@ export function createIndexes(): Indexes {
       serviceCounts: createServiceCountIndex(),
     },
     payments: {
-      byDate: createGroupIndex(({ date }) => date),
+      byDate: paymentsByDate,
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),
       byQuote: createGroupIndex(({ quoteId }) => quoteId),
+      dailyTotals: createDailyTotalIndex(paymentsByDate),
     },
     followUps: {
       byDeskFile: createGroupIndex(({ deskFileId }) => deskFileId),

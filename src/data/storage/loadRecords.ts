@@ -2,7 +2,6 @@ import { pickBy, unique } from 'remeda';
 
 import type { ConnectionQueue } from './connectionQueue';
 import type { DatabaseState } from './databaseState';
-import { createParentIdInterner } from './parentIdInterner';
 import {
   FIRST_PAGE_CURSOR,
   readRowPage,
@@ -11,6 +10,7 @@ import {
   readSettings,
 } from './readRows';
 import { isValidSetting, parseRow, type RowWrite, type StoredRow } from './storedData';
+import { createStringInterner } from './stringInterner';
 import { processInBatches, yieldToEventLoop } from '../../domain/batches';
 import type { LocalDate } from '../../domain/localDate';
 import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
@@ -33,13 +33,13 @@ export async function loadRecords(
 
   function addRows(tableName: TableName, rows: readonly StoredRow[]): void {
     const records = recordStore.getContent();
-    const internParentIds = createParentIdInterner(records, tableName);
+    const internStrings = createStringInterner(records, tableName);
     const writes: RowWrite[] = [];
     for (const row of rows) {
       if (records[tableName].has(row.id)) continue;
       const record = parseRow(tableName, row);
       if (record) {
-        internParentIds(record);
+        internStrings(record);
         writes.push({ tableName, id: record.id, json: row.json, record });
       } else {
         invalidRowKeys.add(`${tableName}/${row.id}`);
