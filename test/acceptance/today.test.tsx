@@ -9,7 +9,7 @@ import {
   TODAY,
 } from '../support/builders';
 import { pickDateTime, pressButton, pressControl, typeText } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { launchApp, renderApp } from '../support/renderApp';
 
 describe('without records', () => {
   test('shows the empty state and zero for every figure', async () => {
@@ -122,10 +122,18 @@ describe('notices', () => {
     expect(screen.getByRole('heading', { name: 'Data' })).toBeOnTheScreen();
   });
 
-  test('shows none for a recent change and valid rows', async () => {
+  test('shows none for a recent change, valid rows and no samples', async () => {
     await renderApp({ settings: { firstChangeSinceBackupAt: '2027-01-06T08:00:00' } });
 
-    expect(screen.queryByText(/backup/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/backup|samples/)).not.toBeOnTheScreen();
+  });
+
+  test('opens Data from the notice of sample data', async () => {
+    await launchApp();
+
+    await pressButton('Try it with the samples');
+
+    expect(screen.getByRole('button', { name: 'Remove sample data' })).toBeOnTheScreen();
   });
 
   test('reports the number of invalid rows', async () => {
@@ -134,6 +142,6 @@ describe('notices', () => {
 
     await restartApp();
 
-    expect(screen.getByText(/^2 records couldn't be read.*kept.*backups/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: "2 records couldn't be read" })).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import Eraser from 'lucide-react-native/icons/eraser';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { useRecordsSelector, useSettings } from '../../data/hooks';
+import { hasSampleData } from '../../data/queries/sampleDataQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { getOverdueBackupDate } from '../../domain/backupReminder';
 import type { StackNavigation } from '../../navigation/routes';
-import { Banner } from '../../ui/Banner';
 import { useFormatters } from '../../ui/FormattersContext';
 import { MenuRow } from '../../ui/MenuRow';
 import { RowGroup } from '../../ui/RowGroup';
@@ -17,26 +19,39 @@ export function Notices(): ReactNode {
   const { formatCount, formatShortDate } = useFormatters();
   const overdueBackupDate = getOverdueBackupDate(useSettings(), today);
   const invalidRowCount = useRecordsSelector((records) => records.invalidRowCount);
+  const hasSamples = useRecordsSelector(hasSampleData);
+  if (overdueBackupDate === null && invalidRowCount === 0 && !hasSamples) return null;
+
+  const openData = (): void => navigate('Data');
 
   return (
-    <>
+    <RowGroup>
       {overdueBackupDate !== null && (
-        <RowGroup>
-          <MenuRow
-            title="Time for a backup"
-            subtitle={`Your changes since ${formatShortDate(overdueBackupDate, today)} are only on this phone`}
-            icon={ShieldAlert}
-            tone="amber"
-            onPress={() => navigate('Data')}
-          />
-        </RowGroup>
-      )}
-      {invalidRowCount > 0 && (
-        <Banner
-          kind="info"
-          message={`${formatCount(invalidRowCount, 'record')} couldn't be read. Unreadable records are kept on this phone and included in backups.`}
+        <MenuRow
+          title="Time for a backup"
+          subtitle={`Your changes since ${formatShortDate(overdueBackupDate, today)} are only on this phone`}
+          icon={ShieldAlert}
+          tone="amber"
+          onPress={openData}
         />
       )}
-    </>
+      {invalidRowCount > 0 && (
+        <MenuRow
+          title={`${formatCount(invalidRowCount, 'record')} couldn't be read`}
+          subtitle="Kept on this phone and in backups"
+          icon={TriangleAlert}
+          tone="amber"
+          onPress={openData}
+        />
+      )}
+      {hasSamples && (
+        <MenuRow
+          title="Try it with the samples"
+          subtitle="Remove them when you’re ready"
+          icon={Eraser}
+          onPress={openData}
+        />
+      )}
+    </RowGroup>
   );
 }
