@@ -81,7 +81,7 @@ function LineList({ isLabelOptional }: LineListProps): ReactNode {
           <Button label="Add line" icon={Plus} variant="plain" onPress={addBlankLine} />
         </View>
       </RowGroup>
-      <LineListError isEmpty={fields.length === 0} />
+      <LineListError />
       {isPickingService && (
         <ServicePickerSheet onSelect={addServiceLine} onClose={() => setIsPickingService(false)} />
       )}

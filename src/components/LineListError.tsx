@@ -1,9 +1,10 @@
 import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useLineItemTotal } from './useLineItemTotal';
 import {
+  isBlankLine,
   isStorableTotal,
   TOTAL_TOO_LARGE_MESSAGE,
   type LineListFormValues,
@@ -12,12 +13,16 @@ import { FieldErrorText } from '../ui/form/FieldErrorText';
 import { ScrollToFieldContext } from '../ui/form/FormScrollView';
 
 /** The error of the lines as a whole: a total that is too large, or a form's need for a line. */
-export function LineListError({ isEmpty }: { isEmpty: boolean }): ReactNode {
+export function LineListError(): ReactNode {
   const scrollToField = use(ScrollToFieldContext);
   const viewRef = useRef<View>(null);
   const { control } = useFormContext<LineListFormValues>();
   const { errors, submitCount } = useFormState({ control });
   const total = useLineItemTotal(control);
+  const isEmpty = useWatch({
+    control,
+    compute: ({ lines }: LineListFormValues) => lines.every(isBlankLine),
+  });
 
   // react-hook-form neither revalidates an array after a change inside it nor focuses its error.
   const isTotalTooLarge = total !== null && !isStorableTotal(total);

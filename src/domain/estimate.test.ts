@@ -16,7 +16,7 @@ function buildInput(overrides: Partial<EstimateInput> = {}): EstimateInput {
   };
 }
 
-function estimateBalance(balance: string, visitCount: number) {
+function calculateEstimateForBalance(balance: string, visitCount: number) {
   const lines = [{ qty: 1, unitFee: toMoney(balance) }];
   return calculateEstimate(buildInput({ lines, deposit: toMoney('0'), visitCount }));
 }
@@ -50,11 +50,11 @@ test.each([
   ['200.00', 3, '66.67'],
   ['2.01', 2, '1.01'],
 ])('rounds %s over %i visits half-up to %s', (balance, visitCount, expected) => {
-  expect(estimateBalance(balance, visitCount)?.perVisitAmount).toBe(expected);
+  expect(calculateEstimateForBalance(balance, visitCount)?.perVisitAmount).toBe(expected);
 });
 
 test('splits 100.00 over 3 visits exactly', () => {
-  expect(estimateBalance('100', 3)?.visitAmounts).toEqual(['33.33', '33.33', '33.34']);
+  expect(calculateEstimateForBalance('100', 3)?.visitAmounts).toEqual(['33.33', '33.33', '33.34']);
 });
 
 test.each([

@@ -7,6 +7,10 @@ import {
   type EstimateTerms,
 } from './estimate';
 import type { Formatters } from './format/formatters';
+import { joinLabelsAsTitle } from './lineItemLabels';
+import type { LocalDate } from './localDate';
+import { DEFAULT_LINE_LABEL } from './schemas/estimateForm';
+import type { LineItemFields } from './schemas/lineItemForm';
 
 /** `2 × $33.33 + 1 × $33.34`. Returns null if every visit has the same amount. */
 export function formatExactSplit(
@@ -48,4 +52,14 @@ export function formatEstimateNotes(input: EstimateInput, formatters: Formatters
     `Visits: ${input.visitCount} × ${input.minutesPerVisit} min`,
     `Dates: ${formatVisitDates(input, estimate, formatters)}`,
   ].join('\n');
+}
+
+/** Returns the title of the saved quote: the labels that the user gave, or else the date. */
+export function formatEstimateTitle(
+  lines: readonly LineItemFields[],
+  today: LocalDate,
+  { formatDate }: Formatters,
+): string {
+  const labels = lines.map(({ label }) => label).filter((label) => label !== DEFAULT_LINE_LABEL);
+  return joinLabelsAsTitle(labels) || `Estimate of ${formatDate(today, 'monthDayYear')}`;
 }

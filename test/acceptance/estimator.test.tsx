@@ -154,12 +154,26 @@ describe('Save as quote', () => {
     expect(screen.getByRole('heading', { name: 'Estimate of Jan 12, 2027' })).toBeOnTheScreen();
   });
 
-  test('asks for a line when there is none', async () => {
-    await openEstimator();
+  test('titles the quote with the labels that the user gave', async () => {
+    await openEstimatorWithLine('1', '400');
+    await typeText('Description of line 1', 'Night guard');
 
     await pressButton('Save as quote');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Add a service or a line to save a quote');
+    expect(screen.getByRole('heading', { name: 'Night guard' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['no line', openEstimator],
+    ['only a blank line', () => openEstimatorWithLine('1', '')],
+  ])('asks for a fee when there is %s', async (_case, openScreen) => {
+    await openScreen();
+
+    await pressButton('Save as quote');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Add a service or enter a fee to save a quote',
+    );
   });
 
   test('keeps the estimate on a full disk', async () => {

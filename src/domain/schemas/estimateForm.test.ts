@@ -28,7 +28,7 @@ test.each([
 });
 
 test.each([
-  ['lines', [], 'Add a service or a line to save a quote'],
+  ['lines', [], 'Add a service or enter a fee to save a quote'],
   ['deposit', '-0.01', 'Enter an amount like 120.50, with up to 2 decimals'],
   ['deposit', '1000000000', 'Enter an amount below 1,000,000,000'],
   ['visitCount', '-1', 'Enter a whole number from 0 to 60'],

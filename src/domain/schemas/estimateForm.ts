@@ -19,7 +19,7 @@ export const VISIT_COUNT_RANGE: IntegerRange = { min: 0, max: PLANNED_VISITS_RAN
 export const MINUTES_PER_VISIT_RANGE: IntegerRange = { min: 0, max: DURATION_RANGE.max };
 export const INTERVAL_DAYS_RANGE: IntegerRange = { min: 0, max: 365 };
 
-const DEFAULT_LINE_LABEL = 'Service';
+export const DEFAULT_LINE_LABEL = 'Service';
 // Keeps the completion date within the four-digit years of a LocalDate.
 const MAX_START_DATE = '2099-12-31';
 
@@ -48,7 +48,7 @@ export function createEstimateFormSchema(
 ): v.GenericSchema<EstimateFormValues, EstimateFields> {
   const linesSchema = v.pipe(
     createLineListInputSchema(decimalSeparator, DEFAULT_LINE_LABEL),
-    v.nonEmpty('Add a service or a line to save a quote'),
+    v.nonEmpty('Add a service or enter a fee to save a quote'),
   );
   return v.intersect([v.object({ lines: linesSchema }), createTermsSchema(decimalSeparator)]);
 }

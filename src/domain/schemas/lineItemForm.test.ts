@@ -22,7 +22,7 @@ test.each([
 });
 
 test.each([
-  ['label', ' ', 'Choose a service or describe the line'],
+  ['label', ' ', 'Enter a description'],
   ['label', 'x'.repeat(81), 'Shorten this to 80 characters or fewer'],
   ['qty', '0', QUANTITY_MESSAGE],
   ['qty', '100', QUANTITY_MESSAGE],
@@ -44,6 +44,20 @@ test('rejects valid lines whose total is too large to store', () => {
   expect(v.safeParse(schema, lines).issues?.[0].message).toBe(
     'Lower a fee or a quantity: the total must be below 1,000,000,000',
   );
+});
+
+describe('a line without a label and a fee', () => {
+  const blankLine = { ...LINE, label: ' ', unitFee: '' };
+
+  test('is omitted', () => {
+    expect(v.parse(schema, [blankLine, LINE])).toMatchObject([{ label: 'Crown' }]);
+  });
+
+  test("does not shift the index of a later line's error", () => {
+    const { issues } = v.safeParse(schema, [blankLine, { ...LINE, qty: '0' }]);
+
+    expect(issues?.map((issue) => v.getDotPath(issue))).toEqual(['1.qty']);
+  });
 });
 
 test('gives a blank label the default label', () => {

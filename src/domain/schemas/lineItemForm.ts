@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { feeSchema, QUANTITY_RANGE } from './fields';
+import { createLabelSchema, feeSchema, linkSchema, QUANTITY_RANGE } from './fields';
 import { createAmountInputSchema, createIntegerInputSchema } from './inputs';
-import { lineItemSchema, type LineItem } from './lineItem';
+import type { LineItem } from './lineItem';
 import type { Formatters } from '../format/formatters';
 import { calculateTotal, type DecimalSeparator, type Money, type PricedLine } from '../money';
 import { cleanText } from '../text';
@@ -31,24 +31,35 @@ export function isStorableTotal(total: Money): boolean {
   return v.is(feeSchema, total);
 }
 
-/** The schema of a form's `lines`. A blank label becomes `defaultLabel`, or is an error. */
+export function isBlankLine({ label, unitFee }: LineItemFormValues): boolean {
+  return cleanText(label + unitFee) === '';
+}
+
+/**
+ * The schema of a form's `lines`. It omits blank lines. In any other line, a blank label becomes
+ * `defaultLabel`, or is an error.
+ */
 export function createLineListInputSchema(
   decimalSeparator: DecimalSeparator,
   defaultLabel = '',
 ): v.GenericSchema<LineItemFormValues[], LineItemFields[]> {
-  return v.pipe(
-    v.array(
-      v.object({
-        serviceId: lineItemSchema.entries.serviceId,
-        label: v.pipe(
-          v.string(),
-          v.transform((text) => cleanText(text) || defaultLabel),
-          lineItemSchema.entries.label,
-        ),
-        qty: quantityInputSchema,
-        unitFee: createAmountInputSchema(decimalSeparator),
-      }),
+  const lineSchema = v.object({
+    serviceId: linkSchema,
+    label: v.pipe(
+      v.string(),
+      v.transform((text) => cleanText(text) || defaultLabel),
+      createLabelSchema('Enter a description'),
     ),
+    qty: quantityInputSchema,
+    unitFee: createAmountInputSchema(decimalSeparator),
+  });
+
+  return v.pipe(
+    v.custom<LineItemFormValues[]>(Array.isArray),
+    // A blank line stays as null during validation, so that each error has its line's index.
+    v.transform((lines) => lines.map((line) => (isBlankLine(line) ? null : line))),
+    v.array(v.nullable(lineSchema)),
+    v.transform((lines) => lines.filter((line) => line !== null)),
     v.check((lines) => isStorableTotal(calculateTotal(lines)), TOTAL_TOO_LARGE_MESSAGE),
   );
 }

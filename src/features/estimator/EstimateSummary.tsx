@@ -14,6 +14,7 @@ import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { createStylesHook } from '../../ui/theme/useTheme';
+import { useFontScale } from '../../ui/useFontScale';
 
 // On a shorter screen, the full summary and the keyboard leave no room for the focused field. The
 // size must not follow the keyboard: the form scrolls by the position measured before it opens.
@@ -27,8 +28,7 @@ interface EstimateSummaryProps {
 export function EstimateSummary({ control }: EstimateSummaryProps): ReactNode {
   const styles = useStyles();
   const { locale, formatDate, formatMoney, formatNumber } = useFormatters();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_SIZE_SCREEN_HEIGHT;
+  const isCompact = useWindowDimensions().height / useFontScale() < MIN_FULL_SIZE_SCREEN_HEIGHT;
   const detailSize = isCompact ? 'compact' : 'small';
   const input = useWatch({
     control,

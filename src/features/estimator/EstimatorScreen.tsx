@@ -9,7 +9,7 @@ import { saveQuote } from '../../data/commands/quoteCommands';
 import { useDatabase } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { useRecordId } from '../../device/useRecordId';
-import { formatEstimateNotes } from '../../domain/estimateLabels';
+import { formatEstimateNotes, formatEstimateTitle } from '../../domain/estimateLabels';
 import { createEstimateFormSchema, type EstimateFields } from '../../domain/schemas/estimateForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -46,7 +46,7 @@ export function EstimatorScreen({ navigation }: ScreenProps<'Estimator'>): React
   function saveAsQuote(fields: EstimateFields): Promise<void> {
     return saveQuote(database, quoteId, {
       deskFileId: null,
-      title: `Estimate of ${formatters.formatDate(today, 'monthDayYear')}`,
+      title: formatEstimateTitle(fields.lines, today, formatters),
       status: 'Draft',
       notes: formatEstimateNotes(fields, formatters),
       lines: fields.lines,
