@@ -16,10 +16,12 @@ import {
 } from '../../test/support/builders';
 import type { AppPage } from '../support/AppPage';
 
-// An A4 page without its 36-point margins, in CSS pixels.
-const PRINTABLE_AREA = { width: 697, height: 1026 };
+// WebKit prints a CSS pixel as 0.8 points and Chromium as 0.75, so less fits on an iOS page.
+const WEBKIT_PRINT_SCALE = 0.8 / 0.75;
+// The width of A4 and the height of Letter within 36-point margins, in WebKit's CSS pixels.
+const PRINTABLE_AREA = { width: 654, height: 900 };
 
-const UNBROKEN_LABEL = 'Unbroken'.repeat(10);
+const UNBROKEN_LABEL = 'Unbroken'.repeat(9);
 const LONG_NOTES = `Deposit due at the first visit.\n<b>Markup</b> & "quotes" stay text.\n${UNBROKEN_LABEL.repeat(4)}`;
 
 const getDeskFileId = (index: number) => PRACTICE.deskFiles[index % PRACTICE.deskFiles.length].id;
@@ -81,7 +83,11 @@ async function captureDocument(app: AppPage, name: string) {
 
   const contentWidth = await page.evaluate(() => document.documentElement.scrollWidth);
   expect(contentWidth).toBeLessThanOrEqual(PRINTABLE_AREA.width);
-  await page.pdf({ path: `screenshots/${name}.${test.info().project.name}.pdf`, format: 'A4' });
+  await page.pdf({
+    path: `screenshots/${name}.${test.info().project.name}.pdf`,
+    format: 'Letter',
+    scale: WEBKIT_PRINT_SCALE,
+  });
   await page.close();
 }
 

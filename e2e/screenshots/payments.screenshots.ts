@@ -28,7 +28,7 @@ test("payment of a quote's balance", async ({ app }) => {
   await app.typeText('Search quotes', 'Zed');
   await captureScreen(app, 'QuotePickerSheet', 'no-match');
   await app.tapButton('Clear search');
-  await app.tapRow('Crown and whitening');
+  await app.tapRow('Night guard');
   await captureScreen(app, 'PaymentEditorScreen', 'prefilled');
 
   await app.typeText('Amount', '950');

@@ -42,7 +42,9 @@ test('plan editor', async ({ app }) => {
   await app.getVisibleText('Plan saved').waitFor({ state: 'hidden' });
   await app.tapButton('Create quote');
   await captureScreen(app, 'QuoteTotalSheet', 'default');
-  await app.tapButton('Close');
+  await app.tapRow('Plan fee');
+  await captureScreen(app, 'QuoteDetailScreen', 'flat-fee');
+  await app.tapButton('Back');
 
   await app.tapButton('Edit');
   await app.failWrites();

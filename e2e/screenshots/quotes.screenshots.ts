@@ -52,6 +52,9 @@ test('quotes without records', async ({ app }) => {
   await captureScreen(app, 'QuotesScreen', 'empty');
   await app.tapButton('Add quote');
   await captureScreen(app, 'QuoteEditorScreen', 'empty');
+  await app.typeText('Title', 'Night guard');
+  await app.tapButton('Save');
+  await captureScreen(app, 'QuoteDetailScreen', 'empty');
 });
 
 test('quotes on the first launch', async ({ app }) => {

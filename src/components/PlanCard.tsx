@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PlanProgressBar } from './PlanProgressBar';
 import { StatusBadge } from './StatusBadge';
 import { useRecord, useRecordsSelector } from '../data/hooks';
 import { getPlanProgress } from '../data/queries/planQueries';
@@ -9,7 +10,6 @@ import { formatPlanProgress, type PlanProgress } from '../domain/planProgress';
 import type { CarePlan } from '../domain/schemas/plan';
 import { useFormatters } from '../ui/FormattersContext';
 import { SampleTag } from '../ui/SampleTag';
-import { SegmentedBar, splitIntoSteps } from '../ui/SegmentedBar';
 import { Text } from '../ui/Text';
 import { RADII, SPACING } from '../ui/theme/metrics';
 import { createStylesHook } from '../ui/theme/useTheme';
@@ -52,20 +52,14 @@ export const PlanCard = memo(function PlanCard({
             {plan.isSample && <SampleTag />}
           </View>
           {!isDeskFileHidden && (
-            <Text variant="secondary" color="textMuted" numberOfLines={1}>
+            <Text variant="secondary" color="textMuted" numberOfLines={2}>
               {getDeskFileLabel(deskFile)}
             </Text>
           )}
         </View>
         <StatusBadge status={plan.status} />
       </View>
-      <SegmentedBar
-        segments={splitIntoSteps([
-          { tone: 'teal', weight: progress.doneCount },
-          { tone: 'blue', weight: progress.bookedCount },
-          { tone: null, weight: progress.toBookCount },
-        ])}
-      />
+      <PlanProgressBar progress={progress} />
       <View style={styles.footer}>
         <Text variant="secondary" color="textMuted" style={styles.shrinkable}>
           {formatPlanProgress(plan, progress)}

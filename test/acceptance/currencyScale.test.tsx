@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { unique } from 'remeda';
 
+import type { Locale } from '../../src/domain/format/locale';
 import { toMoney } from '../../src/domain/money';
 import { buildPayment, buildQuote, buildQuoteLine } from '../support/builders';
 import { extractText } from '../support/documents';
@@ -17,13 +18,16 @@ const OTHER_PATHS = [['Quotes'], ['Quotes', 'Crown quote', 'Edit'], ['Payments']
   (buttonNames) => ({ buttonNames }),
 );
 
-async function openFromMore(buttonNames: string[]) {
-  const app = await renderApp({
-    settings: { currencyCode: 'JPY' },
-    quotes: [buildQuote({ id: 'crown' })],
-    quoteLines: [buildQuoteLine({ quoteId: 'crown', unitFee: toMoney('8000') })],
-    payments: [buildPayment({ amount: toMoney('8000') })],
-  });
+async function openFromMore(buttonNames: string[], currencyCode = 'JPY', locale?: Partial<Locale>) {
+  const app = await renderApp(
+    {
+      settings: { currencyCode },
+      quotes: [buildQuote({ id: 'crown' })],
+      quoteLines: [buildQuoteLine({ quoteId: 'crown', unitFee: toMoney('8000') })],
+      payments: [buildPayment({ amount: toMoney('8000') })],
+    },
+    { locale },
+  );
   await openTab('More');
   for (const name of buttonNames) await pressButton(name);
   return app;
@@ -63,3 +67,20 @@ test.each([
 
   expect(screen.getByLabelText(label)).toHaveDisplayValue('8000');
 });
+
+test.each(DOCUMENT_PATHS)(
+  'shows and prints the same German amount in EUR at $buttonNames',
+  async ({ buttonNames }) => {
+    const { adapters } = await openFromMore(buttonNames, 'EUR', {
+      languageTag: 'de-DE',
+      decimalSeparator: ',',
+    });
+
+    await pressButton('Print');
+
+    expect(
+      screen.getByLabelText(/^(Estimated total|Collected|Amount paid): 8\.000,00\s€$/),
+    ).toBeOnTheScreen();
+    expect(extractText(adapters.printer.printHtml.mock.calls[0][0])).toContain('8.000,00 €');
+  },
+);

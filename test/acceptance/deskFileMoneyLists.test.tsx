@@ -45,6 +45,12 @@ test("counts and totals only the desk file's payments", async () => {
   expect(screen.getByText('$40.40')).toBeOnTheScreen();
 });
 
+test("omits the practice's takings above the desk file's payments", async () => {
+  await openListFromDeskFile('payment');
+
+  expect(screen.queryByLabelText(/^Collected today/)).not.toBeOnTheScreen();
+});
+
 test.each(['quote', 'payment'])('prefills the desk file of a new %s', async (recordKind) => {
   await openListFromDeskFile(recordKind);
 

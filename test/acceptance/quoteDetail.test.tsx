@@ -44,12 +44,27 @@ test('shows the lines and the notes', async () => {
   expect(screen.getByText('Pays per visit.')).toBeOnTheScreen();
 });
 
+test('points to Settings while the practice has no name to print', async () => {
+  await openQuote();
+
+  expect(screen.getByText(/^Add the practice name in More › Settings/)).toBeOnTheScreen();
+});
+
 test('opens the desk file', async () => {
   await openQuote();
 
   await pressButton('Ana Silva');
 
   expect(screen.getByRole('heading', { name: 'Ana Silva' })).toBeOnTheScreen();
+});
+
+test('assigns a chosen desk file to a quote that has none', async () => {
+  const { readQuote } = await openQuote({ deskFileId: null });
+  await pressButton('Choose a desk file');
+
+  await pressButton('Ana Silva');
+
+  expect((await readQuote())?.deskFileId).toBe('ana');
 });
 
 test("Add payment stores the balance on the quote's desk file", async () => {

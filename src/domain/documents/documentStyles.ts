@@ -21,7 +21,7 @@ export const DOCUMENT_STYLES = html`<style>
   }
   body {
     font:
-      14px/1.45 -apple-system,
+      13px/1.45 -apple-system,
       Roboto,
       Helvetica,
       Arial,
@@ -56,7 +56,7 @@ export const DOCUMENT_STYLES = html`<style>
     font-weight: 600;
   }
   h2 {
-    margin: 28px 0 4px;
+    margin: 24px 0 2px;
     break-after: avoid;
   }
   .practice {
@@ -94,7 +94,7 @@ export const DOCUMENT_STYLES = html`<style>
   }
   th,
   td {
-    padding: 9px 0;
+    padding: 7px 0;
     border-bottom: 1px solid #e0e6e6;
     text-align: left;
     vertical-align: baseline;
@@ -144,7 +144,7 @@ export const DOCUMENT_STYLES = html`<style>
     font-weight: 700;
   }
   footer {
-    margin-top: 28px;
+    margin-top: 20px;
     padding: 12px 16px;
     border-radius: 14px;
     background: #f4f6f6;

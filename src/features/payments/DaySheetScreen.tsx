@@ -3,7 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { DayNavigationBar } from './DayNavigationBar';
 import { TakingsCard } from './TakingsCard';
 import { AppointmentRow } from '../../components/AppointmentRow';
-import { DocumentTiles } from '../../components/DocumentTiles';
+import { DocumentActions } from '../../components/DocumentActions';
 import { PaymentRow } from '../../components/PaymentRow';
 import { useRecords } from '../../data/hooks';
 import { getDaySheet } from '../../data/queries/documentQueries';
@@ -14,7 +14,6 @@ import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
-import { TileRow } from '../../ui/TileRow';
 
 export function DaySheetScreen({
   route,
@@ -38,9 +37,7 @@ export function DaySheetScreen({
       </Toolbar>
       <ScrollContent>
         <TakingsCard label="Collected" payments={daySheet.payments} />
-        <TileRow>
-          <DocumentTiles buildDocument={(context) => buildDaySheetDocument(daySheet, context)} />
-        </TileRow>
+        <DocumentActions buildDocument={(context) => buildDaySheetDocument(daySheet, context)} />
         <RowSection title="Visits" emptyMessage="No visits on this day">
           {daySheet.appointments.map((appointment) => (
             <AppointmentRow

@@ -23,7 +23,10 @@ interface ScopeTotalProps {
   onShowAll: () => void;
 }
 
-/** While `isSearching`, omits the banner and the takings, so that matches show above the keyboard. */
+/**
+ * While `isSearching`, omits the banner and the takings, so that matches show above the keyboard.
+ * The takings are the whole practice's, so one desk file's list omits them too.
+ */
 export const PaymentListHeader = memo(function PaymentListHeader({
   scope,
   isSearching,

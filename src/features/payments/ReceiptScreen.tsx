@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AmountHeadline } from '../../components/AmountHeadline';
-import { DocumentTiles } from '../../components/DocumentTiles';
+import { DocumentActions } from '../../components/DocumentActions';
 import { useRecords } from '../../data/hooks';
 import { getReceipt } from '../../data/queries/documentQueries';
 import { getDeskFileLabel } from '../../domain/deskFileLabels';
@@ -18,7 +18,6 @@ import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { TileRow } from '../../ui/TileRow';
 import { ValueRow } from '../../ui/ValueRow';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
@@ -41,9 +40,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
             {getDeskFileLabel(deskFile)}
           </Text>
         </Card>
-        <TileRow>
-          <DocumentTiles buildDocument={(context) => buildReceiptDocument(receipt, context)} />
-        </TileRow>
+        <DocumentActions buildDocument={(context) => buildReceiptDocument(receipt, context)} />
         <RowGroup>
           <ValueRow label="Date">{formatDate(payment.date, 'weekdayMonthDayYear')}</ValueRow>
           <ValueRow label="Method">{payment.method}</ValueRow>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AmountHeadline } from '../../components/AmountHeadline';
 import { PAYMENT_METHOD_STYLES } from '../../components/paymentMethodStyles';
@@ -9,7 +8,6 @@ import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import { useFormatters } from '../../ui/FormattersContext';
 import { SegmentedBar } from '../../ui/SegmentedBar';
-import { SPACING } from '../../ui/theme/metrics';
 import { TileRow } from '../../ui/TileRow';
 
 const UNFILLED_SEGMENTS = [{ tone: null, weight: 1 }];
@@ -34,11 +32,8 @@ export function TakingsCard({ label, payments, action }: TakingsCardProps): Reac
   }));
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.headline}>
-        <AmountHeadline label={label} amount={sumPayments(payments)} />
-        {Boolean(action) && <View style={styles.action}>{action}</View>}
-      </View>
+    <Card style={{ gap: 10 }}>
+      <AmountHeadline label={label} amount={sumPayments(payments)} action={action} />
       <SegmentedBar segments={payments.length > 0 ? segments : UNFILLED_SEGMENTS} />
       <TileRow>
         {methodTotals.map(({ method, total }) => (
@@ -48,18 +43,3 @@ export function TakingsCard({ label, payments, action }: TakingsCardProps): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 10 },
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    // The action's touch target extends above the label, and must stay within this view.
-    marginTop: -SPACING.md,
-    paddingTop: SPACING.md,
-  },
-  action: { marginTop: -SPACING.md },
-});

@@ -14,15 +14,15 @@ interface DeletePlanButtonProps {
 export function DeletePlanButton({ plan, appointmentCount }: DeletePlanButtonProps): ReactNode {
   const database = useDatabase();
   const { formatCount } = useFormatters();
+  const visitConsequence =
+    appointmentCount > 0
+      ? `${formatCount(appointmentCount, 'visit')} will stay in the schedule, unlinked.`
+      : 'No visits are linked to it.';
   return (
     <DeleteButton
       recordKind="plan"
       recordName={`“${plan.title}”`}
-      message={
-        appointmentCount > 0
-          ? `Its lines and notes are deleted. Its ${formatCount(appointmentCount, 'visit')} will stay in the schedule, unlinked.`
-          : 'Its lines and notes are deleted. No visits are linked to it.'
-      }
+      message={`Its lines will be deleted too. ${visitConsequence}`}
       onDelete={() => deletePlan(database, plan.id)}
     />
   );

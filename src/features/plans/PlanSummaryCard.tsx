@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlanStatusChange } from './usePlanStatusChange';
+import { PlanProgressBar } from '../../components/PlanProgressBar';
 import { canBookVisits, formatVisitsDone, type PlanProgress } from '../../domain/planProgress';
 import type { CarePlan } from '../../domain/schemas/plan';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import { useFormatters } from '../../ui/FormattersContext';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { TileRow } from '../../ui/TileRow';
 
@@ -34,11 +34,7 @@ export function PlanSummaryCard({ plan, progress, onBookVisits }: PlanSummaryCar
         <Text variant="title" color="onHero">
           {formatVisitsDone(doneCount, plan.plannedVisits)}
         </Text>
-        <ProgressBar
-          isOnHero
-          fraction={doneCount / plan.plannedVisits}
-          accessibilityLabel="Visits done"
-        />
+        <PlanProgressBar progress={progress} isOnHero />
       </View>
       <TileRow>
         <Figure isOnHero label="Booked" value={formatNumber(bookedCount)} />

@@ -1,11 +1,12 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactNode } from 'react';
 
+import { AssignDeskFileRow } from './AssignDeskFileRow';
 import { DeleteQuoteButton } from './DeleteQuoteButton';
 import { QuoteBalanceCard } from './QuoteBalanceCard';
 import { QuoteStatusPicker } from './QuoteStatusPicker';
 import { DeskFileSection } from '../../components/DeskFileSection';
-import { DocumentTiles } from '../../components/DocumentTiles';
+import { DocumentActions } from '../../components/DocumentActions';
 import { LineItemRow } from '../../components/LineItemRow';
 import { PaymentRow } from '../../components/PaymentRow';
 import { TotalRow } from '../../components/TotalRow';
@@ -27,7 +28,6 @@ import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
-import { TileRow } from '../../ui/TileRow';
 
 export function QuoteDetailScreen({
   route,
@@ -59,18 +59,18 @@ export function QuoteDetailScreen({
           trailing={<QuoteStatusPicker quote={quote} />}
         />
         <QuoteBalanceCard status={quote.status} quoteBalance={quoteBalance} />
-        <TileRow>
+        <DocumentActions
+          buildDocument={(context) =>
+            buildQuoteDocument({ quote, deskFile, lines, quoteBalance }, context)
+          }
+        >
           <ActionTile
             icon={Banknote}
             label="Add payment"
             onPress={() => navigate('PaymentEditor', { quoteId })}
           />
-          <DocumentTiles
-            buildDocument={(context) =>
-              buildQuoteDocument({ quote, deskFile, lines, quoteBalance }, context)
-            }
-          />
-        </TileRow>
+        </DocumentActions>
+        {!deskFile && <AssignDeskFileRow quote={quote} />}
         <RowGroup>
           {lines.map((line) => (
             <LineItemRow key={line.id} line={line} />

@@ -8,14 +8,19 @@ import { useDevice } from '../device/DeviceContext';
 import type { DocumentContext, PrintableDocument } from '../domain/documents/documentLayout';
 import { ActionTile } from '../ui/ActionTile';
 import { useFormatters } from '../ui/FormattersContext';
+import { Text } from '../ui/Text';
+import { SPACING } from '../ui/theme/metrics';
+import { TileRow } from '../ui/TileRow';
 import { useShowToast } from '../ui/toast/ToastProvider';
 
-interface DocumentTilesProps {
+interface DocumentActionsProps {
   buildDocument: (context: DocumentContext) => PrintableDocument;
+  /** ActionTile elements that come first. */
+  children?: ReactNode;
 }
 
-/** The "Share PDF" and "Print" tiles of a TileRow. */
-export function DocumentTiles({ buildDocument }: DocumentTilesProps): ReactNode {
+/** A row with the "Share PDF" and "Print" tiles. */
+export function DocumentActions({ buildDocument, children }: DocumentActionsProps): ReactNode {
   const { printer } = useDevice();
   const showToast = useShowToast();
   const context = { practice: useSettings(), formatters: useFormatters(), today: useCurrentDate() };
@@ -39,8 +44,16 @@ export function DocumentTiles({ buildDocument }: DocumentTilesProps): ReactNode 
 
   return (
     <>
-      <ActionTile icon={Share} label="Share PDF" onPress={shareDocument} />
-      <ActionTile icon={Printer} label="Print" onPress={printDocument} />
+      <TileRow>
+        {children}
+        <ActionTile icon={Share} label="Share PDF" onPress={shareDocument} />
+        <ActionTile icon={Printer} label="Print" onPress={printDocument} />
+      </TileRow>
+      {context.practice.practiceName === null && (
+        <Text variant="caption" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
+          Add the practice name in More › Settings for the letterhead.
+        </Text>
+      )}
     </>
   );
 }
