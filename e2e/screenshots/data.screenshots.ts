@@ -99,10 +99,13 @@ test('data while the records load', async ({ app }) => {
   await captureScreen(app, 'DataScreen', 'loading');
 });
 
-test('a restore over changes that no backup contains', async ({ app }) => {
+test('erasing or restoring over changes that no backup contains', async ({ app }) => {
   const firstChangeSinceBackupAt = '2027-01-11T08:00:00';
   await app.openApp({ ...PRACTICE, settings: { ...settings, firstChangeSinceBackupAt } });
   await app.openMoreItem('Data');
+  await app.tapButton('Erase all');
+  await captureScreen(app, 'EraseAllSheet', 'newer-changes');
+  await app.tapButton('Close');
   await openFixtureBackup(app);
   await captureScreen(app, 'ConfirmRestoreSheet', 'newer-changes');
 });

@@ -153,6 +153,15 @@ describe('Erase all', () => {
     expect(screen.getByText('No desk files yet')).toBeOnTheScreen();
   });
 
+  test('warns about changes that no backup contains', async () => {
+    await renderApp({ settings: { firstChangeSinceBackupAt: '2027-01-11T08:00:00' } });
+    await openMoreItem('Data');
+
+    await pressButton('Erase all');
+
+    expect(screen.getByText(/aren't in any backup/)).toBeOnTheScreen();
+  });
+
   test('stays on the Data screen', async () => {
     await renderApp();
 

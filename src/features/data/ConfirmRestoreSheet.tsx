@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { mapValues } from 'remeda';
 
 import { formatRecordTotals } from './backupLabels';
+import { MissingBackupBanner } from './MissingBackupBanner';
 import { RecordCounts } from '../../components/RecordCounts';
 import type { Backup } from '../../data/backup/backupCodec';
 import { useDatabase, useRecords } from '../../data/hooks';
 import { getDatePart, getTimePart } from '../../domain/localDate';
-import { Banner } from '../../ui/Banner';
 import { useFormatters } from '../../ui/FormattersContext';
 import { ListRow } from '../../ui/ListRow';
 import { ConfirmSheet } from '../../ui/sheet/ConfirmSheet';
@@ -25,8 +25,6 @@ export function ConfirmRestoreSheet({ backup, ...handlers }: ConfirmRestoreSheet
   const timeText = formatters.formatTime(getTimePart(backup.createdAt));
   const countByTable = mapValues(backup.data.tables, (rows) => rows.length);
   const hasLoadFailed = database.getLoadError() !== null;
-  const hasChangesWithoutBackup =
-    !hasLoadFailed && records.settings.firstChangeSinceBackupAt !== null;
 
   function describeConsequence(): string {
     if (hasLoadFailed) {
@@ -45,12 +43,7 @@ export function ConfirmRestoreSheet({ backup, ...handlers }: ConfirmRestoreSheet
       cancelLabel="Cancel"
       {...handlers}
     >
-      {hasChangesWithoutBackup && (
-        <Banner
-          kind="warning"
-          message="Your latest changes aren't in any backup. To keep a copy, cancel and back up first."
-        />
-      )}
+      {!hasLoadFailed && <MissingBackupBanner />}
       <RecordCounts
         header={<ListRow title={`Made ${dateText}, ${timeText}`} />}
         countByTable={{ deskFiles: 0, appointments: 0, ...countByTable }}

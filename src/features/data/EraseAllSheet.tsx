@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatRecordTotals } from './backupLabels';
+import { MissingBackupBanner } from './MissingBackupBanner';
 import { eraseAllData } from '../../data/commands/eraseCommands';
 import { useDatabase } from '../../data/hooks';
 import { useDevice } from '../../device/DeviceContext';
@@ -55,6 +56,7 @@ export function EraseAllSheet({ onErased, onClose }: EraseAllSheetProps): ReactN
         </>
       }
     >
+      <MissingBackupBanner />
       <Banner
         kind="warning"
         message="The recovery key is erased too. Your backup files stay, and only your written key will open them."

@@ -23,10 +23,11 @@ const DATE_ORDER_MESSAGE = 'Choose how to read the follow-up dates';
 
 function renderDeskFile(deskFile: DeskFileFields): ReactNode {
   const { fileCode, name, phone, email } = deskFile;
+  const subtitleLines = [joinDetails(name !== null && fileCode, phone), email];
   return (
     <ListRow
       title={getDeskFileTitle(deskFile)}
-      subtitle={joinDetails(name !== null && fileCode, phone, email)}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       leading={<DeskFileAvatar deskFile={deskFile} />}
     />
   );

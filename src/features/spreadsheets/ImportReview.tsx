@@ -76,7 +76,13 @@ export function ImportReview<Fields>({
         <Section
           title="Columns"
           trailing={
-            <Text variant="secondary" color="textMuted" numberOfLines={1} style={{ flexShrink: 1 }}>
+            <Text
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={{ maxWidth: 180 }}
+            >
               {file.name}
             </Text>
           }
