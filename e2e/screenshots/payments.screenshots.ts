@@ -70,6 +70,12 @@ test('payments without records', async ({ app }) => {
   await app.tapButton('Add payment');
   await app.tapButton('Choose a quote');
   await captureScreen(app, 'QuotePickerSheet', 'empty');
+  await app.tapButton('Continue without a quote');
+  await app.typeText('Amount', '80');
+  await app.tapButton('Save');
+  await app.getVisibleText('Collected today').waitFor();
+  await app.tapButton('Receipt');
+  await captureScreen(app, 'ReceiptScreen', 'unlinked');
 });
 
 test('payments on the first launch', async ({ app }) => {

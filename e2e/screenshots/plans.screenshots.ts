@@ -44,6 +44,7 @@ test('plan editor', async ({ app }) => {
   await captureScreen(app, 'QuoteTotalSheet', 'default');
   await app.tapRow('Plan fee');
   await captureScreen(app, 'QuoteDetailScreen', 'flat-fee');
+  await app.getVisibleText('Draft quote created').waitFor({ state: 'hidden' });
   await app.tapButton('Back');
 
   await app.tapButton('Edit');

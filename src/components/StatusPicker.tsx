@@ -71,7 +71,7 @@ export function StatusPicker<Status extends PlanStatus | QuoteStatus>({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', marginVertical: -6 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

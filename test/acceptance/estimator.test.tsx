@@ -104,6 +104,17 @@ describe('Reset', () => {
     expect(readOutputs()).toContain('Total: $0.00');
   });
 
+  test('sets the start date to the new day after midnight', async () => {
+    const { setAppState } = await openEstimator();
+    await setAppState('background');
+    jest.setSystemTime(new Date('2027-01-13T00:05'));
+    await setAppState('active');
+
+    await pressButton('Reset');
+
+    expect(readOutputs()).toContain('Completion: Jan 13, 2027');
+  });
+
   test('is reverted by Undo', async () => {
     await resetFilledEstimator();
 

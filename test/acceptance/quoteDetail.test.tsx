@@ -37,6 +37,14 @@ test('shows the total instead of a balance for a Declined quote', async () => {
   expect(screen.getByLabelText('Estimated total: $1,350.00')).toBeOnTheScreen();
 });
 
+test("shows nothing left to pay in the editor of a Declined quote's payment", async () => {
+  await openQuote({ status: 'Declined' }, ['450']);
+
+  await pressButton('Cash');
+
+  expect(screen.queryByText(/left to pay|Saving makes/)).not.toBeOnTheScreen();
+});
+
 test('shows the lines and the notes', async () => {
   await openQuote({ notes: 'Pays per visit.' });
 

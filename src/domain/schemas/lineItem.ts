@@ -13,7 +13,7 @@ import {
 export const lineItemSchema = v.object({
   id: idSchema,
   serviceId: linkSchema,
-  label: createLabelSchema('Choose a service or describe the line'),
+  label: createLabelSchema('Enter a description'),
   qty: createIntegerSchema(QUANTITY_RANGE),
   unitFee: feeSchema,
 });

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { createLabelSchema, feeSchema, linkSchema, QUANTITY_RANGE } from './fields';
+import { feeSchema, QUANTITY_RANGE } from './fields';
 import { createAmountInputSchema, createIntegerInputSchema } from './inputs';
-import type { LineItem } from './lineItem';
+import { lineItemSchema, type LineItem } from './lineItem';
 import type { Formatters } from '../format/formatters';
 import { calculateTotal, type DecimalSeparator, type Money, type PricedLine } from '../money';
 import { cleanText } from '../text';
@@ -44,11 +44,11 @@ export function createLineListInputSchema(
   defaultLabel = '',
 ): v.GenericSchema<LineItemFormValues[], LineItemFields[]> {
   const lineSchema = v.object({
-    serviceId: linkSchema,
+    serviceId: lineItemSchema.entries.serviceId,
     label: v.pipe(
       v.string(),
       v.transform((text) => cleanText(text) || defaultLabel),
-      createLabelSchema('Enter a description'),
+      lineItemSchema.entries.label,
     ),
     qty: quantityInputSchema,
     unitFee: createAmountInputSchema(decimalSeparator),

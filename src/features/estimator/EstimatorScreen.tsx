@@ -25,18 +25,22 @@ export function EstimatorScreen({ navigation }: ScreenProps<'Estimator'>): React
   const formatters = useFormatters();
   const showToast = useShowToast();
   const quoteId = useRecordId();
-  const form = useAppForm(createEstimateFormSchema(formatters.locale.decimalSeparator), {
+  const defaultValues = {
     lines: [],
     deposit: '',
     visitCount: '1',
     minutesPerVisit: '60',
     startDate: today,
     intervalDays: '14',
-  });
+  };
+  const form = useAppForm(
+    createEstimateFormSchema(formatters.locale.decimalSeparator),
+    defaultValues,
+  );
 
   function resetForm(): void {
     const values = clone(form.getValues());
-    form.reset();
+    form.reset(defaultValues);
     showToast({
       message: 'Estimate cleared',
       action: { label: 'Undo', onPress: () => form.reset(values, { keepDefaultValues: true }) },

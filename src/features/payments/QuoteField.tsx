@@ -22,6 +22,8 @@ export function QuoteField({ control, paymentId, onSelect }: QuoteFieldProps): R
   const quote = useRecord('quotes', value);
   const storedPayment = useRecord('payments', paymentId);
   const [isPicking, setIsPicking] = useState(false);
+  const isAccepted = quote?.status === 'Accepted';
+  const isNewLink = value !== storedPayment?.quoteId;
 
   function selectQuote(quoteId: string): void {
     onSelect(quoteId);
@@ -37,10 +39,10 @@ export function QuoteField({ control, paymentId, onSelect }: QuoteFieldProps): R
         onPress={() => setIsPicking(true)}
         onClear={() => onChange(null)}
       />
-      {quote && (
+      {quote && (isAccepted || isNewLink) && (
         <RemainingBalanceNotice control={control} quoteId={quote.id} paymentId={paymentId} />
       )}
-      {quote && quote.status !== 'Accepted' && quote.id !== storedPayment?.quoteId && (
+      {quote && !isAccepted && isNewLink && (
         <Banner kind="info" message={`Saving makes this ${quote.status} quote Accepted.`} />
       )}
       {isPicking && (
