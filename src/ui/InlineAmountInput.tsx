@@ -5,7 +5,7 @@ import { clamp } from 'remeda';
 import { useFormatters } from './FormattersContext';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
-import { formatAmountInput, ZERO_MONEY } from '../domain/money';
+import { ZERO_MONEY } from '../domain/money';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from './theme/metrics';
 import { FONT_FAMILIES } from './theme/typography';
 import { createStylesHook } from './theme/useTheme';
@@ -20,7 +20,7 @@ export function InlineAmountInput({
   ...props
 }: TextInputProps & { value: string; hasError?: boolean }): ReactNode {
   const styles = useStyles();
-  const { locale, currencySymbol } = useFormatters();
+  const { currencySymbol, formatMoneyInput } = useFormatters();
   const fontScale = useFontScale();
   const characterCount = clamp(
     (props.value || props.placeholder || '').length,
@@ -35,7 +35,7 @@ export function InlineAmountInput({
         keyboardType="decimal-pad"
         returnKeyType="done"
         selectTextOnFocus
-        placeholder={formatAmountInput(ZERO_MONEY, locale.decimalSeparator)}
+        placeholder={formatMoneyInput(ZERO_MONEY)}
         {...props}
         style={[styles.input, { width: textWidth + SPACING.md }]}
       />

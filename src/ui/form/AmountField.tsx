@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { formatAmountInput, ZERO_MONEY } from '../../domain/money';
+import { ZERO_MONEY } from '../../domain/money';
 import { useFormatters } from '../FormattersContext';
 import { Text } from '../Text';
 import { TextField, type TextFieldProps } from './TextField';
@@ -10,12 +10,12 @@ import { TextField, type TextFieldProps } from './TextField';
 export function AmountField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactNode {
-  const { locale, currencySymbol } = useFormatters();
+  const { currencySymbol, formatMoneyInput } = useFormatters();
   return (
     <TextField
       keyboardType="decimal-pad"
       selectTextOnFocus
-      placeholder={formatAmountInput(ZERO_MONEY, locale.decimalSeparator)}
+      placeholder={formatMoneyInput(ZERO_MONEY)}
       leading={<Text color="textMuted">{currencySymbol}</Text>}
       {...props}
     />
