@@ -4,38 +4,67 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { AppointmentParams } from './params/appointmentParams';
-import type { CallListParams } from './params/callListParams';
-import type { DataParams } from './params/dataParams';
-import type { DeskFileParams } from './params/deskFileParams';
-import type { EstimatorParams } from './params/estimatorParams';
-import type { FollowUpParams } from './params/followUpParams';
-import type { MoreParams } from './params/moreParams';
-import type { PaymentParams } from './params/paymentParams';
-import type { PlanParams } from './params/planParams';
-import type { QuoteParams } from './params/quoteParams';
-import type { ScheduleParams } from './params/scheduleParams';
-import type { ServiceParams } from './params/serviceParams';
-import type { SettingsParams } from './params/settingsParams';
-import type { SpreadsheetParams } from './params/spreadsheetParams';
-import type { TodayParams } from './params/todayParams';
+type AppointmentStatus =
+  'Scheduled' | 'Confirmed' | 'Checked In' | 'Completed' | 'Cancelled' | 'No Show';
 
 /** The routes of every tab's stack. Parameters are ids and strings, never records or callbacks. */
-export type StackParamList = DeskFileParams &
-  TodayParams &
-  AppointmentParams &
-  ScheduleParams &
-  SettingsParams &
-  PlanParams &
-  EstimatorParams &
-  QuoteParams &
-  PaymentParams &
-  FollowUpParams &
-  CallListParams &
-  ServiceParams &
-  MoreParams &
-  DataParams &
-  SpreadsheetParams;
+export type StackParamList = {
+  Today: undefined;
+  Search: undefined;
+  AppointmentList:
+    | { deskFileId: string }
+    | { group: 'checkedIn' | 'current' | 'unresolved' }
+    | {
+        /** The length of a range that ends today. */
+        dayCount: number;
+        filter: AppointmentStatus | 'All' | 'Visits';
+      };
+  DeskFiles: undefined;
+  DeskFileDetail: { deskFileId: string };
+  DeskFileEditor: { deskFileId?: string } | undefined;
+  Schedule: { date?: string } | undefined;
+  AppointmentDetail: { appointmentId: string };
+  AppointmentEditor:
+    | {
+        appointmentId?: string;
+        deskFileId?: string;
+        planId?: string;
+        serviceId?: string;
+        chairId?: string;
+        title?: string;
+        /** Overrides the service's duration. */
+        durationMinutes?: number;
+        /** A LocalDateTime that counts as set by the user. */
+        start?: string;
+        /** The LocalDate from which to search for the first free time. */
+        date?: string;
+      }
+    | undefined;
+  CallList: undefined;
+  Plans: undefined;
+  PlanDetail: { planId: string };
+  PlanEditor: { planId?: string; deskFileId?: string } | undefined;
+  PlanBooking: { planId: string };
+  Quotes: { filter?: 'Open'; deskFileId?: string } | undefined;
+  QuoteDetail: { quoteId: string };
+  QuoteEditor: { quoteId?: string; deskFileId?: string } | undefined;
+  Payments: { startDate?: string; deskFileId?: string } | undefined;
+  PaymentEditor: { paymentId?: string; deskFileId?: string; quoteId?: string } | undefined;
+  Receipt: { paymentId: string };
+  DaySheet: { date: string };
+  Estimator: undefined;
+  FollowUps: { filter?: 'Due'; deskFileId?: string } | undefined;
+  FollowUpEditor: { followUpId?: string; deskFileId?: string } | undefined;
+  Services: undefined;
+  ServiceEditor: { serviceId?: string } | undefined;
+  More: undefined;
+  Settings: undefined;
+  PracticeLocation: undefined;
+  Data: undefined;
+  AppLock: undefined;
+  Import: undefined;
+  Export: undefined;
+};
 
 export type RouteName = keyof StackParamList;
 

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { LocalDate } from '../../domain/localDate';
-import type { ScheduleParams } from '../../navigation/params/scheduleParams';
+import type { StackParamList } from '../../navigation/routes';
 
 interface ScheduleDate {
   selectedDate: LocalDate;
@@ -14,7 +14,7 @@ interface ScheduleDate {
 }
 
 /** Also jumps to the date of new route parameters, and to today when the day changes. */
-export function useScheduleDate(params: ScheduleParams['Schedule']): ScheduleDate {
+export function useScheduleDate(params: StackParamList['Schedule']): ScheduleDate {
   const today = useCurrentDate();
   const [selectedDate, setSelectedDate] = useState(params?.date ?? today);
   const [jumpCount, setJumpCount] = useState(0);

@@ -1,3 +1,0 @@
-export type CallListParams = {
-  CallList: undefined;
-};

@@ -1,4 +1,0 @@
-export type DataParams = {
-  Data: undefined;
-  AppLock: undefined;
-};

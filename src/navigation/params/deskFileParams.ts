@@ -1,5 +1,0 @@
-export type DeskFileParams = {
-  DeskFiles: undefined;
-  DeskFileDetail: { deskFileId: string };
-  DeskFileEditor: { deskFileId?: string } | undefined;
-};

@@ -1,3 +1,0 @@
-export type EstimatorParams = {
-  Estimator: undefined;
-};

@@ -1,3 +1,0 @@
-export type ScheduleParams = {
-  Schedule: { date?: string } | undefined;
-};

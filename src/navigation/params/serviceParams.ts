@@ -1,4 +1,0 @@
-export type ServiceParams = {
-  Services: undefined;
-  ServiceEditor: { serviceId?: string } | undefined;
-};

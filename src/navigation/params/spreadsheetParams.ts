@@ -1,4 +1,0 @@
-export type SpreadsheetParams = {
-  Import: undefined;
-  Export: undefined;
-};
