@@ -1,3 +1,5 @@
+import { times } from 'remeda';
+
 import { getAgendaWindow } from './agendaQueries';
 import { buildAppointment, TODAY } from '../../../test/support/builders';
 import { createTestDatabase, createTestRecords } from '../../../test/support/createTestDatabase';
@@ -25,6 +27,19 @@ test.each([
     expect(days.map(({ date }) => date)).toEqual(listDates(addDays(TODAY, firstOffset), dayCount));
   },
 );
+
+test('adds a day with the next page after a day that exceeds two pages', async () => {
+  const records = await createTestRecords({
+    appointments: [
+      buildAppointment({ start: '2027-01-08T10:00' }),
+      ...times(80, () => buildAppointment({ start: '2027-01-11T10:00' })),
+    ],
+  });
+
+  const { days } = getAgendaWindow(records, { ...REQUEST, earlierPageCount: 2 });
+
+  expect(days.map(({ date }) => date)).toEqual(['2027-01-08', '2027-01-11', TODAY]);
+});
 
 test('reports at which end more days exist', async () => {
   const records = await createTestRecords({ appointments: DAILY_APPOINTMENTS });

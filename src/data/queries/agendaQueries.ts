@@ -43,11 +43,17 @@ function takePages(
   dates: LocalDate[],
   pageCount: number,
 ): { dates: LocalDate[]; hasMore: boolean } {
+  let fullPageCount = 0;
   let rowCount = 0;
   const pageDates = takeWhile(dates, (date) => {
-    const isFull = rowCount >= pageCount * PAGE_ROW_COUNT;
+    if (fullPageCount === pageCount) return false;
     rowCount += dateIndex.get(date).length;
-    return !isFull;
+    // The excess is not carried over, so that every page adds at least one date.
+    if (rowCount >= PAGE_ROW_COUNT) {
+      fullPageCount += 1;
+      rowCount = 0;
+    }
+    return true;
   });
   return { dates: pageDates, hasMore: pageDates.length < dates.length };
 }
