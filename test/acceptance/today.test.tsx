@@ -8,7 +8,13 @@ import {
   buildPlan,
   TODAY,
 } from '../support/builders';
-import { pickDateTime, pressButton, pressControl, typeText } from '../support/interactions';
+import {
+  openTab,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/interactions';
 import { launchApp, renderApp } from '../support/renderApp';
 
 describe('without records', () => {
@@ -75,6 +81,17 @@ describe('plans', () => {
     expect(screen.getByRole('button', { name: /^Crown/ })).toHaveTextContent(/Crown A.*1 of 4/);
   });
 
+  test('clears an earlier search of the Plans tab on See all', async () => {
+    await renderApp({ plans: [buildPlan({ title: 'Crown' })] });
+    await pressButton('See all: Active plans');
+    await typeText('Search plans', 'implant');
+    await openTab('Today');
+
+    await pressButton('See all: Active plans');
+
+    expect(screen.getByLabelText('Search plans')).toHaveDisplayValue('');
+  });
+
   test('opens the Plans tab from See all', async () => {
     await renderApp({ plans: range(0, 5).map(() => buildPlan({ title: 'Crown' })) });
 
@@ -131,7 +148,7 @@ describe('notices', () => {
   test('opens Data from the notice of sample data', async () => {
     await launchApp();
 
-    await pressButton('Try it with the samples');
+    await pressButton('You’re looking at sample data');
 
     expect(screen.getByRole('button', { name: 'Remove sample data' })).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { range } from 'remeda';
 
 import type { Appointment } from '../../src/domain/schemas/appointment';
@@ -60,6 +60,20 @@ test.each([`${TODAY}T09:00`, '2027-01-05T09:00'])(
     expect((await readStoredRecords()).appointments.get('visit-0')?.status).toBe('Completed');
   },
 );
+
+test('stores one No Show for a double tap, although the next row moves under it', async () => {
+  const { readStoredRecords } = await renderWithVisits({ start: '2027-01-11T09:00' }, 2);
+  async function tapFirstRow() {
+    await userEvent.press(screen.getAllByRole('button', { name: 'No show Ana Silva' })[0]!);
+    await flushUpdates();
+  }
+
+  await tapFirstRow();
+  await tapFirstRow();
+
+  const appointments = [...(await readStoredRecords()).appointments.values()];
+  expect(appointments.filter(({ status }) => status === 'No Show')).toHaveLength(1);
+});
 
 test('lists the checked-in visits behind their tile', async () => {
   await renderWithVisits({ start: `${TODAY}T09:00`, status: 'Checked In' }, 2);

@@ -1,6 +1,7 @@
 import { last } from 'remeda';
 
 import { FieldError } from '../../domain/FieldError';
+import { isSameName } from '../../domain/isSameName';
 import { putRecord, putRecords, removeRecord } from '../changes';
 import { listChairs } from '../queries/chairQueries';
 import type { Database } from '../storage/database';
@@ -10,9 +11,7 @@ export function saveChair(database: Database, id: string, name: string): Promise
   return database.commitChanges(
     (records) => {
       const chairs = listChairs(records);
-      const isNameTaken = chairs.some(
-        (chair) => chair.id !== id && chair.name.toLowerCase() === name.toLowerCase(),
-      );
+      const isNameTaken = chairs.some((chair) => chair.id !== id && isSameName(chair.name, name));
       if (isNameTaken) throw new FieldError('name', 'Enter a name that no other chair has');
 
       const sortIndex =

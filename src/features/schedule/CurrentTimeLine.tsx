@@ -50,5 +50,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.full,
     backgroundColor: colors.danger,
   },
-  line: { flex: 1, height: 1.5, backgroundColor: colors.danger },
+  line: { flex: 1, height: 2, backgroundColor: colors.danger },
 }));

@@ -4,11 +4,11 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getVisitSubject } from './getVisitSubject';
 import { CallButton } from '../../components/CallButton';
 import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { canMoveStatus } from '../../domain/appointmentStatus';
+import { getVisitSubject } from '../../domain/deskFileLabels';
 import { getDatePart } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { DeskFile } from '../../domain/schemas/deskFile';

@@ -46,8 +46,8 @@ export function Notices(): ReactNode {
       )}
       {hasSamples && (
         <MenuRow
-          title="Try it with the samples"
-          subtitle="Remove them when you’re ready"
+          title="You’re looking at sample data"
+          subtitle="Remove it when you’re ready"
           icon={Eraser}
           onPress={openData}
         />

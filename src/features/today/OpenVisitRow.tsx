@@ -2,12 +2,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getVisitSubject } from './getVisitSubject';
 import { CallButton } from '../../components/CallButton';
 import { DeskFileAvatar } from '../../components/DeskFileAvatar';
 import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
 import { useRecord } from '../../data/hooks';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
+import { getVisitSubject } from '../../domain/deskFileLabels';
 import { formatDuration } from '../../domain/format/timeFormatters';
 import { getDatePart, getMinutesBetween, getTimePart } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';

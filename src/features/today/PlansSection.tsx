@@ -16,12 +16,11 @@ export function PlansSection(): ReactNode {
   const records = useRecords();
   const plans = useMemo(() => listPlans(records, { status: 'Active' }), [records]);
 
+  // A new stack state also clears the search text and the filter that the tab was left with.
+  const openPlansTab = (): void => navigate('PlansTab', { state: { routes: [{ name: 'Plans' }] } });
+
   return (
-    <PreviewSection
-      title="Active plans"
-      totalCount={plans.length}
-      onSeeAll={() => navigate('PlansTab', { screen: 'Plans', pop: true })}
-    >
+    <PreviewSection title="Active plans" totalCount={plans.length} onSeeAll={openPlansTab}>
       {plans.slice(0, MAX_CARD_COUNT).map((plan) => (
         <PlanCard key={plan.id} plan={plan} onPress={openPlan} />
       ))}
