@@ -14,6 +14,9 @@ import { joinDetails } from '../domain/text';
 import { useFormatters } from '../ui/FormattersContext';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { useFontScale } from '../ui/useFontScale';
+
+const TIME_COLUMN_WIDTH = 74;
 
 interface AppointmentRowProps {
   appointment: Appointment;
@@ -31,6 +34,7 @@ export const AppointmentRow = memo(function AppointmentRow({
   onPress,
 }: AppointmentRowProps): ReactNode {
   const { id, title, start, end, status, chairId, isSample } = appointment;
+  const fontScale = useFontScale();
   const today = useCurrentDate();
   const { formatRelativeDate, formatTime, formatTimeParts } = useFormatters();
   const deskFile = useRecord('deskFiles', appointment.deskFileId);
@@ -44,7 +48,7 @@ export const AppointmentRow = memo(function AppointmentRow({
       subtitle={isDeskFileHidden ? joinDetails(duration, chairLabel) : getDeskFileTitle(deskFile)}
       isSample={isSample}
       leading={
-        <View style={styles.timeColumn}>
+        <View style={[styles.timeColumn, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}>
           <Text variant="secondary" weight="semibold" isTabular style={styles.primaryLine}>
             {isDateVisible ? formatRelativeDate(getDatePart(start), today) : clockTime}
             {!isDateVisible && dayPeriod && (
@@ -63,6 +67,6 @@ export const AppointmentRow = memo(function AppointmentRow({
 });
 
 const styles = StyleSheet.create({
-  timeColumn: { minWidth: 74, gap: 3 },
+  timeColumn: { gap: 3 },
   primaryLine: { fontSize: 15, letterSpacing: -0.3 },
 });

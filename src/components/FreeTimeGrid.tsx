@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../ui/theme/metrics';
 import { createStylesHook } from '../ui/theme/useTheme';
 import { Touchable } from '../ui/Touchable';
+import { useFontScale } from '../ui/useFontScale';
 
 const MIN_THREE_COLUMN_WIDTH = 300;
 
@@ -28,7 +29,8 @@ function getDayPeriodLabel({ start }: FreeTime): string {
 export function FreeTimeGrid({ freeTimes, onSelect }: FreeTimeGridProps): ReactNode {
   const styles = useStyles();
   const { formatTime } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.3%';
 
   return entries(groupBy(freeTimes, getDayPeriodLabel)).map(([label, periodTimes]) => (

@@ -6,35 +6,22 @@ import type { CheckOutFieldProps } from './CheckOutFieldProps';
 import { PayableQuoteField } from './PayableQuoteField';
 import { PaymentDateField } from './PaymentDateField';
 import { listSuggestedAmounts, type PayableQuote } from '../../domain/checkOut';
-import {
-  formatAmountInput,
-  isGreaterAmount,
-  parseAmount,
-  subtractMoney,
-  type Money,
-} from '../../domain/money';
+import { isGreaterAmount, parseAmount, subtractMoney, type Money } from '../../domain/money';
 import { PAYMENT_METHODS } from '../../domain/schemas/payment';
 import { Banner } from '../../ui/Banner';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
-import { AmountField } from '../../ui/form/AmountField';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { useFormatters } from '../../ui/FormattersContext';
 import { SPACING } from '../../ui/theme/metrics';
-import { TEXT_STYLES } from '../../ui/theme/typography';
+import { PaymentAmountField } from '../PaymentAmountField';
 
 export function PaymentFields(props: CheckOutFieldProps): ReactNode {
   const { control } = props.form;
   return (
     <>
       <View style={styles.amountGroup}>
-        <AmountField
-          control={control}
-          name="amount"
-          label="Payment received (optional)"
-          returnKeyType="done"
-          style={styles.amountInput}
-        />
+        <PaymentAmountField control={control} name="amount" label="Payment received (optional)" />
         <SuggestedAmounts {...props} />
         <OverpaymentWarning {...props} />
       </View>
@@ -61,13 +48,13 @@ function usePaymentDraft({ form, checkOut }: CheckOutFieldProps): PaymentDraft {
 }
 
 function SuggestedAmounts({ form, checkOut }: CheckOutFieldProps): ReactNode {
-  const { locale, formatMoney } = useFormatters();
+  const { formatMoney, formatMoneyInput } = useFormatters();
   const draft = usePaymentDraft({ form, checkOut });
   const suggestions = listSuggestedAmounts(checkOut, draft.quote);
   if (suggestions.length === 0) return null;
 
   function toggleAmount(amount: Money): void {
-    const text = amount === draft.amount ? '' : formatAmountInput(amount, locale.decimalSeparator);
+    const text = amount === draft.amount ? '' : formatMoneyInput(amount);
     form.setValue('amount', text, { shouldDirty: true, shouldValidate: true });
   }
 
@@ -94,11 +81,4 @@ function OverpaymentWarning(props: CheckOutFieldProps): ReactNode {
   return <Banner kind="warning" message={`This overpays the quote by ${excessText}.`} />;
 }
 
-const styles = StyleSheet.create({
-  amountGroup: { gap: SPACING.sm },
-  amountInput: {
-    minHeight: 54,
-    fontFamily: TEXT_STYLES.title.fontFamily,
-    fontSize: TEXT_STYLES.title.fontSize,
-  },
-});
+const styles = StyleSheet.create({ amountGroup: { gap: SPACING.sm } });

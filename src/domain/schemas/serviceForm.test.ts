@@ -6,6 +6,7 @@ import {
   type ServiceFormValues,
 } from './serviceForm';
 import { buildService } from '../../../test/support/builders';
+import { formatAmountInput } from '../money';
 
 function parseForm(overrides: Partial<ServiceFormValues>) {
   const values = { name: 'Cleaning', durationMin: '45', feeMin: '95', feeMax: '', active: true };
@@ -36,7 +37,7 @@ test.each([
   ['feeMin', '10.005', 'Enter an amount like 120.50, with up to 2 decimals'],
   ['feeMax', 'ten', 'Enter an amount like 120.50, with up to 2 decimals'],
   ['feeMax', '1000000000', 'Enter an amount below 1,000,000,000'],
-  ['feeMax', '94.99', 'Enter at least the minimum fee, or leave this empty'],
+  ['feeMax', '94.99', 'Enter at least the minimum fee'],
 ])('rejects the %s "%s"', (fieldName, text, expectedMessage) => {
   const { issues } = parseForm({ [fieldName]: text });
 
@@ -52,7 +53,7 @@ test.each(['.', ','] as const)('reads back its own values with the separator "%s
 
   const fields = v.parse(
     createServiceFormSchema(separator),
-    toServiceFormValues(service, separator),
+    toServiceFormValues(service, (amount) => formatAmountInput(amount, separator)),
   );
 
   expect({ ...service, ...fields }).toEqual(service);

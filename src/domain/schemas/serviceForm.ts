@@ -8,7 +8,7 @@ import {
   createTextInputSchema,
 } from './inputs';
 import type { Service } from './service';
-import { formatAmountInput, isGreaterAmount, type DecimalSeparator } from '../money';
+import { isGreaterAmount, type DecimalSeparator, type Money } from '../money';
 
 export type ServiceFields = Omit<Service, 'id' | 'isSample'>;
 
@@ -37,7 +37,7 @@ export function createServiceFormSchema(
       v.partialCheck(
         [['feeMin'], ['feeMax']],
         ({ feeMin, feeMax }) => feeMax === null || !isGreaterAmount(feeMin, feeMax),
-        'Enter at least the minimum fee, or leave this empty',
+        'Enter at least the minimum fee',
       ),
       ['feeMax'],
     ),
@@ -47,15 +47,15 @@ export function createServiceFormSchema(
 
 export function toServiceFormValues(
   service: Service | undefined,
-  decimalSeparator: DecimalSeparator,
+  formatMoneyInput: (amount: Money) => string,
 ): ServiceFormValues {
   if (!service) return { name: '', durationMin: '30', feeMin: '', feeMax: '', active: true };
   const { name, durationMin, feeMin, feeMax, active } = service;
   return {
     name,
     durationMin: String(durationMin),
-    feeMin: formatAmountInput(feeMin, decimalSeparator),
-    feeMax: feeMax === feeMin ? '' : formatAmountInput(feeMax, decimalSeparator),
+    feeMin: formatMoneyInput(feeMin),
+    feeMax: feeMax === feeMin ? '' : formatMoneyInput(feeMax),
     active,
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -13,7 +12,7 @@ import { RESCHEDULABLE_STATUSES } from '../../domain/rescheduling';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { formatFeeRange } from '../../domain/serviceLabels';
 import { joinDetails } from '../../domain/text';
-import type { StackNavigation } from '../../navigation/routes';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { useFormatters } from '../../ui/FormattersContext';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -27,7 +26,7 @@ interface AppointmentLinksProps {
 
 /** The rows of the desk file, the service, the plan and Reschedule. */
 export function AppointmentLinks({ appointment, onReschedule }: AppointmentLinksProps): ReactNode {
-  const { navigate } = useNavigation<StackNavigation>();
+  const { openDeskFile, openPlan } = useRecordNavigation();
   const { formatMoney } = useFormatters();
   const deskFile = useRecord('deskFiles', appointment.deskFileId);
   const service = useRecord('services', appointment.serviceId);
@@ -36,11 +35,7 @@ export function AppointmentLinks({ appointment, onReschedule }: AppointmentLinks
   return (
     <RowGroup>
       {deskFile ? (
-        <DeskFileContactRow
-          deskFile={deskFile}
-          hasCallButton
-          onPress={(deskFileId) => navigate('DeskFileDetail', { deskFileId })}
-        />
+        <DeskFileContactRow deskFile={deskFile} hasCallButton onPress={openDeskFile} />
       ) : (
         <ListRow title={getDeskFileTitle(deskFile)} leading={<IconTile icon={FolderOpen} />} />
       )}
@@ -59,10 +54,7 @@ export function AppointmentLinks({ appointment, onReschedule }: AppointmentLinks
         />
       )}
       {appointment.planId !== null && (
-        <LinkedPlanRow
-          planId={appointment.planId}
-          onPress={(planId) => navigate('PlanDetail', { planId })}
-        />
+        <LinkedPlanRow planId={appointment.planId} onPress={openPlan} />
       )}
       {RESCHEDULABLE_STATUSES.includes(appointment.status) && (
         <MenuRow

@@ -5,7 +5,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StatusSteps } from './StatusSteps';
 import { undoAppointmentStatus } from '../../data/commands/appointmentStatusCommands';
@@ -19,6 +19,7 @@ import { Card } from '../../ui/Card';
 import type { ButtonVariant } from '../../ui/theme/buttonColors';
 import { SPACING } from '../../ui/theme/metrics';
 import { TileRow } from '../../ui/TileRow';
+import { useFontScale } from '../../ui/useFontScale';
 import { useRunCommand } from '../../ui/useRunCommand';
 
 const MIN_BUTTON_WIDTH = 120;
@@ -46,7 +47,7 @@ export function StatusCard({ appointment, onMove, onBookAgain }: StatusCardProps
   const database = useDatabase();
   const today = useCurrentDate();
   const runCommand = useRunCommand();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const previousStatus = statusHistory.at(-1);
   const moveRows = MOVE_ROWS.map((row) =>
     row.filter(({ target }) => canMoveStatus(status, target)),

@@ -23,7 +23,7 @@ export type CallListItem = { key: string } & (
 
 interface ConfirmationOptions {
   formatDay: (date: LocalDate) => string;
-  /** Any other confirmed visit keeps its row, so that no row moves under a double tap. */
+  /** Only these visits are listed as already confirmed, so a confirmation moves no row. */
   initiallyConfirmedIds: ReadonlySet<string>;
 }
 

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { DeskFileRow } from './DeskFileRow';
 import { NoDeskFilesState } from '../../components/NoDeskFilesState';
@@ -15,6 +15,7 @@ import { hasLoaded } from '../../data/records/Records';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import type { ScreenProps } from '../../navigation/routes';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { ChoiceChips } from '../../ui/ChoiceChips';
@@ -34,16 +35,12 @@ export function DeskFilesScreen({ navigation }: ScreenProps<'DeskFiles'>): React
   const deskFileCount = useRecords().deskFiles.size;
 
   const openEditor = (): void => navigation.navigate('DeskFileEditor');
-  const openDeskFile = useCallback(
-    (deskFileId: string) => navigation.navigate('DeskFileDetail', { deskFileId }),
-    [navigation],
-  );
 
   return (
     <Screen>
       <TabHeader title="Desk Files" overline={formatCount(deskFileCount, 'file')} />
       {deskFileCount > 0 ? (
-        <DeskFileList onOpenDeskFile={openDeskFile} />
+        <DeskFileList />
       ) : (
         <ScrollContent hasFloatingButton>
           <NoDeskFilesState>
@@ -62,7 +59,8 @@ export function DeskFilesScreen({ navigation }: ScreenProps<'DeskFiles'>): React
   );
 }
 
-function DeskFileList({ onOpenDeskFile }: { onOpenDeskFile: (id: string) => void }): ReactNode {
+function DeskFileList(): ReactNode {
+  const { openDeskFile } = useRecordNavigation();
   const records = useRecords();
   const today = useCurrentDate();
   const isNarrow = useIsNarrowLayout();
@@ -100,7 +98,7 @@ function DeskFileList({ onOpenDeskFile }: { onOpenDeskFile: (id: string) => void
         data={deskFiles}
         scrollResetKey={`${filter}/${query}`}
         keyExtractor={({ id }) => id}
-        renderRow={(deskFile) => <DeskFileRow deskFile={deskFile} onPress={onOpenDeskFile} />}
+        renderRow={(deskFile) => <DeskFileRow deskFile={deskFile} onPress={openDeskFile} />}
         ListEmptyComponent={
           isLoading ? (
             <SkeletonRows rowCount={6} />

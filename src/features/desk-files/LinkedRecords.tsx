@@ -10,6 +10,7 @@ import { PlanCard } from '../../components/PlanCard';
 import { QuoteRow } from '../../components/QuoteRow';
 import type { DeskFileLinks } from '../../data/queries/deskFileLinks';
 import type { StackNavigation } from '../../navigation/routes';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 
 interface LinkedRecordsProps {
   deskFileId: string;
@@ -17,7 +18,8 @@ interface LinkedRecordsProps {
 }
 
 export function LinkedRecords({ deskFileId, links }: LinkedRecordsProps): ReactNode {
-  const { push } = useNavigation<StackNavigation>();
+  const { navigate } = useNavigation<StackNavigation>();
+  const { openAppointment, openFollowUp, openPlan, openQuote } = useRecordNavigation();
 
   return (
     <>
@@ -31,7 +33,7 @@ export function LinkedRecords({ deskFileId, links }: LinkedRecordsProps): ReactN
             appointment={appointment}
             isDateVisible
             isDeskFileHidden
-            onPress={(appointmentId) => push('AppointmentDetail', { appointmentId })}
+            onPress={openAppointment}
           />
         )}
       />
@@ -40,12 +42,7 @@ export function LinkedRecords({ deskFileId, links }: LinkedRecordsProps): ReactN
         deskFileId={deskFileId}
         items={links.plans}
         renderItem={(plan) => (
-          <PlanCard
-            key={plan.id}
-            plan={plan}
-            isDeskFileHidden
-            onPress={(planId) => push('PlanDetail', { planId })}
-          />
+          <PlanCard key={plan.id} plan={plan} isDeskFileHidden onPress={openPlan} />
         )}
       />
       <LinkedSection
@@ -53,12 +50,7 @@ export function LinkedRecords({ deskFileId, links }: LinkedRecordsProps): ReactN
         deskFileId={deskFileId}
         items={links.quotes}
         renderItem={(quote) => (
-          <QuoteRow
-            key={quote.id}
-            quote={quote}
-            isDeskFileHidden
-            onPress={(quoteId) => push('QuoteDetail', { quoteId })}
-          />
+          <QuoteRow key={quote.id} quote={quote} isDeskFileHidden onPress={openQuote} />
         )}
       />
       <LinkedSection
@@ -70,7 +62,7 @@ export function LinkedRecords({ deskFileId, links }: LinkedRecordsProps): ReactN
             key={payment.id}
             payment={payment}
             isDeskFileHidden
-            onPress={(paymentId) => push('PaymentEditor', { paymentId })}
+            onPress={(paymentId) => navigate('PaymentEditor', { paymentId })}
           />
         )}
       />
@@ -83,7 +75,7 @@ export function LinkedRecords({ deskFileId, links }: LinkedRecordsProps): ReactN
             key={followUp.id}
             followUp={followUp}
             isDeskFileHidden
-            onPress={(followUpId) => push('FollowUpEditor', { followUpId })}
+            onPress={openFollowUp}
           />
         )}
       />

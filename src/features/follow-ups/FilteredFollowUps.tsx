@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { FollowUpList } from './FollowUpList';
 import { useRecord } from '../../data/hooks';
@@ -25,10 +25,6 @@ export function FilteredFollowUps({ route, navigation }: ScreenProps<'FollowUps'
     deskFile && getDeskFileTitle(deskFile),
   );
 
-  const openFollowUp = useCallback(
-    (followUpId: string) => navigation.navigate('FollowUpEditor', { followUpId }),
-    [navigation],
-  );
   const clearFilter = (): void =>
     navigation.setParams({ filter: undefined, deskFileId: undefined });
 
@@ -63,7 +59,6 @@ export function FilteredFollowUps({ route, navigation }: ScreenProps<'FollowUps'
             onClear={query.trim() ? () => setTypedQuery('') : clearFilter}
           />
         }
-        onOpenFollowUp={openFollowUp}
       />
     </>
   );

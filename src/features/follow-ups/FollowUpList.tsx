@@ -6,6 +6,7 @@ import { buildFollowUpListItems, type FollowUpListItem } from './followUpListIte
 import { FollowUpRow } from '../../components/FollowUpRow';
 import { useRecords } from '../../data/hooks';
 import { getFollowUpSections, type FollowUpCriteria } from '../../data/queries/followUpSections';
+import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { CardSegment } from '../../ui/CardSegment';
 import { useFormatters } from '../../ui/FormattersContext';
 import { IconTile } from '../../ui/IconTile';
@@ -19,7 +20,6 @@ const DONE_PAGE_SIZE = 100;
 
 interface FollowUpListProps extends FollowUpCriteria {
   noMatchState: ReactElement;
-  onOpenFollowUp: (followUpId: string) => void;
 }
 
 export function FollowUpList({
@@ -27,8 +27,8 @@ export function FollowUpList({
   deskFileId,
   maxDueDate,
   noMatchState,
-  onOpenFollowUp,
 }: FollowUpListProps): ReactNode {
+  const { openFollowUp } = useRecordNavigation();
   const records = useRecords();
   const { formatNumber } = useFormatters();
   const [doneLimit, setDoneLimit] = useState(DONE_PAGE_SIZE);
@@ -54,7 +54,7 @@ export function FollowUpList({
       case 'row':
         return (
           <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-            <FollowUpRow followUp={item.followUp} onPress={onOpenFollowUp} />
+            <FollowUpRow followUp={item.followUp} onPress={openFollowUp} />
           </CardSegment>
         );
       case 'emptySection':

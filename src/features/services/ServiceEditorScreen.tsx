@@ -30,10 +30,10 @@ export function ServiceEditorScreen({ route }: ScreenProps<'ServiceEditor'>): Re
 function ServiceForm({ service }: { service: Service | undefined }): ReactNode {
   const database = useDatabase();
   const serviceId = useRecordId(service?.id);
-  const { decimalSeparator } = useFormatters().locale;
+  const { locale, formatMoneyInput } = useFormatters();
   const form = useAppForm(
-    createServiceFormSchema(decimalSeparator),
-    toServiceFormValues(service, decimalSeparator),
+    createServiceFormSchema(locale.decimalSeparator),
+    toServiceFormValues(service, formatMoneyInput),
   );
   const { control } = form;
 
