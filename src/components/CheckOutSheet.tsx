@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import { unique } from 'remeda';
 
 import { NextStepFields } from './check-out/NextStepFields';
 import { PaymentFields } from './check-out/PaymentFields';
@@ -109,9 +110,15 @@ function CheckOutForm({
       onSave={completeVisit}
       onClose={onClose}
     >
-      {deskFile && (
-        <RecordedPaymentsNotice deskFileId={deskFile.id} excludedPaymentId={paymentId} />
-      )}
+      {deskFile &&
+        unique([visitDate, today]).map((date) => (
+          <RecordedPaymentsNotice
+            key={date}
+            deskFileId={deskFile.id}
+            date={date}
+            excludedPaymentId={paymentId}
+          />
+        ))}
       {hasLoadedHistory ? (
         <PaymentFields form={form} checkOut={checkOut} />
       ) : (

@@ -111,6 +111,14 @@ test('dates an evening payment on the local day', async () => {
   expect(await readPayments()).toMatchObject([{ date: '2027-01-10' }]);
 });
 
+test("warns of a payment on the day of yesterday's visit", async () => {
+  const payments = [buildPayment({ deskFileId: 'file', date: '2027-01-11' })];
+
+  await openCheckOut({ ...buildCheckedInVisit({ start: '2027-01-11T16:00' }), payments });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Already paid yesterday: $100.00 (Cash).');
+});
+
 test("dates the payment of yesterday's visit on the chosen day", async () => {
   const { readPayments } = await openCheckOut(buildCheckedInVisit({ start: '2027-01-11T16:00' }));
   await typeText('Payment received (optional)', '60');

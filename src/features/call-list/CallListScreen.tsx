@@ -72,16 +72,18 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNo
   function renderItem({ item }: { item: CallListItem }): ReactElement {
     switch (item.kind) {
       case 'header':
-        return <SectionHeader title={item.title} trailing={item.detail} />;
+        return (
+          <View style={{ paddingTop: SPACING.sm }}>
+            <SectionHeader title={item.title} trailing={item.detail} />
+          </View>
+        );
       case 'dayHeader':
         return <ConfirmationDayHeader {...item.progress} />;
       case 'row':
         return (
-          <View style={{ paddingBottom: item.isLast ? SPACING.sm : 0 }}>
-            <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-              <CallRow {...item.call} onPress={setSelectedCall} onMainAction={runMainAction} />
-            </CardSegment>
-          </View>
+          <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+            <CallRow {...item.call} onPress={setSelectedCall} onMainAction={runMainAction} />
+          </CardSegment>
         );
     }
   }
