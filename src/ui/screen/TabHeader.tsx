@@ -42,11 +42,12 @@ export function TabHeader({ title, overline, trailing }: TabHeaderProps): ReactN
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
