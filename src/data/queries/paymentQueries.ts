@@ -1,5 +1,5 @@
 import { createRecordMatcher } from './recordMatcher';
-import { getCachedTextBuilder } from './searchTextCache';
+import { createTermMatcher } from './searchTextCache';
 import type { LocalDate } from '../../domain/localDate';
 import { sumMoney, type Money } from '../../domain/money';
 import { sortPaymentsLatestFirst } from '../../domain/recordOrder';
@@ -27,15 +27,15 @@ export interface PaymentDay {
 }
 
 function createPaymentMatcher(records: Records, query: string): (payment: Payment) => boolean {
-  const getSearchText = getCachedTextBuilder(records);
+  const hasTerm = createTermMatcher(records);
   return createRecordMatcher(
     records,
     query,
     ({ amount, method, note, quoteId }, term) =>
       amount.includes(term) ||
-      getSearchText(method).includes(term) ||
-      getSearchText(note).includes(term) ||
-      getSearchText(findRecord(records, 'quotes', quoteId)?.title ?? '').includes(term),
+      hasTerm(method, term) ||
+      hasTerm(note, term) ||
+      hasTerm(findRecord(records, 'quotes', quoteId)?.title, term),
   );
 }
 

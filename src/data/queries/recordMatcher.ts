@@ -1,4 +1,4 @@
-import { getCachedTextBuilder } from './searchTextCache';
+import { createTermMatcher } from './searchTextCache';
 import { parseSearchTerms } from '../../domain/search';
 import type { Records } from '../records/Records';
 
@@ -31,14 +31,12 @@ export function filterByTitleOrDeskFile<Item extends TitledRecord>(
   query: string,
 ): Item[] {
   if (query === '') return [...items];
-  const getSearchText = getCachedTextBuilder(records);
+  const hasTerm = createTermMatcher(records);
   return items.filter(
     createRecordMatcher(
       records,
       query,
-      (item, term) =>
-        getSearchText(item.title).includes(term) ||
-        getSearchText(item.notes ?? item.note ?? '').includes(term),
+      (item, term) => hasTerm(item.title, term) || hasTerm(item.notes ?? item.note, term),
     ),
   );
 }

@@ -1,7 +1,7 @@
 import { sortBy, sumBy } from 'remeda';
 
 import { createRecordMatcher } from './recordMatcher';
-import { getCachedTextBuilder } from './searchTextCache';
+import { createTermMatcher } from './searchTextCache';
 import { addDays, getDatePart, type LocalDate } from '../../domain/localDate';
 import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
@@ -15,8 +15,8 @@ const MAX_CANDIDATE_COUNT = 3000;
 /** Returns a superset of the matches of `term`, or null if it exceeds MAX_CANDIDATE_COUNT. */
 function findCandidates(records: Records, term: string): Appointment[] | null {
   const { byTitle, byDeskFile } = records.indexes.appointments;
-  const getSearchText = getCachedTextBuilder(records);
-  const titleGroups = byTitle.findGroups((title) => getSearchText(title).includes(term));
+  const hasTerm = createTermMatcher(records);
+  const titleGroups = byTitle.findGroups((title) => hasTerm(title, term));
   if (sumBy(titleGroups, ({ size }) => size) > MAX_CANDIDATE_COUNT) return null;
 
   const candidates = titleGroups.flatMap((group) => [...group]);
@@ -46,9 +46,9 @@ export function searchAppointments(
   records: Records,
   { query, today, limit }: { query: string; today: LocalDate; limit: number },
 ): Appointment[] {
-  const getSearchText = getCachedTextBuilder(records);
+  const hasTerm = createTermMatcher(records);
   const isMatch = createRecordMatcher<Appointment>(records, query, ({ title }, term) =>
-    getSearchText(title).includes(term),
+    hasTerm(title, term),
   );
   const byDate = getCandidatesByDate(records, query);
   const pastDates = byDate.listKeys(undefined, addDays(today, -1)).reverse();

@@ -5,16 +5,19 @@ import type { Records } from '../records/Records';
 // Keyed by the indexes, so that erasing or restoring the records also frees their texts.
 const cachesByIndexes = new WeakMap<Indexes, Map<string, string>>();
 
-/** Returns `buildSearchText` for one field, memoized so that a keystroke normalizes only its query. */
-export function getCachedTextBuilder({ indexes }: Records): (text: string) => string {
+/** Returns a test for a search term in a field. It normalizes each distinct text only once. */
+export function createTermMatcher({
+  indexes,
+}: Records): (text: string | undefined, term: string) => boolean {
   const cache = cachesByIndexes.get(indexes) ?? new Map<string, string>();
   cachesByIndexes.set(indexes, cache);
-  return (text) => {
+  return (text, term) => {
+    if (!text) return false;
     let searchText = cache.get(text);
     if (searchText === undefined) {
       searchText = buildSearchText(text);
       cache.set(text, searchText);
     }
-    return searchText;
+    return searchText.includes(term);
   };
 }

@@ -3,6 +3,7 @@ import { createStore, type Store } from 'tinybase/store';
 
 import { createIndexes } from './indexes';
 import type { RecordIndex } from './RecordIndex';
+import { createRecordInterner } from './recordInterner';
 import type { Records } from './Records';
 import { DEFAULT_SETTINGS } from '../../domain/schemas/settings';
 import { TABLE_NAMES, type RecordTypes, type TableName } from '../../domain/schemas/tables';
@@ -33,6 +34,7 @@ export function createRecordStore(): RecordStore {
 
   function updateTable<Name extends TableName>(tableName: Name, rows: RowWrite<Name>[]): void {
     const recordsById = maps[tableName];
+    const internRecord = createRecordInterner(maps, tableName);
     const removed: RecordTypes[Name][] = [];
     const added: RecordTypes[Name][] = [];
     for (const row of rows) {
@@ -42,6 +44,7 @@ export function createRecordStore(): RecordStore {
         store.delRow(tableName, row.id);
         recordsById.delete(row.id);
       } else {
+        internRecord(row.record);
         store.setCell(tableName, row.id, 'record', row.json);
         recordsById.set(row.id, row.record);
         added.push(row.record);

@@ -22,7 +22,7 @@ export interface CommitContext {
   createId: () => string;
 }
 
-export interface CommitOptions {
+interface CommitOptions {
   /** The rows that `buildChanges` reads. The commit waits until they load. Default: `history`. */
   requiredStage?: LoadStage;
   onProgress?: ProgressListener;

@@ -10,7 +10,6 @@ import {
   readSettings,
 } from './readRows';
 import { isValidSetting, parseRow, type RowWrite, type StoredRow } from './storedData';
-import { createStringInterner } from './stringInterner';
 import { processInBatches, yieldToEventLoop } from '../../domain/batches';
 import type { LocalDate } from '../../domain/localDate';
 import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
@@ -32,18 +31,13 @@ export async function loadRecords(
   const invalidRowKeys = new Set<string>();
 
   function addRows(tableName: TableName, rows: readonly StoredRow[]): void {
-    const records = recordStore.getContent();
-    const internStrings = createStringInterner(records, tableName);
+    const loadedRecords = recordStore.getContent()[tableName];
     const writes: RowWrite[] = [];
     for (const row of rows) {
-      if (records[tableName].has(row.id)) continue;
+      if (loadedRecords.has(row.id)) continue;
       const record = parseRow(tableName, row);
-      if (record) {
-        internStrings(record);
-        writes.push({ tableName, id: record.id, json: row.json, record });
-      } else {
-        invalidRowKeys.add(`${tableName}/${row.id}`);
-      }
+      if (record) writes.push({ tableName, id: record.id, json: row.json, record });
+      else invalidRowKeys.add(`${tableName}/${row.id}`);
     }
     recordStore.applyRows(writes);
   }
