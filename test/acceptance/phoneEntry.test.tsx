@@ -8,6 +8,7 @@ import { flushUpdates } from '../support/interactions';
 import { readStoredRecords } from '../support/testDatabase';
 import { createTestDriver } from '../support/testDriver';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
