@@ -21,7 +21,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createProject({ preset, name, timeZone, testMatch }) {
-  const { watchPlugins, ...presetOptions } = preset;
+  // A project cannot set watchPlugins, and the mapper aliases an icon package that is not installed.
+  const { watchPlugins, moduleNameMapper, ...presetOptions } = preset;
   // The platform presets set the Babel caller but omit the base preset's Babel configuration.
   const babelTransform = [
     'babel-jest',

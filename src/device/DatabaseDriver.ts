@@ -12,7 +12,7 @@ export interface SqlConnection extends SqlExecutor {
   closeAsync: () => Promise<void>;
 }
 
-export interface PersisterOptions {
+interface PersisterOptions {
   store: Store;
   executor: SqlExecutor;
   config: DatabasePersisterConfig;

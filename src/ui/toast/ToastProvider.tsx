@@ -15,7 +15,7 @@ import { useDevice } from '../../device/DeviceContext';
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 6000;
 
-export interface Toast {
+interface Toast {
   message: string;
   /** Selects the haptic. Default: `success`. */
   kind?: 'success' | 'error';
