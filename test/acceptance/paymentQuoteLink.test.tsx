@@ -12,7 +12,7 @@ const SEED_DATA = {
     buildDeskFile({ id: 'wei', name: 'Wei Chen' }),
   ],
   quotes: [
-    buildQuote({ id: 'crown', title: 'Crown', deskFileId: 'ana' }),
+    buildQuote({ id: 'crown', title: 'Crown', deskFileId: 'ana', status: 'Accepted' }),
     buildQuote({ id: 'guard', title: 'Night guard' }),
     buildQuote({ id: 'bridge', title: 'Bridge', deskFileId: 'wei', status: 'Accepted' }),
   ],
@@ -74,7 +74,7 @@ test("the picker starts with the chosen desk file's quotes", async () => {
   await openEditor();
   await chooseDeskFile('Ana Silva');
 
-  await pressButton('Choose a quote');
+  await pressButton(/^Quote:/);
 
   expect(screen.getByText(/^(Crown|Night guard)$/)).toHaveTextContent('Crown');
 });

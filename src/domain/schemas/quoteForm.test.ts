@@ -25,7 +25,7 @@ test.each([
   ['a blank title', { title: ' ' }, 'Enter a title'],
   ['a title of 81 characters', { title: 'x'.repeat(81) }, '80 characters or fewer'],
   ['notes of 2,001 characters', { notes: 'x'.repeat(2001) }, '2,000 characters or fewer'],
-  ['a line without a label', { lines: [{ ...line, label: '' }] }, 'describe the line'],
+  ['a line without a label', { lines: [{ ...line, label: '' }] }, 'Enter a description'],
   ['a quantity of 0', { lines: [{ ...line, qty: '0' }] }, 'from 1 to 99'],
   ['a quantity of 100', { lines: [{ ...line, qty: '100' }] }, 'from 1 to 99'],
   ['a unit fee of -0.01', { lines: [{ ...line, unitFee: '-0.01' }] }, 'Enter an amount'],

@@ -83,7 +83,7 @@ export function QuoteDetailScreen({
             <PaymentRow
               key={payment.id}
               payment={payment}
-              isDeskFileHidden={payment.deskFileId === quote.deskFileId}
+              isDeskFileHidden={[null, quote.deskFileId].includes(payment.deskFileId)}
               onPress={(paymentId) => navigate('PaymentEditor', { paymentId })}
             />
           ))}
