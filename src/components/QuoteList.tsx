@@ -1,5 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { QuoteRow } from './QuoteRow';
 import { useRecord, useRecords } from '../data/hooks';
@@ -15,6 +15,7 @@ import { Toolbar } from '../ui/screen/Toolbar';
 import { SearchField } from '../ui/SearchField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
+import { useListCriteria } from '../ui/useListCriteria';
 
 interface QuoteListProps {
   initialFilter?: QuoteFilter;
@@ -36,19 +37,16 @@ export function QuoteList({
   onShowAll,
 }: QuoteListProps): ReactNode {
   const records = useRecords();
-  const [typedQuery, setTypedQuery] = useState('');
-  const [filter, setFilter] = useState(initialFilter);
+  const { query, filter, ...criteria } = useListCriteria(initialFilter);
   const deskFile = useRecord('deskFiles', deskFileId);
   const deskFileTitle = deskFile && getDeskFileTitle(deskFile);
-  const query = useDeferredValue(typedQuery);
   const quotes = useMemo(
     () => listQuotes(records, { filter, query, deskFileId: deskFile?.id }),
     [records, filter, query, deskFile],
   );
 
-  function clearCriteria(): void {
-    setTypedQuery('');
-    setFilter('All');
+  function showAllQuotes(): void {
+    criteria.clearCriteria();
     onShowAll();
   }
 
@@ -72,14 +70,13 @@ export function QuoteList({
         <SearchField
           accessibilityLabel="Search quotes"
           placeholder="Title, note or desk file"
-          value={typedQuery}
-          onChangeText={setTypedQuery}
+          {...criteria.searchFieldProps}
         />
-        <ChoiceChips options={QUOTE_FILTERS} value={filter} onChange={setFilter} />
+        <ChoiceChips options={QUOTE_FILTERS} {...criteria.filterChipsProps} />
       </Toolbar>
       <CardList
         data={quotes}
-        scrollResetKey={`${filter}/${query}`}
+        scrollResetKey={criteria.scrollResetKey}
         keyExtractor={({ id }) => id}
         renderRow={(quote) => (
           <QuoteRow quote={quote} isDeskFileHidden={deskFile !== undefined} onPress={onPress} />
@@ -95,8 +92,8 @@ export function QuoteList({
         ListEmptyComponent={
           <NoMatchState
             query={query}
-            filterLabel={joinDetails(deskFileTitle, filter !== 'All' && filter)}
-            onClear={clearCriteria}
+            filterLabel={joinDetails(deskFileTitle, criteria.activeFilter)}
+            onClear={showAllQuotes}
           />
         }
       />

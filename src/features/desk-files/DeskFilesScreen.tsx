@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 
 import { DeskFileRow } from './DeskFileRow';
 import { NoDeskFilesState } from '../../components/NoDeskFilesState';
@@ -29,6 +29,7 @@ import { Toolbar } from '../../ui/screen/Toolbar';
 import { SearchField } from '../../ui/SearchField';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { useListCriteria } from '../../ui/useListCriteria';
 
 export function DeskFilesScreen({ navigation }: ScreenProps<'DeskFiles'>): ReactNode {
   const { formatCount } = useFormatters();
@@ -64,12 +65,10 @@ function DeskFileList(): ReactNode {
   const records = useRecords();
   const today = useCurrentDate();
   const isNarrow = useIsNarrowLayout();
-  const [typedQuery, setTypedQuery] = useState('');
-  const [filter, setFilter] = useState<DeskFileFilter>('All');
+  const { query, filter, ...criteria } = useListCriteria<DeskFileFilter>();
   const listRef = useRef<FlashListRef<DeskFile>>(null);
   useScrollToTop(listRef);
 
-  const query = useDeferredValue(typedQuery);
   // The filters read appointments and follow-ups, which load after the desk files.
   const isLoading = filter !== 'All' && !hasLoaded(records, 'history');
   const deskFiles = useMemo(
@@ -77,26 +76,20 @@ function DeskFileList(): ReactNode {
     [isLoading, records, query, filter, today],
   );
 
-  function clearCriteria(): void {
-    setTypedQuery('');
-    setFilter('All');
-  }
-
   return (
     <>
       <Toolbar>
         <SearchField
           accessibilityLabel="Search desk files"
           placeholder={isNarrow ? 'Name, code or phone' : 'Code, name, phone, email or notes'}
-          value={typedQuery}
-          onChangeText={setTypedQuery}
+          {...criteria.searchFieldProps}
         />
-        <ChoiceChips options={DESK_FILE_FILTERS} value={filter} onChange={setFilter} />
+        <ChoiceChips options={DESK_FILE_FILTERS} {...criteria.filterChipsProps} />
       </Toolbar>
       <CardList
         ref={listRef}
         data={deskFiles}
-        scrollResetKey={`${filter}/${query}`}
+        scrollResetKey={criteria.scrollResetKey}
         keyExtractor={({ id }) => id}
         renderRow={(deskFile) => <DeskFileRow deskFile={deskFile} onPress={openDeskFile} />}
         ListEmptyComponent={
@@ -105,8 +98,8 @@ function DeskFileList(): ReactNode {
           ) : (
             <NoMatchState
               query={query}
-              filterLabel={filter === 'All' ? undefined : filter}
-              onClear={clearCriteria}
+              filterLabel={criteria.activeFilter}
+              onClear={criteria.clearCriteria}
             />
           )
         }

@@ -1,10 +1,11 @@
-import { useRef, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { useLineItemTotal } from '../../components/useLineItemTotal';
 import type { PlanFields, PlanFormValues } from '../../domain/schemas/planForm';
 import { FieldFrame } from '../../ui/form/FieldFrame';
+import { useInputField } from '../../ui/form/useInputField';
 import { useFormatters } from '../../ui/FormattersContext';
 import { InlineAmountInput } from '../../ui/InlineAmountInput';
 import { Text } from '../../ui/Text';
@@ -20,29 +21,23 @@ interface PlanFeeFieldProps {
 /** Shows the sum of the lines until the user types another fee. */
 export function PlanFeeField({ control }: PlanFeeFieldProps): ReactNode {
   const { formatMoney, formatMoneyInput } = useFormatters();
-  const {
-    field: { ref: fieldRef, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name: 'feeOverride' });
-  const inputRef = useRef<TextInput>(null);
+  const { frameProps, inputRef, value, hasError, onChange, onBlur } = useInputField({
+    control,
+    name: 'feeOverride',
+    label: LABEL,
+  });
   const total = useLineItemTotal(control);
   const totalText = total === null ? '' : formatMoneyInput(total);
 
   return (
     <>
-      <FieldFrame
-        layout="row"
-        label={LABEL}
-        errorMessage={fieldState.error?.message}
-        fieldRef={fieldRef}
-        inputRef={inputRef}
-      >
+      <FieldFrame layout="row" {...frameProps}>
         <InlineAmountInput
           ref={inputRef}
           aria-label={LABEL}
           value={value ?? totalText}
           placeholder={totalText || '—'}
-          hasError={fieldState.invalid}
+          hasError={hasError}
           onChangeText={onChange}
           onBlur={onBlur}
         />

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanCard } from '../../components/PlanCard';
@@ -12,6 +12,7 @@ import { NoMatchState } from '../../ui/NoMatchState';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { SearchField } from '../../ui/SearchField';
 import { SPACING } from '../../ui/theme/metrics';
+import { useListCriteria } from '../../ui/useListCriteria';
 import { VirtualList } from '../../ui/VirtualList';
 
 type PlanFilter = 'All' | PlanStatus;
@@ -20,19 +21,11 @@ const PLAN_FILTERS: readonly PlanFilter[] = ['All', ...PLAN_STATUS_ORDER];
 
 export function PlanList({ onOpenPlan }: { onOpenPlan: (planId: string) => void }): ReactNode {
   const records = useRecords();
-  const [typedQuery, setTypedQuery] = useState('');
-  const [filter, setFilter] = useState<PlanFilter>('All');
+  const { query, activeFilter: status, ...criteria } = useListCriteria<PlanStatus>();
   const listRef = useRef<FlashListRef<CarePlan>>(null);
   useScrollToTop(listRef);
 
-  const query = useDeferredValue(typedQuery);
-  const status = filter === 'All' ? undefined : filter;
   const plans = useMemo(() => listPlans(records, { status, query }), [records, status, query]);
-
-  function clearCriteria(): void {
-    setTypedQuery('');
-    setFilter('All');
-  }
 
   return (
     <>
@@ -40,15 +33,14 @@ export function PlanList({ onOpenPlan }: { onOpenPlan: (planId: string) => void 
         <SearchField
           accessibilityLabel="Search plans"
           placeholder="Title, note or desk file"
-          value={typedQuery}
-          onChangeText={setTypedQuery}
+          {...criteria.searchFieldProps}
         />
-        <ChoiceChips options={PLAN_FILTERS} value={filter} onChange={setFilter} />
+        <ChoiceChips options={PLAN_FILTERS} {...criteria.filterChipsProps} />
       </Toolbar>
       <VirtualList
         ref={listRef}
         data={plans}
-        scrollResetKey={`${filter}/${query}`}
+        scrollResetKey={criteria.scrollResetKey}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={styles.item}>
@@ -56,7 +48,7 @@ export function PlanList({ onOpenPlan }: { onOpenPlan: (planId: string) => void 
           </View>
         )}
         ListEmptyComponent={
-          <NoMatchState query={query} filterLabel={status} onClear={clearCriteria} />
+          <NoMatchState query={query} filterLabel={status} onClear={criteria.clearCriteria} />
         }
       />
     </>

@@ -1,11 +1,11 @@
-import { useRef, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import type { TextInput } from 'react-native';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 
 import type { IntegerRange } from '../../domain/schemas/fields';
 import { Stepper } from '../Stepper';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
+import { useInputField } from './useInputField';
 
 /** A row of a RowGroup. Holds typed text, which `createIntegerInputSchema` parses. */
 export function StepperField<Values extends FieldValues, Output>({
@@ -15,26 +15,20 @@ export function StepperField<Values extends FieldValues, Output>({
   range,
   step,
 }: FieldProps<Values, Output> & { range: IntegerRange; step?: number }): ReactNode {
-  const {
-    field: { ref: fieldRef, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  const inputRef = useRef<TextInput>(null);
+  const { frameProps, inputRef, value, hasError, onChange, onBlur } = useInputField({
+    control,
+    name,
+    label,
+  });
 
   return (
-    <FieldFrame
-      layout="row"
-      label={label}
-      errorMessage={fieldState.error?.message}
-      fieldRef={fieldRef}
-      inputRef={inputRef}
-    >
+    <FieldFrame layout="row" {...frameProps}>
       <Stepper
         label={label}
-        value={value}
+        value={value ?? ''}
         range={range}
         step={step}
-        hasError={fieldState.invalid}
+        hasError={hasError}
         inputRef={inputRef}
         onChange={onChange}
         onBlur={onBlur}

@@ -1,10 +1,10 @@
-import { useRef, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import type { TextInput } from 'react-native';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 
 import { InputBox, type InputBoxProps } from '../InputBox';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
+import { useInputField } from './useInputField';
 
 export type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<InputBoxProps, 'value' | 'onBlur' | 'ref' | 'hasError'>;
@@ -17,27 +17,22 @@ export function TextField<Values extends FieldValues, Output>({
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
-  const {
-    field: { ref: fieldRef, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  const inputRef = useRef<TextInput>(null);
+  const { frameProps, inputRef, value, hasError, onChange, onBlur } = useInputField({
+    control,
+    name,
+    label,
+  });
 
   return (
-    <FieldFrame
-      label={label}
-      errorMessage={fieldState.error?.message}
-      fieldRef={fieldRef}
-      inputRef={inputRef}
-    >
+    <FieldFrame {...frameProps}>
       <InputBox
         ref={inputRef}
         aria-label={label}
-        accessibilityHint={fieldState.error?.message}
+        accessibilityHint={frameProps.errorMessage}
         returnKeyType={inputProps.multiline ? undefined : 'next'}
         {...inputProps}
-        value={value}
-        hasError={fieldState.invalid}
+        value={value ?? ''}
+        hasError={hasError}
         onBlur={onBlur}
         onChangeText={(text) => {
           onChange(text);
