@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import type { AppPage } from './support/AppPage';
-import { test } from './support/test';
 import { addDays, listDates } from '../src/domain/localDate';
 import { buildAppointment, TODAY } from '../test/support/builders';
+
+import type { AppPage } from './support/AppPage';
+import { test } from './support/test';
 
 const VISIT_TIMES = ['08:00', '09:00', '10:00', '11:00', '13:00', '14:00', '15:00', '16:00'];
 

@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
-import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { App } from '../src/root/App';
+
+import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 
 const MAX_PHONE_WIDTH = 500;
 

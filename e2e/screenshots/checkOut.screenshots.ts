@@ -1,6 +1,7 @@
+import { buildAppointment, buildPayment, TODAY } from '../../test/support/builders';
+
 import { adaptToVariant, captureScreen, test } from './capture';
 import { PRACTICE } from './practice';
-import { buildAppointment, buildPayment, TODAY } from '../../test/support/builders';
 
 test('check-out of a plan visit', async ({ app }) => {
   await app.openApp(adaptToVariant(PRACTICE));

@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { adaptToVariant, captureScreen, test } from './capture';
-import { PRACTICE } from './practice';
 import { VERSION_1_KEY } from '../../test/fixtures/version1';
 import type { AppPage } from '../support/AppPage';
 import { backUpWithNewKey, pickBackupFile, readDisplayedKey } from '../support/backupActions';
 import { writeDatabaseFile } from '../support/previewDatabase';
+
+import { adaptToVariant, captureScreen, test } from './capture';
+import { PRACTICE } from './practice';
 
 const WRONG_KEY = 'K7QM 2XD9F 4RTB 8WNC 5HJ3A PE64';
 const settings = { ...PRACTICE.settings, lastBackupAt: '2027-01-08T17:30:00' };

@@ -2,8 +2,6 @@ import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { range } from 'remeda';
 
-import { adaptToVariant, test } from './capture';
-import { PRACTICE } from './practice';
 import { addMinutes } from '../../src/domain/localDate';
 import { toMoney } from '../../src/domain/money';
 import { PAYMENT_METHODS } from '../../src/domain/schemas/payment';
@@ -15,6 +13,9 @@ import {
   type SeedData,
 } from '../../test/support/builders';
 import type { AppPage } from '../support/AppPage';
+
+import { adaptToVariant, test } from './capture';
+import { PRACTICE } from './practice';
 
 // WebKit prints a CSS pixel as 0.8 points and Chromium as 0.75, so less fits on an iOS page.
 const WEBKIT_PRINT_SCALE = 0.8 / 0.75;

@@ -1,6 +1,7 @@
+import type { AppPage } from '../support/AppPage';
+
 import { adaptToVariant } from './capture';
 import { PRACTICE } from './practice';
-import type { AppPage } from '../support/AppPage';
 
 export async function openDeskFile(app: AppPage, name: string) {
   await app.openApp(adaptToVariant(PRACTICE));

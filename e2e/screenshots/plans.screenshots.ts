@@ -1,6 +1,7 @@
+import type { AppPage } from '../support/AppPage';
+
 import { adaptToVariant, captureScreen, test } from './capture';
 import { PRACTICE } from './practice';
-import type { AppPage } from '../support/AppPage';
 
 async function openPlan(app: AppPage, title: string) {
   await app.openApp(adaptToVariant(PRACTICE));

@@ -1,7 +1,8 @@
-import { adaptToVariant, captureScreen, test } from './capture';
-import { PRACTICE } from './practice';
 import { toMoney } from '../../src/domain/money';
 import { buildPayment } from '../../test/support/builders';
+
+import { adaptToVariant, captureScreen, test } from './capture';
+import { PRACTICE } from './practice';
 
 test('quotes with records', async ({ app }) => {
   await app.openApp(adaptToVariant(PRACTICE));

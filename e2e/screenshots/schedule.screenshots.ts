@@ -1,9 +1,10 @@
 import { range } from 'remeda';
 
-import { adaptToVariant, captureScreen, test } from './capture';
-import { PRACTICE } from './practice';
 import { buildAppointment, buildChair, TODAY } from '../../test/support/builders';
 import type { AppPage } from '../support/AppPage';
+
+import { adaptToVariant, captureScreen, test } from './capture';
+import { PRACTICE } from './practice';
 
 const CROWDED_PRACTICE = {
   ...PRACTICE,

@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test';
 import { range } from 'remeda';
 
-import { adaptToVariant, captureScreen, test } from './capture';
-import { PRACTICE } from './practice';
 import { buildDeskFile, type SeedData } from '../../test/support/builders';
 import {
   AMBIGUOUS_DATES_CSV,
@@ -12,6 +10,9 @@ import {
 } from '../../test/support/csvFixtures';
 import type { AppPage } from '../support/AppPage';
 import { pickImportFile } from '../support/spreadsheets';
+
+import { adaptToVariant, captureScreen, test } from './capture';
+import { PRACTICE } from './practice';
 
 const BATCH_DELAY_MS = 2500;
 

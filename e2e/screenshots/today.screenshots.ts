@@ -1,9 +1,10 @@
-import { adaptToVariant, captureScreen, test } from './capture';
-import { PRACTICE } from './practice';
 import { runTransaction } from '../../src/data/storage/runTransaction';
 import { buildAppointment, TODAY } from '../../test/support/builders';
 import type { AppPage } from '../support/AppPage';
 import { createPageDriver } from '../support/previewDatabase';
+
+import { adaptToVariant, captureScreen, test } from './capture';
+import { PRACTICE } from './practice';
 
 const BUSY_PRACTICE = {
   ...PRACTICE,

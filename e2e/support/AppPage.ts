@@ -2,11 +2,12 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { times } from 'remeda';
 
-import { createPageDriver } from './previewDatabase';
 import { BATCH_SIZE } from '../../src/domain/batches';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/theme/metrics';
 import { buildDeskFile, NOW, type SeedData } from '../../test/support/builders';
 import { readStoredRecords, seedDatabase } from '../../test/support/testDatabase';
+
+import { createPageDriver } from './previewDatabase';
 
 type Name = string | RegExp;
 

@@ -2,9 +2,10 @@ import { del, delMany, get, set, update } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import type { DatabaseDriver, SqlConnection } from '../../src/device/DatabaseDriver';
+
 import { createSqlJsPersister } from './createSqlJsPersister';
 import { openSqlJsConnection } from './sqlJsConnection';
-import type { DatabaseDriver, SqlConnection } from '../../src/device/DatabaseDriver';
 
 const DATABASE_KEY = 'database';
 const STAGING_KEY = 'stagingDatabase';

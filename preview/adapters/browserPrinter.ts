@@ -1,5 +1,6 @@
-import { downloadFile } from './browserFiles';
 import type { Printer } from '../../src/device/Printer';
+
+import { downloadFile } from './browserFiles';
 
 /** A browser cannot write a PDF by itself, so sharing downloads the document's HTML. */
 export const browserPrinter: Printer = {

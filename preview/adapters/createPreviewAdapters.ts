@@ -1,12 +1,13 @@
 import { doNothing } from 'remeda';
 
+import type { DeviceAdapters } from '../../src/device/DeviceAdapters';
+import { DEFAULT_LOCALE } from '../../src/domain/format/locale';
+
 import { browserDatabaseDriver } from './browserDatabaseDriver';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { browserPrinter } from './browserPrinter';
 import { webCryptoEncryption } from './webCryptoEncryption';
-import type { DeviceAdapters } from '../../src/device/DeviceAdapters';
-import { DEFAULT_LOCALE } from '../../src/domain/format/locale';
 
 const RECOVERY_KEY_ITEM = 'recoveryKey';
 

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CallButton } from './CallButton';
 import { completeFollowUp, reopenFollowUp } from '../data/commands/followUpCommands';
 import { useDatabase, useRecord } from '../data/hooks';
 import { useCurrentDate } from '../device/CurrentTimeProvider';
@@ -13,6 +12,8 @@ import { useFormatters } from '../ui/FormattersContext';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useRunCommand } from '../ui/useRunCommand';
+
+import { CallButton } from './desk-files/CallButton';
 
 interface FollowUpRowProps {
   followUp: FollowUp;

@@ -1,12 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PlanProgressBar } from './PlanProgressBar';
-import { StatusBadge } from './StatusBadge';
 import { useRecord, useRecordsSelector } from '../data/hooks';
 import { getPlanProgress } from '../data/queries/planQueries';
 import { getDeskFileLabel } from '../domain/deskFileLabels';
-import { formatPlanProgress, type PlanProgress } from '../domain/planProgress';
+import { formatPlanProgress, type PlanProgress } from '../domain/plans/planProgress';
 import type { CarePlan } from '../domain/schemas/plan';
 import { useFormatters } from '../ui/FormattersContext';
 import { SampleTag } from '../ui/SampleTag';
@@ -14,6 +12,9 @@ import { Text } from '../ui/Text';
 import { RADII, SPACING } from '../ui/theme/metrics';
 import { createStylesHook } from '../ui/theme/useTheme';
 import { Touchable } from '../ui/Touchable';
+
+import { PlanProgressBar } from './PlanProgressBar';
+import { StatusBadge } from './StatusBadge';
 
 interface PlanCardProps {
   plan: CarePlan;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { PlanProgress } from '../domain/planProgress';
+import type { PlanProgress } from '../domain/plans/planProgress';
 import { SegmentedBar, splitIntoSteps } from '../ui/SegmentedBar';
 
 interface PlanProgressBarProps {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { entries } from 'remeda';
 
-import { RECORD_KINDS } from './recordKinds';
 import type { TableName } from '../domain/schemas/tables';
 import { CountRow } from '../ui/CountRow';
 import { RowGroup } from '../ui/RowGroup';
+
+import { RECORD_KINDS } from './recordKinds';
 
 interface RecordCountsProps {
   /** A row above the counts. */

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STATUS_TONES } from './StatusBadge';
 import type { PlanStatus } from '../domain/schemas/plan';
 import type { QuoteStatus } from '../domain/schemas/quote';
 import { Icon } from '../ui/Icon';
@@ -13,6 +12,8 @@ import { Text } from '../ui/Text';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../ui/theme/metrics';
 import { useTheme } from '../ui/theme/useTheme';
 import { Touchable } from '../ui/Touchable';
+
+import { STATUS_TONES } from './StatusBadge';
 
 interface StatusPickerProps<Status> {
   options: readonly Status[];

@@ -1,9 +1,10 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 
-import { findRecord, hasLoaded, type LoadStage, type Records } from './records/Records';
-import type { Database } from './storage/database';
 import type { Settings } from '../domain/schemas/settings';
 import type { RecordTypes, TableName } from '../domain/schemas/tables';
+
+import { findRecord, hasLoaded, type LoadStage, type Records } from './records/Records';
+import type { Database } from './storage/database';
 
 export const DatabaseContext = createContext<Database | null>(null);
 

@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { pick } from 'remeda';
 
-import { putRecord, removeRecord } from './changes';
-import type { Records } from './records/Records';
 import {
   buildAppointment,
   buildDeskFile,
@@ -14,6 +12,9 @@ import { commandCallArbitrary, COMMANDS, RECORD_IDS } from '../../test/support/c
 import { createTestDatabase } from '../../test/support/createTestDatabase';
 import { openDatabase, readStoredRecords } from '../../test/support/testDatabase';
 import { TABLE_NAMES, type TableName } from '../domain/schemas/tables';
+
+import { putRecord, removeRecord } from './changes';
+import type { Records } from './records/Records';
 
 /** Finds the links by field name, so that the check does not depend on RELATIONS. */
 function findDanglingLinks(records: Records) {

@@ -1,6 +1,7 @@
+import type { AnyRecord, TableName } from '../domain/schemas/tables';
+
 import type { Indexes } from './records/indexes';
 import type { Records } from './records/Records';
-import type { AnyRecord, TableName } from '../domain/schemas/tables';
 
 const PARENT_TABLE_BY_FIELD = {
   deskFileId: 'deskFiles',

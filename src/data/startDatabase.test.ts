@@ -1,9 +1,10 @@
-import { startDatabase } from './startDatabase';
 import { buildDeskFile } from '../../test/support/builders';
 import { createTestDatabase } from '../../test/support/createTestDatabase';
 import { createUnloadedDatabase } from '../../test/support/testDatabase';
 import { createTestDriver } from '../../test/support/testDriver';
 import { addDays, getDatePart } from '../domain/localDate';
+
+import { startDatabase } from './startDatabase';
 
 async function launchOn(driver = createTestDriver(), now?: string) {
   const database = createUnloadedDatabase(driver, now);

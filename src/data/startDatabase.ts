@@ -1,10 +1,11 @@
 import { doNothing } from 'remeda';
 
+import { buildSampleData } from '../domain/samples/sampleData';
+import { TABLE_NAMES } from '../domain/schemas/tables';
+
 import { putRecords, putSettings } from './changes';
-import { buildSampleData } from '../domain/sampleData';
 import type { Records } from './records/Records';
 import type { Database } from './storage/database';
-import { TABLE_NAMES } from '../domain/schemas/tables';
 
 function isFirstLaunch(records: Records): boolean {
   // sampleSeeded alone is not sufficient: an invalid stored value also reads as false.

@@ -8,7 +8,6 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 
-import { useDevice } from './DeviceContext';
 import {
   getDatePart,
   MILLISECONDS_PER_MINUTE,
@@ -17,6 +16,8 @@ import {
   type LocalDate,
   type LocalDateTime,
 } from '../domain/localDate';
+
+import { useDevice } from './DeviceContext';
 
 const CurrentTimeContext = createContext<LocalDateTime>('');
 const CurrentDateContext = createContext<LocalDate>('');

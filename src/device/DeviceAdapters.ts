@@ -1,3 +1,5 @@
+import type { Locale } from '../domain/format/locale';
+
 import type { Authentication } from './Authentication';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { DatePicker } from './DatePicker';
@@ -5,7 +7,6 @@ import type { Encryption } from './Encryption';
 import type { Files } from './Files';
 import type { Printer } from './Printer';
 import type { RecoveryKeyStore } from './RecoveryKeyStore';
-import type { Locale } from '../domain/format/locale';
 
 export type HapticKind = 'selection' | 'success' | 'error';
 

@@ -1,7 +1,8 @@
+import { buildFollowUp, TODAY } from '../../test/support/builders';
+
 import { formatFollowUpDate } from './followUpLabels';
 import { createDateFormatters } from './format/dateFormatters';
 import { DEFAULT_LOCALE } from './format/locale';
-import { buildFollowUp, TODAY } from '../../test/support/builders';
 
 test.each([
   [{ dueDate: '2027-01-10' }, '2 days overdue'],

@@ -5,8 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppContent } from './AppContent';
-import { FormattersProvider } from './FormattersProvider';
 import { DatabaseContext } from '../data/hooks';
 import { createDatabase } from '../data/storage/database';
 import { CurrentTimeProvider } from '../device/CurrentTimeProvider';
@@ -17,6 +15,9 @@ import { SheetProvider } from '../ui/sheet/SheetProvider';
 import { FONT_ASSETS } from '../ui/theme/typography';
 import { ToastHost } from '../ui/toast/ToastHost';
 import { ToastProvider } from '../ui/toast/ToastProvider';
+
+import { AppContent } from './AppContent';
+import { FormattersProvider } from './FormattersProvider';
 
 export function App({ adapters }: { adapters: DeviceAdapters }): ReactNode {
   const [database] = useState(() => createDatabase(adapters));

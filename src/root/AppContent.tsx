@@ -1,12 +1,13 @@
 import { useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { LoadErrorScreen } from './LoadErrorScreen';
-import { RenderErrorScreen } from './RenderErrorScreen';
-import { TabNavigator } from './TabNavigator';
 import { useDatabase, useRecordsSelector } from '../data/hooks';
 import { startDatabase } from '../data/startDatabase';
 import { useDevice } from '../device/DeviceContext';
+
+import { LoadErrorScreen } from './LoadErrorScreen';
+import { RenderErrorScreen } from './RenderErrorScreen';
+import { TabNavigator } from './TabNavigator';
 
 /** Loads the records, and shows the tabs or the reason why it cannot. */
 export function AppContent(): ReactNode {

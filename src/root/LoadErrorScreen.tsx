@@ -1,11 +1,12 @@
 import DatabaseIcon from 'lucide-react-native/icons/database';
 import type { ReactNode } from 'react';
 
-import { ErrorLayout } from './ErrorLayout';
 import { UnsupportedVersionError } from '../data/storage/migrations';
 import { RestoreSheets } from '../features/data/RestoreSheets';
 import { useRestoreFlow } from '../features/data/useRestoreFlow';
 import { Button } from '../ui/Button';
+
+import { ErrorLayout } from './ErrorLayout';
 
 interface LoadErrorScreenProps {
   error: Error;

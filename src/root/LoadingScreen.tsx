@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { TABS } from './tabs';
 import { Screen } from '../ui/screen/Screen';
 import { ScrollContent } from '../ui/screen/ScrollContent';
 import { StackHeader } from '../ui/screen/StackHeader';
@@ -8,6 +7,8 @@ import { TabHeader } from '../ui/screen/TabHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { RADII } from '../ui/theme/metrics';
+
+import { TABS } from './tabs';
 
 /** Replaces the screen of `routeName` until the records that it reads have loaded. */
 export function LoadingScreen({ routeName }: { routeName: string }): ReactNode {

@@ -2,8 +2,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
-import { ErrorLayout } from './ErrorLayout';
 import { Button } from '../ui/Button';
+
+import { ErrorLayout } from './ErrorLayout';
 
 export function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (

@@ -5,8 +5,6 @@ import { Platform, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { zip } from 'remeda';
 
-import { SCREENS } from './screens';
-import { TABS } from './tabs';
 import type { RouteName } from '../navigation/routes';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -15,6 +13,9 @@ import { FADE_TRANSITIONS } from '../ui/theme/transitions';
 import { MAX_COMPACT_FONT_SCALE } from '../ui/theme/typography';
 import { createStylesHook } from '../ui/theme/useTheme';
 import { Touchable } from '../ui/Touchable';
+
+import { SCREENS } from './screens';
+import { TABS } from './tabs';
 
 function isEditorFocused(tabRoute: Route<string> | undefined): boolean {
   const routeName = tabRoute && (getFocusedRouteNameFromRoute(tabRoute) as RouteName | undefined);

@@ -2,11 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
+import type { TabParamList } from '../navigation/routes';
+import { useTheme } from '../ui/theme/useTheme';
+
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
-import type { TabParamList } from '../navigation/routes';
-import { useTheme } from '../ui/theme/useTheme';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

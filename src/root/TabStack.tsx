@@ -3,11 +3,12 @@ import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { entries } from 'remeda';
 
-import { LoadingScreen } from './LoadingScreen';
-import { SCREENS } from './screens';
 import { useHasLoaded } from '../data/hooks';
 import type { RouteName, StackParamList, TabRootName } from '../navigation/routes';
 import { TAB_BAR_HEIGHT } from '../ui/theme/metrics';
+
+import { LoadingScreen } from './LoadingScreen';
+import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

@@ -1,11 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 
+import { useCurrentDate } from '../device/CurrentTimeProvider';
+import type { LocalDate } from '../domain/localDate';
+
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import { DatePickerSheet } from './DatePickerSheet';
-import { useCurrentDate } from '../device/CurrentTimeProvider';
-import type { LocalDate } from '../domain/localDate';
 
 interface DateChipsProps<Value extends LocalDate | null> {
   /** Titles the date picker. */

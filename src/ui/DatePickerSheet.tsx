@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
+import type { DatePickerProps } from '../device/DatePicker';
+import { useDevice } from '../device/DeviceContext';
+
 import { Button } from './Button';
 import { Card } from './Card';
 import { useFormatters } from './FormattersContext';
-import type { DatePickerProps } from '../device/DatePicker';
-import { useDevice } from '../device/DeviceContext';
 import { Sheet } from './sheet/Sheet';
 import { SPACING } from './theme/metrics';
 import { useTheme } from './theme/useTheme';

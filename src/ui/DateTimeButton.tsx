@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
+import { useCurrentDate } from '../device/CurrentTimeProvider';
+import type { DatePickerProps } from '../device/DatePicker';
+
 import { DatePickerSheet } from './DatePickerSheet';
 import { useFormatters } from './FormattersContext';
 import { Text } from './Text';
-import { useCurrentDate } from '../device/CurrentTimeProvider';
-import type { DatePickerProps } from '../device/DatePicker';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from './theme/metrics';
 import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from './FormattersContext';
-import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
-import { SPACING } from './theme/metrics';
 import { useCurrentDate } from '../device/CurrentTimeProvider';
 import { getRelativeDayName } from '../domain/format/dateFormatters';
 import type { LocalDate } from '../domain/localDate';
+
+import { useFormatters } from './FormattersContext';
+import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
+import { SPACING } from './theme/metrics';
 
 interface DayHeaderProps extends Pick<SectionHeaderProps, 'trailing'> {
   date: LocalDate;

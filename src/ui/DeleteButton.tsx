@@ -3,8 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { capitalize } from 'remeda';
 
-import { Button } from './Button';
 import { yieldToEventLoop } from '../domain/batches';
+
+import { Button } from './Button';
 import { ConfirmSheet } from './sheet/ConfirmSheet';
 import { useShowToast } from './toast/ToastProvider';
 

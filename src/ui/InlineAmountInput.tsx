@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { clamp } from 'remeda';
 
+import { ZERO_MONEY } from '../domain/money';
+
 import { useFormatters } from './FormattersContext';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
-import { ZERO_MONEY } from '../domain/money';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from './theme/metrics';
 import { FONT_FAMILIES } from './theme/typography';
 import { createStylesHook } from './theme/useTheme';

@@ -4,15 +4,16 @@ import type { ReactNode, Ref } from 'react';
 import { View, type TextInput as NativeTextInput } from 'react-native';
 import { clamp } from 'remeda';
 
+import { useDevice } from '../device/DeviceContext';
+import type { IntegerRange } from '../domain/schemas/fields';
+import { parseInteger } from '../domain/schemas/inputs';
+
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
-import { useDevice } from '../device/DeviceContext';
 import { MIN_TOUCH_TARGET, RADII } from './theme/metrics';
 import { FONT_FAMILIES } from './theme/typography';
 import { createStylesHook } from './theme/useTheme';
 import { useFontScale } from './useFontScale';
-import type { IntegerRange } from '../domain/schemas/fields';
-import { parseInteger } from '../domain/schemas/inputs';
 
 interface StepperProps {
   label: string;

@@ -7,8 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useDevice } from '../device/DeviceContext';
+
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;

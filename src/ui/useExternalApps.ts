@@ -8,6 +8,7 @@ import {
   buildMapsUrl,
   buildTextMessageUrl,
 } from '../domain/externalUrls';
+
 import { useShowToast } from './toast/ToastProvider';
 
 interface ExternalApps {

@@ -1,7 +1,8 @@
+import type { Appointment } from '../../src/domain/schemas/appointment';
+
 import { buildAppointment, buildDeskFile, buildService, type SeedData } from './builders';
 import { openTab, pressButton } from './interactions';
 import { renderApp } from './renderApp';
-import type { Appointment } from '../../src/domain/schemas/appointment';
 
 export const DESK_FILE_ID = 'ana';
 

@@ -2,8 +2,6 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fromKeys, sortBy } from 'remeda';
 
-import type { SeedData } from './builders';
-import { nodeEncryption } from './nodeEncryption';
 import { decryptBackup, encryptBackup, parseBackupFile } from '../../src/data/backup/backupCodec';
 import type { Records } from '../../src/data/records/Records';
 import {
@@ -14,6 +12,9 @@ import {
 import { serializeContainer } from '../../src/domain/backup/backupContainer';
 import { TABLE_NAMES, type AnyRecord } from '../../src/domain/schemas/tables';
 import { VERSION_1_BACKUP_TIME, VERSION_1_KEY } from '../fixtures/version1';
+
+import type { SeedData } from './builders';
+import { nodeEncryption } from './nodeEncryption';
 
 export const TEST_KEY = VERSION_1_KEY;
 export const BACKUP_TIME = VERSION_1_BACKUP_TIME;

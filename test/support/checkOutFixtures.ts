@@ -1,3 +1,6 @@
+import { toMoney } from '../../src/domain/money';
+import type { Appointment } from '../../src/domain/schemas/appointment';
+
 import {
   buildAppointment,
   buildDeskFile,
@@ -9,8 +12,6 @@ import {
 } from './builders';
 import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
-import { toMoney } from '../../src/domain/money';
-import type { Appointment } from '../../src/domain/schemas/appointment';
 
 /** Two Accepted quotes of the desk file `file`, with balances of 900.00 and 480.00. */
 export const ACCEPTED_QUOTES = {

@@ -1,15 +1,5 @@
 import fc from 'fast-check';
 
-import {
-  buildAppointment,
-  buildDeskFile,
-  buildFollowUp,
-  buildPayment,
-  buildPlan,
-  buildPlanLine,
-  buildQuote,
-  buildService,
-} from './builders';
 import { addAppointment, deleteAppointment } from '../../src/data/commands/appointmentCommands';
 import { deleteChair, saveChair } from '../../src/data/commands/chairCommands';
 import { deleteDeskFile, saveDeskFile } from '../../src/data/commands/deskFileCommands';
@@ -20,6 +10,17 @@ import { deletePlan, savePlan } from '../../src/data/commands/planCommands';
 import { deleteQuote, saveQuote } from '../../src/data/commands/quoteCommands';
 import { deleteService, saveService } from '../../src/data/commands/serviceCommands';
 import type { Database } from '../../src/data/storage/database';
+
+import {
+  buildAppointment,
+  buildDeskFile,
+  buildFollowUp,
+  buildPayment,
+  buildPlan,
+  buildPlanLine,
+  buildQuote,
+  buildService,
+} from './builders';
 
 /** Every table uses these ids, so a link can name a stored, a deleted or a never stored record. */
 export const RECORD_IDS = ['a', 'b'];

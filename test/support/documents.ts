@@ -1,10 +1,11 @@
 import { unescape } from 'html-escaper';
 
-import { TODAY } from './builders';
 import type { DocumentContext } from '../../src/domain/documents/documentLayout';
 import { createFormatters } from '../../src/domain/format/formatters';
 import { DEFAULT_LOCALE } from '../../src/domain/format/locale';
 import { DEFAULT_SETTINGS } from '../../src/domain/schemas/settings';
+
+import { TODAY } from './builders';
 
 /** User text that would add an element to a document if it were not escaped. */
 export const MARKUP_TEXT = `<u>"a" & 'b'</u>`;

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
-import { nodeEncryption } from './nodeEncryption';
-import type { TestDriver } from './testDriver';
 import type { DatePickerProps } from '../../src/device/DatePicker';
 import type { DeviceAdapters } from '../../src/device/DeviceAdapters';
 import type { OutputDirectory, OutputFile, PickedFile } from '../../src/device/Files';
 import type { Locale } from '../../src/domain/format/locale';
+
+import { nodeEncryption } from './nodeEncryption';
+import type { TestDriver } from './testDriver';
 
 export const PICKER_LABEL = 'Picker value';
 

@@ -1,3 +1,7 @@
+import { toMoney } from '../../src/domain/money';
+import type { Appointment } from '../../src/domain/schemas/appointment';
+import type { CarePlan } from '../../src/domain/schemas/plan';
+
 import {
   buildAppointment,
   buildDeskFile,
@@ -6,9 +10,6 @@ import {
   buildService,
   type SeedData,
 } from './builders';
-import { toMoney } from '../../src/domain/money';
-import type { Appointment } from '../../src/domain/schemas/appointment';
-import type { CarePlan } from '../../src/domain/schemas/plan';
 
 /** An Active plan of four visits with the lines 1 × 1,050.00 and 2 × 150.00, and its `visits`. */
 export function buildPlanSeedData(

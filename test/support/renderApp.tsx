@@ -1,13 +1,14 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
+import { DEFAULT_LOCALE, type Locale } from '../../src/domain/format/locale';
+import { App } from '../../src/root/App';
+
 import { NOW, type SeedData } from './builders';
 import { createFakeAdapters } from './fakeAdapters';
 import { flushUpdates } from './interactions';
 import { readStoredRecords, seedDatabase } from './testDatabase';
 import { createTestDriver, type TestDriver } from './testDriver';
-import { DEFAULT_LOCALE, type Locale } from '../../src/domain/format/locale';
-import { App } from '../../src/root/App';
 
 interface RenderOptions {
   now?: string;

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { NOW, type SeedData } from './builders';
 import { putRecords, putSettings } from '../../src/data/changes';
 import { createDatabase } from '../../src/data/storage/database';
 import type { DatabaseDriver } from '../../src/device/DatabaseDriver';
+
+import { NOW, type SeedData } from './builders';
 
 /** Returns a database on `driver` that has not loaded yet. */
 export function createUnloadedDatabase(driver: DatabaseDriver, now = NOW) {

@@ -1,6 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { CheckOut } from '../../domain/checkOut';
+import type { CheckOut } from '../../domain/appointments/checkOut';
 import type { CheckOutFields, CheckOutFormValues } from '../../domain/schemas/checkOutForm';
 
 export interface CheckOutFieldProps {

@@ -4,15 +4,16 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { CheckOutFieldProps } from './CheckOutFieldProps';
-import { NextStepRow } from './NextStepRow';
-import { RecallDateChips, RecallField } from './RecallField';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { buildNextVisitPrefill } from '../../domain/checkOut';
+import { buildNextVisitPrefill } from '../../domain/appointments/checkOut';
 import { getDatePart } from '../../domain/localDate';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RowGroup } from '../../ui/RowGroup';
+
+import type { CheckOutFieldProps } from './CheckOutFieldProps';
+import { NextStepRow } from './NextStepRow';
+import { RecallDateChips, RecallField } from './RecallField';
 
 export function NextStepFields(props: CheckOutFieldProps): ReactNode {
   const { deskFile, planVisit } = props.checkOut;

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { CheckOutFieldProps } from './CheckOutFieldProps';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { PickerBox } from '../../ui/form/PickerBox';
 import { useFormatters } from '../../ui/FormattersContext';
 import { OptionRow } from '../../ui/OptionRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/sheet/Sheet';
+
+import type { CheckOutFieldProps } from './CheckOutFieldProps';
 
 const LABEL = 'Toward quote';
 const NO_QUOTE_LABEL = 'No quote';

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { CheckOutFieldProps } from './CheckOutFieldProps';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { getDatePart } from '../../domain/localDate';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { useFormatters } from '../../ui/FormattersContext';
+
+import type { CheckOutFieldProps } from './CheckOutFieldProps';
 
 /** Renders nothing unless the visit was on an earlier day. */
 export function PaymentDateField({ form: { control }, checkOut }: CheckOutFieldProps): ReactNode {

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { CheckOutFieldProps } from './CheckOutFieldProps';
-import { PayableQuoteField } from './PayableQuoteField';
-import { PaymentDateField } from './PaymentDateField';
-import { listSuggestedAmounts, type PayableQuote } from '../../domain/checkOut';
+import { listSuggestedAmounts, type PayableQuote } from '../../domain/appointments/checkOut';
 import { isGreaterAmount, parseAmount, subtractMoney, type Money } from '../../domain/money';
 import { PAYMENT_METHODS } from '../../domain/schemas/payment';
 import { Banner } from '../../ui/Banner';
@@ -14,7 +11,11 @@ import { ChipRow } from '../../ui/ChipRow';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { useFormatters } from '../../ui/FormattersContext';
 import { SPACING } from '../../ui/theme/metrics';
-import { PaymentAmountField } from '../PaymentAmountField';
+import { PaymentAmountField } from '../billing/PaymentAmountField';
+
+import type { CheckOutFieldProps } from './CheckOutFieldProps';
+import { PayableQuoteField } from './PayableQuoteField';
+import { PaymentDateField } from './PaymentDateField';
 
 export function PaymentFields(props: CheckOutFieldProps): ReactNode {
   const { control } = props.form;

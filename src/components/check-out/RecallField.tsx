@@ -2,12 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { CheckOutFieldProps } from './CheckOutFieldProps';
-import { NextStepRow } from './NextStepRow';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { addCalendarMonths, addDays, type LocalDate } from '../../domain/localDate';
 import { DateChips } from '../../ui/DateChips';
 import { useFormatters } from '../../ui/FormattersContext';
+
+import type { CheckOutFieldProps } from './CheckOutFieldProps';
+import { NextStepRow } from './NextStepRow';
 
 const DEFAULT_RECALL_MONTH_COUNT = 6;
 

@@ -1,6 +1,5 @@
 import { range, swapIndices, times, unique } from 'remeda';
 
-import { decryptBackup, isMatchingKey, parseBackupFile } from './backupCodec';
 import {
   BACKUP_TIME,
   buildBackupFile,
@@ -10,6 +9,8 @@ import {
 } from '../../../test/support/backupFiles';
 import { serializeContainer } from '../../domain/backup/backupContainer';
 import type { BackupError } from '../../domain/backup/BackupError';
+
+import { decryptBackup, isMatchingKey, parseBackupFile } from './backupCodec';
 
 const FRAME_COUNT_OFFSET = 16;
 

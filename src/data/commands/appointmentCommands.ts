@@ -1,10 +1,11 @@
-import { updateAppointment } from './updateAppointment';
-import { applyAppointmentEdit } from '../../domain/appointmentEdit';
-import { createAppointment } from '../../domain/createAppointment';
+import { applyAppointmentEdit } from '../../domain/appointments/appointmentEdit';
+import { createAppointment } from '../../domain/appointments/createAppointment';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
 import { putRecord, removeRecord } from '../changes';
 import type { Database } from '../storage/database';
+
+import { updateAppointment } from './updateAppointment';
 
 /** A repeated call with the same `id` replaces the record, so a retry adds no duplicate. */
 export function addAppointment(

@@ -1,8 +1,9 @@
-import { changeAppointmentStatus, undoAppointmentStatus } from './appointmentStatusCommands';
 import { buildAppointment } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { openDatabase } from '../../../test/support/testDatabase';
 import type { Appointment } from '../../domain/schemas/appointment';
+
+import { changeAppointmentStatus, undoAppointmentStatus } from './appointmentStatusCommands';
 
 const id = 'visit';
 

@@ -1,7 +1,8 @@
-import { updateAppointment } from './updateAppointment';
-import { applyStatusMove, revertStatusMove } from '../../domain/appointmentStatus';
+import { applyStatusMove, revertStatusMove } from '../../domain/appointments/appointmentStatus';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 import type { Database } from '../storage/database';
+
+import { updateAppointment } from './updateAppointment';
 
 /** Does nothing if the appointment already has `status`, as after a double tap. */
 export function changeAppointmentStatus(

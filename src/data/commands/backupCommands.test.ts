@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { fromKeys } from 'remeda';
 
-import { restoreBackup, saveBackup } from './backupCommands';
-import { eraseAllData } from './eraseCommands';
 import {
   BACKUP_TIME,
   openBackupFile,
@@ -18,6 +16,9 @@ import { DEFAULT_LOCALE } from '../../domain/format/locale';
 import { TABLE_NAMES } from '../../domain/schemas/tables';
 import { putRecord } from '../changes';
 import type { Database } from '../storage/database';
+
+import { restoreBackup, saveBackup } from './backupCommands';
+import { eraseAllData } from './eraseCommands';
 
 const CREATED_AT = `${NOW}:00`;
 const UNSAVED_STATE = { lastBackupAt: null, firstChangeSinceBackupAt: '2027-01-01T08:00:00' };

@@ -1,8 +1,9 @@
-import { deleteChair, saveChair } from './chairCommands';
 import { buildChair } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { listChairs } from '../queries/chairQueries';
 import type { Database } from '../storage/database';
+
+import { deleteChair, saveChair } from './chairCommands';
 
 function listChairNames(database: Database) {
   return listChairs(database.getRecords()).map(({ name }) => name);

@@ -1,10 +1,11 @@
-import { checkOutAppointment, undoCheckOut, type CheckOutRequest } from './checkOutCommands';
 import { buildAppointment, buildDeskFile, buildPlan } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { readStoredRecords } from '../../../test/support/testDatabase';
 import { toMoney } from '../../domain/money';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 import { getCheckOut } from '../queries/checkOutQueries';
+
+import { checkOutAppointment, undoCheckOut, type CheckOutRequest } from './checkOutCommands';
 
 const INITIAL_STATE = {
   visitStatus: 'Checked In',

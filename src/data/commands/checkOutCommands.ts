@@ -1,5 +1,5 @@
-import { applyStatusMove, revertStatusMove } from '../../domain/appointmentStatus';
-import { getRecallDateAfterVisit, type CheckOut } from '../../domain/checkOut';
+import { applyStatusMove, revertStatusMove } from '../../domain/appointments/appointmentStatus';
+import { getRecallDateAfterVisit, type CheckOut } from '../../domain/appointments/checkOut';
 import { getDatePart, type LocalDate, type LocalTimestamp } from '../../domain/localDate';
 import type { CheckOutFields } from '../../domain/schemas/checkOutForm';
 import type { DeskFile } from '../../domain/schemas/deskFile';

@@ -1,6 +1,7 @@
-import { saveDeskFile } from './deskFileCommands';
 import { buildDeskFile } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
+
+import { saveDeskFile } from './deskFileCommands';
 
 const fields = {
   fileCode: 'A-100',

@@ -1,4 +1,3 @@
-import { importDeskFiles, importServices } from './importCommands';
 import { buildAppointment, buildService } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { buildPatientCsv } from '../../../test/support/csvFixtures';
@@ -8,6 +7,8 @@ import { readCsvTable } from '../../domain/csv/csvTable';
 import { matchDeskFileHeaders, suggestDeskFileMapping } from '../../domain/csv/deskFileColumns';
 import { matchServiceHeaders, suggestServiceMapping } from '../../domain/csv/serviceColumns';
 import { putRecord, removeRecord } from '../changes';
+
+import { importDeskFiles, importServices } from './importCommands';
 
 function readDeskFileSource(rowCount: number) {
   const table = runTaskSync(readCsvTable(buildPatientCsv(rowCount), matchDeskFileHeaders));

@@ -1,4 +1,3 @@
-import { revertImport, type ImportChange } from './revertImport';
 import type { ProgressListener } from '../../domain/batches';
 import { mapInBatches, runTask, type BatchedTask } from '../../domain/csv/batchedTask';
 import type { CsvTable } from '../../domain/csv/csvTable';
@@ -11,6 +10,8 @@ import { putRecord, type RecordChange } from '../changes';
 import type { Records } from '../records/Records';
 import type { CommitContext } from '../storage/commitChanges';
 import type { Database } from '../storage/database';
+
+import { revertImport, type ImportChange } from './revertImport';
 
 interface ImportOptions<Mapping> {
   table: CsvTable;

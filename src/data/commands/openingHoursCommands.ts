@@ -1,6 +1,6 @@
 import { unique } from 'remeda';
 
-import { listRangeDates, type DateRange } from '../../domain/dateRanges';
+import { listRangeDates, type DateRange } from '../../domain/availability/dateRanges';
 import type { Settings } from '../../domain/schemas/settings';
 import type { DayHoursFormValues } from '../../domain/schemas/settingsForms';
 import { putSettings } from '../changes';

@@ -1,8 +1,9 @@
-import { savePayment } from './paymentCommands';
 import { buildDeskFile, buildPayment, buildQuote } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import type { Payment } from '../../domain/schemas/payment';
 import { QUOTE_STATUSES, type Quote } from '../../domain/schemas/quote';
+
+import { savePayment } from './paymentCommands';
 
 const payment = buildPayment({ quoteId: 'crown', deskFileId: 'ana' });
 

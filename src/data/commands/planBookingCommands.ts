@@ -1,5 +1,5 @@
-import { createAppointment } from '../../domain/createAppointment';
-import type { VisitProposal } from '../../domain/proposeVisitTimes';
+import { createAppointment } from '../../domain/appointments/createAppointment';
+import type { VisitProposal } from '../../domain/plans/proposeVisitTimes';
 import type { CarePlan } from '../../domain/schemas/plan';
 import { putRecord, removeRecord } from '../changes';
 import { findRecord, requireRecord } from '../records/Records';

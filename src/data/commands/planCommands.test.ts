@@ -1,5 +1,3 @@
-import { bookPlanVisits } from './planBookingCommands';
-import { changePlanStatus, savePlan } from './planCommands';
 import {
   buildAppointment,
   buildDeskFile,
@@ -9,6 +7,9 @@ import {
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { toMoney } from '../../domain/money';
 import type { PlanFields } from '../../domain/schemas/planForm';
+
+import { bookPlanVisits } from './planBookingCommands';
+import { changePlanStatus, savePlan } from './planCommands';
 
 const plan = buildPlan({ isSample: true });
 const FIELDS: PlanFields = {

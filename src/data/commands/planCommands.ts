@@ -1,10 +1,11 @@
-import { replacePlanLines } from './lineItemChanges';
 import { calculateTotal } from '../../domain/money';
 import type { PlanStatus } from '../../domain/schemas/plan';
 import type { PlanFields } from '../../domain/schemas/planForm';
 import { putRecord, removeRecord } from '../changes';
 import { requireRecord } from '../records/Records';
 import type { Database } from '../storage/database';
+
+import { replacePlanLines } from './lineItemChanges';
 
 /** Creates or updates a plan and its lines. Its visits that have no desk file take the plan's. */
 export function savePlan(

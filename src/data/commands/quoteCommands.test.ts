@@ -1,4 +1,3 @@
-import { changeQuoteStatus, deleteQuote, saveQuote } from './quoteCommands';
 import {
   buildDeskFile,
   buildPayment,
@@ -10,6 +9,8 @@ import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { readStoredRecords } from '../../../test/support/testDatabase';
 import { toMoney } from '../../domain/money';
 import type { QuoteFields } from '../../domain/schemas/quoteForm';
+
+import { changeQuoteStatus, deleteQuote, saveQuote } from './quoteCommands';
 
 const quote = buildQuote({ isSample: true });
 const quoteId = quote.id;

@@ -1,10 +1,11 @@
-import { replaceQuoteLines } from './lineItemChanges';
 import type { QuoteStatus } from '../../domain/schemas/quote';
 import type { QuoteFields } from '../../domain/schemas/quoteForm';
 import { putRecord, removeRecord } from '../changes';
 import { listQuotePayments } from '../queries/paymentQueries';
 import { requireRecord } from '../records/Records';
 import type { Database } from '../storage/database';
+
+import { replaceQuoteLines } from './lineItemChanges';
 
 /** Creates or updates a quote and its lines. Its payments that have no desk file take the quote's. */
 export function saveQuote(

@@ -1,7 +1,8 @@
-import { changeAppointmentStatus } from './appointmentStatusCommands';
-import { rescheduleAppointment, undoReschedule } from './rescheduleCommands';
 import { buildAppointment, NOW } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
+
+import { changeAppointmentStatus } from './appointmentStatusCommands';
+import { rescheduleAppointment, undoReschedule } from './rescheduleCommands';
 
 const slot = { start: '2027-01-13T08:00', end: '2027-01-13T08:30', chairId: null };
 const original = buildAppointment({

@@ -1,10 +1,11 @@
 import { pick } from 'remeda';
 
-import { updateAppointment } from './updateAppointment';
-import { applyTimeSlot } from '../../domain/rescheduling';
+import { applyTimeSlot } from '../../domain/appointments/rescheduling';
+import type { TimeSlot } from '../../domain/availability/timeSlot';
 import type { Appointment } from '../../domain/schemas/appointment';
-import type { TimeSlot } from '../../domain/timeSlot';
 import type { Database } from '../storage/database';
+
+import { updateAppointment } from './updateAppointment';
 
 const RESCHEDULED_FIELDS = [
   'start',

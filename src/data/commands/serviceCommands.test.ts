@@ -1,6 +1,7 @@
-import { saveService } from './serviceCommands';
 import { buildService } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
+
+import { saveService } from './serviceCommands';
 
 const service = buildService({ name: 'cleaning', durationMin: 60 });
 

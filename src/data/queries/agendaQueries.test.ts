@@ -1,10 +1,11 @@
 import { times } from 'remeda';
 
-import { getAgendaWindow } from './agendaQueries';
 import { buildAppointment, TODAY } from '../../../test/support/builders';
 import { createTestDatabase, createTestRecords } from '../../../test/support/createTestDatabase';
 import { addDays, listDates } from '../../domain/localDate';
 import { changeAppointmentStatus } from '../commands/appointmentStatusCommands';
+
+import { getAgendaWindow } from './agendaQueries';
 
 const REQUEST = { anchorDate: TODAY, today: TODAY };
 

@@ -1,11 +1,12 @@
 import { takeWhile } from 'remeda';
 
-import { hasLoadedDate } from './dayLoadQueries';
 import { addDays, type LocalDate } from '../../domain/localDate';
 import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import type { GroupIndex } from '../records/groupIndex';
 import type { Records } from '../records/Records';
+
+import { hasLoadedDate } from './dayLoadQueries';
 
 /** A page has whole days, and at least this many appointments if more exist. */
 const PAGE_ROW_COUNT = 40;

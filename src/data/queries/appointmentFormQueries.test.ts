@@ -1,4 +1,3 @@
-import { buildNewAppointmentValues, listSuggestedServices } from './appointmentFormQueries';
 import {
   buildAppointment,
   buildChair,
@@ -9,8 +8,10 @@ import {
   TODAY,
 } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
-import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
+import type { AppointmentPrefill } from '../../domain/appointments/AppointmentPrefill';
 import { DEFAULT_SETTINGS } from '../../domain/schemas/settings';
+
+import { buildNewAppointmentValues, listSuggestedServices } from './appointmentFormQueries';
 
 describe('buildNewAppointmentValues', () => {
   const seedData = {

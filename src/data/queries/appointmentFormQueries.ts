@@ -1,12 +1,9 @@
 import { countBy, sortBy } from 'remeda';
 
-import { findFirstFreeTime } from './freeTimeQueries';
-import { listAppointmentsDuring } from './overlapQueries';
-import { listActiveServices } from './serviceQueries';
-import { DEFAULT_DURATION_MINUTES } from '../../domain/appointmentEdit';
-import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
-import { getSearchStartDate, roundUpToGrid } from '../../domain/findFreeTimes';
-import { isOpenPlan } from '../../domain/isOpenPlan';
+import { DEFAULT_DURATION_MINUTES } from '../../domain/appointments/appointmentEdit';
+import type { AppointmentPrefill } from '../../domain/appointments/AppointmentPrefill';
+import { getSearchStartDate, roundUpToGrid } from '../../domain/availability/findFreeTimes';
+import { createTimeRange, pickTimeSlot, type TimeSlot } from '../../domain/availability/timeSlot';
 import {
   addDays,
   addMinutes,
@@ -16,11 +13,15 @@ import {
   type LocalDate,
   type LocalDateTime,
 } from '../../domain/localDate';
+import { isOpenPlan } from '../../domain/plans/isOpenPlan';
 import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
 import type { CarePlan } from '../../domain/schemas/plan';
 import type { Service } from '../../domain/schemas/service';
-import { createTimeRange, pickTimeSlot, type TimeSlot } from '../../domain/timeSlot';
 import { findRecord, type Records } from '../records/Records';
+
+import { findFirstFreeTime } from './freeTimeQueries';
+import { listAppointmentsDuring } from './overlapQueries';
+import { listActiveServices } from './serviceQueries';
 
 const SUGGESTED_SERVICE_COUNT = 8;
 const SERVICE_USAGE_DAY_COUNT = 30;

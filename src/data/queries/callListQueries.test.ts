@@ -1,4 +1,3 @@
-import { countCalls, countPendingCalls } from './callListQueries';
 import {
   buildAppointment,
   buildDeskFile,
@@ -7,9 +6,11 @@ import {
   type SeedData,
 } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
-import type { CallReason } from '../../domain/call';
+import type { CallReason } from '../../domain/calls/call';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 import { DEFAULT_SETTINGS } from '../../domain/schemas/settings';
+
+import { countCalls, countPendingCalls } from './callListQueries';
 
 type Visit = [start: string, status: AppointmentStatus];
 

@@ -1,16 +1,17 @@
 import { sumBy } from 'remeda';
 
-import { listAppointmentsByStatus } from './appointmentStatusQueries';
-import { hasBookedVisit } from './deskFileQueries';
-import { isMissedStatus } from '../../domain/appointmentStatus';
-import type { CallReason } from '../../domain/call';
+import { isMissedStatus } from '../../domain/appointments/appointmentStatus';
+import { RESCHEDULABLE_STATUSES } from '../../domain/appointments/rescheduling';
+import { findNextOpenDay } from '../../domain/availability/openingHours';
+import type { CallReason } from '../../domain/calls/call';
+import { isReplacementVisit } from '../../domain/calls/rebooking';
 import { addDays, getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
-import { findNextOpenDay } from '../../domain/openingHours';
-import { isReplacementVisit } from '../../domain/rebooking';
-import { RESCHEDULABLE_STATUSES } from '../../domain/rescheduling';
 import { APPOINTMENT_STATUSES, type Appointment } from '../../domain/schemas/appointment';
 import type { Recall } from '../records/recallIndex';
 import type { Records } from '../records/Records';
+
+import { listAppointmentsByStatus } from './appointmentStatusQueries';
+import { hasBookedVisit } from './deskFileQueries';
 
 const REBOOK_DAY_COUNT = 90;
 const MISSED_STATUSES = APPOINTMENT_STATUSES.filter(isMissedStatus);

@@ -1,6 +1,6 @@
 import { sortBy } from 'remeda';
 
-import { DEFAULT_CHAIR, type ChairList } from '../../domain/chairs';
+import { DEFAULT_CHAIR, type ChairList } from '../../domain/availability/chairs';
 import type { Records } from '../records/Records';
 
 export function listChairs(records: Records): ChairList {

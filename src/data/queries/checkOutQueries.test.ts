@@ -1,4 +1,3 @@
-import { getCheckOut } from './checkOutQueries';
 import {
   buildAppointment,
   buildDeskFile,
@@ -10,6 +9,8 @@ import {
 } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import { toMoney } from '../../domain/money';
+
+import { getCheckOut } from './checkOutQueries';
 
 const appointment = buildAppointment({ deskFileId: 'file', planId: 'plan', status: 'Checked In' });
 

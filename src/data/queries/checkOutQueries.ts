@@ -1,13 +1,14 @@
 import { firstBy } from 'remeda';
 
-import { getPlanProgress } from './planQueries';
-import { getQuoteBalance, listQuotes } from './quoteQueries';
-import { isOpenStatus } from '../../domain/appointmentStatus';
-import type { CheckOut, PayableQuote, PlanVisit } from '../../domain/checkOut';
-import { isOpenPlan } from '../../domain/isOpenPlan';
+import { isOpenStatus } from '../../domain/appointments/appointmentStatus';
+import type { CheckOut, PayableQuote, PlanVisit } from '../../domain/appointments/checkOut';
 import { isGreaterAmount, ZERO_MONEY } from '../../domain/money';
+import { isOpenPlan } from '../../domain/plans/isOpenPlan';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { findRecord, hasLoaded, type Records } from '../records/Records';
+
+import { getPlanProgress } from './planQueries';
+import { getQuoteBalance, listQuotes } from './quoteQueries';
 
 function findPlanVisit(records: Records, appointment: Appointment): PlanVisit | undefined {
   const plan = findRecord(records, 'plans', appointment.planId);

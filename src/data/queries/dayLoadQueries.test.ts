@@ -1,9 +1,10 @@
 import { times } from 'remeda';
 
-import { getLoadLevel } from './dayLoadQueries';
 import { buildAppointment, buildChair, TODAY } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
-import { createTimeRange } from '../../domain/timeSlot';
+import { createTimeRange } from '../../domain/availability/timeSlot';
+
+import { getLoadLevel } from './dayLoadQueries';
 
 test.each([
   { bookedMinutes: 160, chairCount: 1, expectedLevel: 1 },

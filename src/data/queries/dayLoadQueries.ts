@@ -1,11 +1,12 @@
 import { clamp, sumBy } from 'remeda';
 
-import { listChairs } from './chairQueries';
-import { isMissedStatus } from '../../domain/appointmentStatus';
+import { isMissedStatus } from '../../domain/appointments/appointmentStatus';
+import { getOpenIntervals } from '../../domain/availability/openingHours';
 import { getMinutesBetween, type LocalDate, type LocalDateTime } from '../../domain/localDate';
-import { getOpenIntervals } from '../../domain/openingHours';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { hasLoaded, type Records } from '../records/Records';
+
+import { listChairs } from './chairQueries';
 
 const MAX_LOAD_LEVEL = 3;
 

@@ -1,12 +1,13 @@
+import { isMissedStatus } from '../../domain/appointments/appointmentStatus';
+import { BOOKING_GRID_MINUTES } from '../../domain/availability/findFreeTimes';
+import { getOpenIntervals } from '../../domain/availability/openingHours';
+import type { DaySchedule } from '../../domain/day-layout/calculateDayLayout';
+import { getStartOfDay, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import type { Records } from '../records/Records';
+
 import { listChairs } from './chairQueries';
 import { listFreeTimes } from './freeTimeQueries';
 import { listAppointmentsDuring } from './overlapQueries';
-import { isMissedStatus } from '../../domain/appointmentStatus';
-import type { DaySchedule } from '../../domain/day-layout/calculateDayLayout';
-import { BOOKING_GRID_MINUTES } from '../../domain/findFreeTimes';
-import { getStartOfDay, type LocalDate, type LocalDateTime } from '../../domain/localDate';
-import { getOpenIntervals } from '../../domain/openingHours';
-import type { Records } from '../records/Records';
 
 export function getDaySchedule(records: Records, date: LocalDate, now: LocalDateTime): DaySchedule {
   const chairs = listChairs(records);

@@ -1,6 +1,6 @@
 import { partition, sort } from 'remeda';
 
-import { isOpenStatus } from '../../domain/appointmentStatus';
+import { isOpenStatus } from '../../domain/appointments/appointmentStatus';
 import {
   compareByDueDate,
   compareByLatestCompletion,

@@ -7,6 +7,7 @@ import {
 import { createTestDatabase, createTestRecords } from '../../../test/support/createTestDatabase';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { putRecord } from '../changes';
+
 import {
   findDeskFileByCode,
   getLastVisit,

@@ -1,12 +1,13 @@
 import { sortBy } from 'remeda';
 
-import { listChairs } from './chairQueries';
-import { getQuoteBalance } from './quoteQueries';
 import type { DaySheet } from '../../domain/documents/daySheetDocument';
 import type { Receipt } from '../../domain/documents/receiptDocument';
 import type { LocalDate } from '../../domain/localDate';
 import type { Payment } from '../../domain/schemas/payment';
 import { findRecord, type Records } from '../records/Records';
+
+import { listChairs } from './chairQueries';
+import { getQuoteBalance } from './quoteQueries';
 
 export function getReceipt(records: Records, payment: Payment): Receipt {
   const quote = findRecord(records, 'quotes', payment.quoteId);

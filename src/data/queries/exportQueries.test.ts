@@ -1,4 +1,3 @@
-import { buildCsvExport, type ExportTableName } from './exportQueries';
 import {
   buildAppointment,
   buildDeskFile,
@@ -10,6 +9,8 @@ import {
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import { runTaskSync } from '../../domain/csv/batchedTask';
 import { DEFAULT_LOCALE } from '../../domain/format/locale';
+
+import { buildCsvExport, type ExportTableName } from './exportQueries';
 
 const deskFile = buildDeskFile({ fileCode: '00042', name: 'Ana Silva' });
 

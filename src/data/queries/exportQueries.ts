@@ -1,8 +1,5 @@
 import { sortBy } from 'remeda';
 
-import { listChairs } from './chairQueries';
-import { searchDeskFiles } from './deskFileQueries';
-import { listServices } from './serviceQueries';
 import { visitInBatches, type BatchedTask } from '../../domain/csv/batchedTask';
 import {
   createAppointmentColumns,
@@ -14,6 +11,10 @@ import { writeCsv } from '../../domain/csv/writeCsv';
 import type { Locale } from '../../domain/format/locale';
 import type { GroupIndex } from '../records/groupIndex';
 import type { Records } from '../records/Records';
+
+import { listChairs } from './chairQueries';
+import { searchDeskFiles } from './deskFileQueries';
+import { listServices } from './serviceQueries';
 
 export const EXPORT_TABLE_NAMES = ['deskFiles', 'appointments', 'payments', 'services'] as const;
 

@@ -1,7 +1,8 @@
-import { countDueFollowUps } from './followUpQueries';
-import { getFollowUpSections, type FollowUpCriteria } from './followUpSections';
 import { buildDeskFile, buildFollowUp, TODAY } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
+
+import { countDueFollowUps } from './followUpQueries';
+import { getFollowUpSections, type FollowUpCriteria } from './followUpSections';
 
 const SEED_DATA = {
   deskFiles: [buildDeskFile({ id: 'file', name: 'Tomás Rivera', fileCode: 'B-218' })],

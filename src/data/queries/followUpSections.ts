@@ -1,7 +1,8 @@
-import { filterByTitleOrDeskFile } from './recordMatcher';
 import type { LocalDate } from '../../domain/localDate';
 import type { FollowUp } from '../../domain/schemas/followUp';
 import type { Records } from '../records/Records';
+
+import { filterByTitleOrDeskFile } from './recordMatcher';
 
 export interface FollowUpCriteria {
   /** Matches the title, the note, and the desk file's name and code. */

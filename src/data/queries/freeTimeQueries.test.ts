@@ -1,6 +1,7 @@
-import { findFirstFreeTime, listFreeTimes } from './freeTimeQueries';
 import { buildAppointment, buildChair, NOW, TODAY } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
+
+import { findFirstFreeTime, listFreeTimes } from './freeTimeQueries';
 
 const request = { startDate: TODAY, durationMinutes: 30, now: NOW };
 const chairs = [buildChair({ id: 'chair1' }), buildChair({ id: 'chair2' })];

@@ -1,7 +1,12 @@
+import {
+  findFreeTimes,
+  type FreeTime,
+  type FreeTimeRequest,
+} from '../../domain/availability/findFreeTimes';
+import type { Records } from '../records/Records';
+
 import { listChairs } from './chairQueries';
 import { listAppointmentsDuring } from './overlapQueries';
-import { findFreeTimes, type FreeTime, type FreeTimeRequest } from '../../domain/findFreeTimes';
-import type { Records } from '../records/Records';
 
 const DEFAULT_SEARCH_DAY_COUNT = 366;
 

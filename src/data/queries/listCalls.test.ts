@@ -1,6 +1,7 @@
-import { listCalls } from './listCalls';
 import { buildAppointment, buildDeskFile, NOW } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
+
+import { listCalls } from './listCalls';
 
 test('lists Scheduled and Confirmed visits under Confirm, earliest first', async () => {
   const records = await createTestRecords({

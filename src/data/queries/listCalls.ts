@@ -1,14 +1,15 @@
+import type { AppointmentCall, Call, CallReason } from '../../domain/calls/call';
+import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
+import { compareText, sortByStart } from '../../domain/recordOrder';
+import type { Appointment } from '../../domain/schemas/appointment';
+import { findRecord, type Records } from '../records/Records';
+
 import {
   findConfirmationVisits,
   findRebookVisits,
   findRecallGroups,
   findWaitlistedVisits,
 } from './callListQueries';
-import type { AppointmentCall, Call, CallReason } from '../../domain/call';
-import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
-import { compareText, sortByStart } from '../../domain/recordOrder';
-import type { Appointment } from '../../domain/schemas/appointment';
-import { findRecord, type Records } from '../records/Records';
 
 function listAppointmentCalls(
   records: Records,

@@ -1,9 +1,10 @@
+import { OPEN_STATUSES } from '../../domain/appointments/appointmentStatus';
+import { resolveChair } from '../../domain/availability/chairs';
+import type { DateRange } from '../../domain/availability/dateRanges';
+import type { Records } from '../records/Records';
+
 import { listAppointmentsByStatus } from './appointmentStatusQueries';
 import { listChairs } from './chairQueries';
-import { OPEN_STATUSES } from '../../domain/appointmentStatus';
-import { resolveChair } from '../../domain/chairs';
-import type { DateRange } from '../../domain/dateRanges';
-import type { Records } from '../records/Records';
 
 export function countOpenAppointmentsInRange(records: Records, range: DateRange): number {
   return listAppointmentsByStatus(records, OPEN_STATUSES, range).length;

@@ -1,7 +1,8 @@
-import { listOverlappingAppointments } from './overlapQueries';
 import { buildAppointment, buildChair, buildDeskFile, TODAY } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import type { Appointment } from '../../domain/schemas/appointment';
+
+import { listOverlappingAppointments } from './overlapQueries';
 
 const booking = {
   start: `${TODAY}T10:00`,

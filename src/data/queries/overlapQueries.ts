@@ -1,8 +1,9 @@
-import { listChairs } from './chairQueries';
+import { findOverlappingAppointments, type Booking } from '../../domain/availability/overlaps';
 import { getDatePart, type LocalDate } from '../../domain/localDate';
-import { findOverlappingAppointments, type Booking } from '../../domain/overlaps';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { Records } from '../records/Records';
+
+import { listChairs } from './chairQueries';
 
 /** Returns the appointments that end on `startDate` or later, and start on `endDate` or earlier. */
 export function listAppointmentsDuring(

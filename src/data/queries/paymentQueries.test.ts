@@ -1,9 +1,10 @@
-import { calculateCollectedTotal, listPaymentDays } from './paymentQueries';
 import { buildDeskFile, buildPayment, buildQuote } from '../../../test/support/builders';
 import { createTestDatabase, createTestRecords } from '../../../test/support/createTestDatabase';
 import { toMoney } from '../../domain/money';
 import { putRecord } from '../changes';
 import type { Records } from '../records/Records';
+
+import { calculateCollectedTotal, listPaymentDays } from './paymentQueries';
 
 let records: Records;
 

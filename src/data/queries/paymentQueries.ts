@@ -1,11 +1,12 @@
-import { createRecordMatcher } from './recordMatcher';
-import { createTermMatcher } from './searchTextCache';
 import type { LocalDate } from '../../domain/localDate';
 import { sumMoney, type Money } from '../../domain/money';
 import { sortPaymentsLatestFirst } from '../../domain/recordOrder';
 import type { Payment } from '../../domain/schemas/payment';
 import { createGroupIndex, type GroupIndex } from '../records/groupIndex';
 import { findRecord, type Records } from '../records/Records';
+
+import { createRecordMatcher } from './recordMatcher';
+import { createTermMatcher } from './searchTextCache';
 
 /** Both dates are inclusive. An omitted property sets no limit. */
 export interface PaymentScope {

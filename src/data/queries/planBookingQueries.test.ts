@@ -1,4 +1,3 @@
-import { listRemainingVisits, listVisitProposals } from './planBookingQueries';
 import {
   buildAppointment,
   buildChair,
@@ -10,6 +9,8 @@ import {
 } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import type { Appointment } from '../../domain/schemas/appointment';
+
+import { listRemainingVisits, listVisitProposals } from './planBookingQueries';
 
 describe('listRemainingVisits', () => {
   async function listTitles(plannedVisits: number, visits: Partial<Appointment>[]) {

@@ -1,16 +1,17 @@
 import { times } from 'remeda';
 
-import { findFirstFreeTime, listFreeTimes } from './freeTimeQueries';
-import { listPlanLines } from './lineItemQueries';
-import { getPlanProgress, listPlanAppointments } from './planQueries';
-import { isMissedStatus } from '../../domain/appointmentStatus';
+import { isMissedStatus } from '../../domain/appointments/appointmentStatus';
 import type { LocalDateTime } from '../../domain/localDate';
-import { distributeServices, removeCoveredServices } from '../../domain/planVisitDetails';
-import { proposeVisitTimes, type VisitProposal } from '../../domain/proposeVisitTimes';
+import { distributeServices, removeCoveredServices } from '../../domain/plans/planVisitDetails';
+import { proposeVisitTimes, type VisitProposal } from '../../domain/plans/proposeVisitTimes';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { CarePlan } from '../../domain/schemas/plan';
 import type { PlanBookingFields, VisitDetails } from '../../domain/schemas/planBookingForm';
 import { findRecord, type Records } from '../records/Records';
+
+import { findFirstFreeTime, listFreeTimes } from './freeTimeQueries';
+import { listPlanLines } from './lineItemQueries';
+import { getPlanProgress, listPlanAppointments } from './planQueries';
 
 function listDoneOrBookedVisits(records: Records, planId: string): Appointment[] {
   return listPlanAppointments(records, planId).filter(({ status }) => !isMissedStatus(status));

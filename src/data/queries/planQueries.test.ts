@@ -1,6 +1,7 @@
-import { listPlans } from './planQueries';
 import { buildDeskFile, buildPlan } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
+
+import { listPlans } from './planQueries';
 
 const deskFile = buildDeskFile({ name: 'Tomás Rivera', fileCode: 'B-0218' });
 const plans = [

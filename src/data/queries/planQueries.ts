@@ -1,9 +1,10 @@
-import { filterByTitleOrDeskFile } from './recordMatcher';
-import { calculatePlanProgress, type PlanProgress } from '../../domain/planProgress';
+import { calculatePlanProgress, type PlanProgress } from '../../domain/plans/planProgress';
 import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { CarePlan, PlanStatus } from '../../domain/schemas/plan';
 import type { Records } from '../records/Records';
+
+import { filterByTitleOrDeskFile } from './recordMatcher';
 
 export const PLAN_STATUS_ORDER: readonly PlanStatus[] = [
   'Active',

@@ -1,4 +1,3 @@
-import { countOpenQuotes, getDeskFileBalance, getQuoteBalance, listQuotes } from './quoteQueries';
 import {
   buildDeskFile,
   buildPayment,
@@ -8,6 +7,8 @@ import {
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import { toMoney } from '../../domain/money';
 import type { Records } from '../records/Records';
+
+import { countOpenQuotes, getDeskFileBalance, getQuoteBalance, listQuotes } from './quoteQueries';
 
 const deskFileId = 'ana';
 const quotes = [

@@ -1,11 +1,12 @@
 import { sort } from 'remeda';
 
-import { filterByTitleOrDeskFile } from './recordMatcher';
+import { calculateQuoteBalance, type QuoteBalance } from '../../domain/billing/quoteBalance';
 import { sumMoney, type Money } from '../../domain/money';
-import { calculateQuoteBalance, type QuoteBalance } from '../../domain/quoteBalance';
 import { compareByLatestCreation } from '../../domain/recordOrder';
 import { isOpenQuote, QUOTE_STATUSES, type Quote } from '../../domain/schemas/quote';
 import type { Records } from '../records/Records';
+
+import { filterByTitleOrDeskFile } from './recordMatcher';
 
 export const QUOTE_FILTERS = ['All', 'Open', ...QUOTE_STATUSES] as const;
 

@@ -1,6 +1,7 @@
-import { createTermMatcher } from './searchTextCache';
 import { parseSearchTerms } from '../../domain/search';
 import type { Records } from '../records/Records';
+
+import { createTermMatcher } from './searchTextCache';
 
 interface TitledRecord {
   title: string;

@@ -1,4 +1,3 @@
-import { summarizeSampleData } from './sampleDataQueries';
 import {
   buildAppointment,
   buildDeskFile,
@@ -10,6 +9,8 @@ import {
   type SeedData,
 } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
+
+import { summarizeSampleData } from './sampleDataQueries';
 
 const deskFileId = 'sampleFile';
 const serviceId = 'sampleService';

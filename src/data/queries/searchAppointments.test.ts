@@ -1,11 +1,12 @@
 import { range } from 'remeda';
 
-import { searchAppointments } from './searchAppointments';
 import { buildAppointment, buildDeskFile, TODAY } from '../../../test/support/builders';
 import { createTestDatabase, createTestRecords } from '../../../test/support/createTestDatabase';
 import { addDays } from '../../domain/localDate';
 import { putRecord } from '../changes';
 import type { Records } from '../records/Records';
+
+import { searchAppointments } from './searchAppointments';
 
 const deskFile = buildDeskFile({ name: 'Tomás Rivera', fileCode: 'B-218', notes: 'Mornings' });
 const linkedAppointment = buildAppointment({

@@ -1,13 +1,14 @@
 import { sortBy, sumBy } from 'remeda';
 
-import { createRecordMatcher } from './recordMatcher';
-import { createTermMatcher } from './searchTextCache';
 import { addDays, getDatePart, type LocalDate } from '../../domain/localDate';
 import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { parseSearchTerms } from '../../domain/search';
 import { createGroupIndex, type GroupIndex } from '../records/groupIndex';
 import type { Records } from '../records/Records';
+
+import { createRecordMatcher } from './recordMatcher';
+import { createTermMatcher } from './searchTextCache';
 
 // With more candidates than this, matches are so dense that a scan by date reaches its limit first.
 const MAX_CANDIDATE_COUNT = 3000;

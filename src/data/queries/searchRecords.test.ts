@@ -1,9 +1,10 @@
 import { range } from 'remeda';
 
-import { searchRecords } from './searchRecords';
 import { buildDeskFile, buildQuote, TODAY } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import { addDays } from '../../domain/localDate';
+
+import { searchRecords } from './searchRecords';
 
 test.each(['', ' , '])('the query "%s" finds nothing', async (query) => {
   const records = await createTestRecords({ deskFiles: [buildDeskFile()] });

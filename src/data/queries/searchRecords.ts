@@ -1,11 +1,12 @@
-import { searchDeskFiles } from './deskFileQueries';
-import { listPlans } from './planQueries';
-import { listQuotes } from './quoteQueries';
-import { searchAppointments } from './searchAppointments';
 import type { LocalDate } from '../../domain/localDate';
 import type { RecordTypes } from '../../domain/schemas/tables';
 import { parseSearchTerms } from '../../domain/search';
 import type { Records } from '../records/Records';
+
+import { searchDeskFiles } from './deskFileQueries';
+import { listPlans } from './planQueries';
+import { listQuotes } from './quoteQueries';
+import { searchAppointments } from './searchAppointments';
 
 export const SEARCHED_TABLES = ['deskFiles', 'appointments', 'plans', 'quotes'] as const;
 

@@ -1,4 +1,3 @@
-import { calculateTodayMetrics, listRangeAppointments } from './todayMetrics';
 import {
   buildAppointment,
   buildFollowUp,
@@ -8,6 +7,8 @@ import {
 } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import { QUOTE_STATUSES } from '../../domain/schemas/quote';
+
+import { calculateTodayMetrics, listRangeAppointments } from './todayMetrics';
 
 describe('calculateTodayMetrics', () => {
   test('counts a visit that crosses midnight once, on its start day', async () => {

@@ -1,19 +1,20 @@
-import { countDueFollowUps } from './followUpQueries';
-import { calculateCollectedTotal } from './paymentQueries';
-import { countOpenQuotes } from './quoteQueries';
-import { listDates, type LocalDate } from '../../domain/localDate';
-import type { Money } from '../../domain/money';
-import { sortByStart } from '../../domain/recordOrder';
-import type { Appointment } from '../../domain/schemas/appointment';
-import type { DashboardRange } from '../../domain/schemas/settings';
 import {
   calculateVisitMetrics,
   getRangeStartDate,
   matchesVisitFilter,
   type VisitFilter,
   type VisitMetrics,
-} from '../../domain/visitMetrics';
+} from '../../domain/appointments/visitMetrics';
+import { listDates, type LocalDate } from '../../domain/localDate';
+import type { Money } from '../../domain/money';
+import { sortByStart } from '../../domain/recordOrder';
+import type { Appointment } from '../../domain/schemas/appointment';
+import type { DashboardRange } from '../../domain/schemas/settings';
 import type { Records } from '../records/Records';
+
+import { countDueFollowUps } from './followUpQueries';
+import { calculateCollectedTotal } from './paymentQueries';
+import { countOpenQuotes } from './quoteQueries';
 
 export interface TodayMetrics extends VisitMetrics {
   collectedTotal: Money;

@@ -1,7 +1,8 @@
-import { getDayOverview, listUpcomingAppointments } from './todayQueries';
 import { buildAppointment, NOW } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
+
+import { getDayOverview, listUpcomingAppointments } from './todayQueries';
 
 type Visit = [id: string, dayAndTime: string, status?: AppointmentStatus];
 

@@ -1,11 +1,12 @@
-import { listAppointmentsByStatus } from './appointmentStatusQueries';
-import { OPEN_STATUSES } from '../../domain/appointmentStatus';
+import { OPEN_STATUSES } from '../../domain/appointments/appointmentStatus';
+import { isCountedVisit } from '../../domain/appointments/visitMetrics';
+import { createPhaseClassifier, type VisitPhase } from '../../domain/appointments/visitPhase';
 import { getDatePart, type LocalDate, type LocalDateTime } from '../../domain/localDate';
 import { sortByStart } from '../../domain/recordOrder';
 import type { Appointment } from '../../domain/schemas/appointment';
-import { isCountedVisit } from '../../domain/visitMetrics';
-import { createPhaseClassifier, type VisitPhase } from '../../domain/visitPhase';
 import type { Records } from '../records/Records';
+
+import { listAppointmentsByStatus } from './appointmentStatusQueries';
 
 // Every query of this module is complete at the `schedule` load stage.
 

@@ -1,7 +1,8 @@
-import { listWaitlistOffers } from './waitlistQueries';
 import { buildAppointment, buildChair, buildDeskFile, NOW } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import type { Appointment } from '../../domain/schemas/appointment';
+
+import { listWaitlistOffers } from './waitlistQueries';
 
 const freedSlot = { start: '2027-01-13T11:00', end: '2027-01-13T11:30', chairId: 'chair2' };
 

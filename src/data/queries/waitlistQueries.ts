@@ -1,12 +1,17 @@
 import { sortBy } from 'remeda';
 
+import { isWithinOpeningHours } from '../../domain/availability/openingHours';
+import {
+  createTimeRange,
+  getDurationMinutes,
+  type TimeSlot,
+} from '../../domain/availability/timeSlot';
+import type { LocalDateTime } from '../../domain/localDate';
+import type { Appointment } from '../../domain/schemas/appointment';
+import type { Records } from '../records/Records';
+
 import { findWaitlistedVisits } from './callListQueries';
 import { listOverlappingAppointments } from './overlapQueries';
-import type { LocalDateTime } from '../../domain/localDate';
-import { isWithinOpeningHours } from '../../domain/openingHours';
-import type { Appointment } from '../../domain/schemas/appointment';
-import { createTimeRange, getDurationMinutes, type TimeSlot } from '../../domain/timeSlot';
-import type { Records } from '../records/Records';
 
 export interface WaitlistOffer {
   appointment: Appointment;

@@ -1,6 +1,7 @@
-import type { Indexes } from './indexes';
 import type { Settings } from '../../domain/schemas/settings';
 import type { RecordTypes, TableName } from '../../domain/schemas/tables';
+
+import type { Indexes } from './indexes';
 
 /**
  * Rows load in this order, and each stage includes the earlier ones:

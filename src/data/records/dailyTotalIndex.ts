@@ -1,9 +1,10 @@
-import type { GroupIndex } from './groupIndex';
-import type { RecordIndex } from './RecordIndex';
+import { sumPayments } from '../../domain/billing/takings';
 import type { LocalDate } from '../../domain/localDate';
 import type { Money } from '../../domain/money';
 import type { Payment } from '../../domain/schemas/payment';
-import { sumPayments } from '../../domain/takings';
+
+import type { GroupIndex } from './groupIndex';
+import type { RecordIndex } from './RecordIndex';
 
 export interface DailyTotalIndex extends RecordIndex<Payment> {
   getTotal: (date: LocalDate) => Money;

@@ -1,12 +1,13 @@
 import { sortedIndexWith } from 'remeda';
 
-import type { RecordIndex } from './RecordIndex';
-import { createSortedIndex } from './sortedIndex';
 import { getFileCodeSortKey } from '../../domain/fileCode';
 import { compareText } from '../../domain/recordOrder';
 import type { DeskFile } from '../../domain/schemas/deskFile';
 import { buildSearchText, extractDigits } from '../../domain/search';
 import { createSubstringFinder } from '../../domain/substringFinder';
+
+import type { RecordIndex } from './RecordIndex';
+import { createSortedIndex } from './sortedIndex';
 
 interface SearchEntry {
   deskFile: DeskFile;

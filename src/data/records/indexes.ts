@@ -1,13 +1,4 @@
-import { createCountIndex, type CountIndex } from './countIndex';
-import { createDailyTotalIndex, type DailyTotalIndex } from './dailyTotalIndex';
-import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
-import { createGroupIndex, type GroupIndex } from './groupIndex';
-import { createRecallIndex, type RecallIndex } from './recallIndex';
-import type { RecordIndex } from './RecordIndex';
-import { createSortedIndex, type SortedIndex } from './sortedIndex';
-import { createStatusIndex, type StatusIndex } from './statusIndex';
-import { createTitleIndex, type TitleIndex } from './titleIndex';
-import { isOpenStatus } from '../../domain/appointmentStatus';
+import { isOpenStatus } from '../../domain/appointments/appointmentStatus';
 import { getDatePart, type LocalDate } from '../../domain/localDate';
 import {
   compareByDueDate,
@@ -20,6 +11,16 @@ import type { PlanLine, QuoteLine } from '../../domain/schemas/lineItem';
 import type { Payment } from '../../domain/schemas/payment';
 import type { CarePlan } from '../../domain/schemas/plan';
 import { isOpenQuote, type Quote } from '../../domain/schemas/quote';
+
+import { createCountIndex, type CountIndex } from './countIndex';
+import { createDailyTotalIndex, type DailyTotalIndex } from './dailyTotalIndex';
+import { createDeskFileSearchIndex, type DeskFileSearchIndex } from './deskFileSearchIndex';
+import { createGroupIndex, type GroupIndex } from './groupIndex';
+import { createRecallIndex, type RecallIndex } from './recallIndex';
+import type { RecordIndex } from './RecordIndex';
+import { createSortedIndex, type SortedIndex } from './sortedIndex';
+import { createStatusIndex, type StatusIndex } from './statusIndex';
+import { createTitleIndex, type TitleIndex } from './titleIndex';
 
 /** Its keys are the ids of the sample records. */
 type SampleIndex = GroupIndex<{ id: string; isSample: boolean }>;

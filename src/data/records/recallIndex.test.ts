@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import type { Records } from './Records';
 import { buildAppointment, buildDeskFile, NOW, TODAY } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { addDays } from '../../domain/localDate';
@@ -8,6 +7,8 @@ import { APPOINTMENT_STATUSES } from '../../domain/schemas/appointment';
 import { putRecord, removeRecord } from '../changes';
 import { getLastVisit, hasBookedVisit } from '../queries/deskFileQueries';
 import { listCalls } from '../queries/listCalls';
+
+import type { Records } from './Records';
 
 const deskFileIdArbitrary = fc.constantFrom('file1', 'file2');
 const appointmentIdArbitrary = fc.constantFrom('visit1', 'visit2', 'visit3');

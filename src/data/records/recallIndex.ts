@@ -1,9 +1,10 @@
-import { createGroupIndex, type GroupIndex } from './groupIndex';
-import type { RecordIndex } from './RecordIndex';
+import { getRecallCallDate } from '../../domain/calls/recall';
 import type { LocalDate } from '../../domain/localDate';
-import { getRecallCallDate } from '../../domain/recall';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { DeskFile } from '../../domain/schemas/deskFile';
+
+import { createGroupIndex, type GroupIndex } from './groupIndex';
+import type { RecordIndex } from './RecordIndex';
 
 export interface Recall {
   deskFile: DeskFile;

@@ -1,6 +1,7 @@
-import type { RecordMaps } from './Records';
 import type { AnyRecord, TableName } from '../../domain/schemas/tables';
 import { getParentTableName, RELATIONS, type LinkedRecord } from '../relations';
+
+import type { RecordMaps } from './Records';
 
 type InternedRecord = LinkedRecord & {
   title?: string;

@@ -1,13 +1,14 @@
 import { entries, fromKeys, groupBy, isEmptyish, mapValues } from 'remeda';
 import { createStore, type Store } from 'tinybase/store';
 
+import { DEFAULT_SETTINGS } from '../../domain/schemas/settings';
+import { TABLE_NAMES, type RecordTypes, type TableName } from '../../domain/schemas/tables';
+import type { RowWrite, StoredSettings } from '../storage/storedData';
+
 import { createIndexes } from './indexes';
 import type { RecordIndex } from './RecordIndex';
 import { createRecordInterner } from './recordInterner';
 import type { Records } from './Records';
-import { DEFAULT_SETTINGS } from '../../domain/schemas/settings';
-import { TABLE_NAMES, type RecordTypes, type TableName } from '../../domain/schemas/tables';
-import type { RowWrite, StoredSettings } from '../storage/storedData';
 
 type MutableRecordMaps = { [Name in TableName]: Map<string, RecordTypes[Name]> };
 type IndexesByTable = { [Name in TableName]?: Record<string, RecordIndex<RecordTypes[Name]>> };

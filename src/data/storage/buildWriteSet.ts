@@ -1,10 +1,11 @@
-import { enforceRelations } from './enforceRelations';
-import { serializeRecord, serializeSettings, type RowWrite, type WriteSet } from './storedData';
 import { processInBatches } from '../../domain/batches';
 import type { LocalTimestamp } from '../../domain/localDate';
 import type { Settings } from '../../domain/schemas/settings';
 import type { Change, RecordChange } from '../changes';
 import type { Records } from '../records/Records';
+
+import { enforceRelations } from './enforceRelations';
+import { serializeRecord, serializeSettings, type RowWrite, type WriteSet } from './storedData';
 
 function isUserRecordChange(records: Records, { tableName, id, record }: RecordChange): boolean {
   // A line has no isSample flag, and changes together with its plan, quote or service.

@@ -1,16 +1,17 @@
 import { isEmptyish } from 'remeda';
 
+import type { DeviceAdapters } from '../../device/DeviceAdapters';
 import { processInBatches, type ProgressListener } from '../../domain/batches';
 import { toLocalTimestamp, type LocalTimestamp } from '../../domain/localDate';
 import type { Change } from '../changes';
+import { hasLoaded, type LoadStage, type Records } from '../records/Records';
+
 import { buildWriteSet } from './buildWriteSet';
 import type { ConnectionQueue } from './connectionQueue';
 import type { DatabaseState } from './databaseState';
 import { isWriteSetOnDisk } from './isWriteSetOnDisk';
 import { saveWrites } from './saveWrites';
 import type { WriteSet } from './storedData';
-import type { DeviceAdapters } from '../../device/DeviceAdapters';
-import { hasLoaded, type LoadStage, type Records } from '../records/Records';
 
 export type StorageAdapters = Pick<
   DeviceAdapters,

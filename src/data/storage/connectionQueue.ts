@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import { doNothing } from 'remeda';
 
-import { migrateDatabase, readSupportedVersion } from './migrations';
 import type { DatabaseDriver, SqlConnection } from '../../device/DatabaseDriver';
+
+import { migrateDatabase, readSupportedVersion } from './migrations';
 
 // WAL is not used: it keeps erased text readable in the log.
 const CONNECTION_PRAGMAS = ['journal_mode = DELETE', 'synchronous = EXTRA', 'secure_delete = ON'];

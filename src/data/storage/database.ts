@@ -1,5 +1,8 @@
 import { doNothing } from 'remeda';
 
+import type { ProgressListener } from '../../domain/batches';
+import { getDatePart, toLocalTimestamp } from '../../domain/localDate';
+
 import { createCommitChanges, type CommitChanges, type StorageAdapters } from './commitChanges';
 import { createConnectionQueue } from './connectionQueue';
 import { createDatabaseState, type DatabaseState } from './databaseState';
@@ -7,8 +10,6 @@ import { loadRecords } from './loadRecords';
 import { readAllData } from './readAllData';
 import { replaceAllData } from './replaceAllData';
 import type { StoredData } from './storedData';
-import type { ProgressListener } from '../../domain/batches';
-import { getDatePart, toLocalTimestamp } from '../../domain/localDate';
 
 export interface Database extends Pick<
   DatabaseState,

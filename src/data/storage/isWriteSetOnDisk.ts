@@ -1,8 +1,9 @@
 import { entries, groupBy } from 'remeda';
 
+import type { SqlExecutor } from '../../device/DatabaseDriver';
+
 import { readRowsById, readSettings } from './readRows';
 import type { WriteSet } from './storedData';
-import type { SqlExecutor } from '../../device/DatabaseDriver';
 
 /** Rereads the rows and settings of `writes`, and compares them with what it would have written. */
 export async function isWriteSetOnDisk(executor: SqlExecutor, writes: WriteSet): Promise<boolean> {

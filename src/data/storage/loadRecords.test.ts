@@ -11,6 +11,7 @@ import { createUnloadedDatabase, openDatabase } from '../../../test/support/test
 import { createTestDriver, type TestDriver } from '../../../test/support/testDriver';
 import { putRecord, removeRecord } from '../changes';
 import { startDatabase } from '../startDatabase';
+
 import { FORMAT_VERSION } from './migrations';
 
 describe.each([

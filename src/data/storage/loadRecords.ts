@@ -1,5 +1,9 @@
 import { pickBy, unique } from 'remeda';
 
+import { processInBatches, yieldToEventLoop } from '../../domain/batches';
+import type { LocalDate } from '../../domain/localDate';
+import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
+
 import type { ConnectionQueue } from './connectionQueue';
 import type { DatabaseState } from './databaseState';
 import {
@@ -10,9 +14,6 @@ import {
   readSettings,
 } from './readRows';
 import { isValidSetting, parseRow, type RowWrite, type StoredRow } from './storedData';
-import { processInBatches, yieldToEventLoop } from '../../domain/batches';
-import type { LocalDate } from '../../domain/localDate';
-import { TABLE_NAMES, type TableName } from '../../domain/schemas/tables';
 
 const SCHEDULE_TABLES: readonly TableName[] = ['chairs', 'services'];
 // Plans come first, because a link is interned only if its parent has loaded.

@@ -1,5 +1,6 @@
-import { runTransaction } from './runTransaction';
 import type { SqlExecutor } from '../../device/DatabaseDriver';
+
+import { runTransaction } from './runTransaction';
 
 // A released migration is never edited, so it names its tables and columns literally.
 const VERSION_1_STATEMENTS = [

@@ -1,8 +1,9 @@
-import { FIRST_PAGE_CURSOR, readRowPage, readSettings, type RowPage } from './readRows';
-import type { StoredData, StoredRow } from './storedData';
 import type { SqlExecutor } from '../../device/DatabaseDriver';
 import { createRowCounter, type ProgressListener } from '../../domain/batches';
 import { TABLE_NAMES } from '../../domain/schemas/tables';
+
+import { FIRST_PAGE_CURSOR, readRowPage, readSettings, type RowPage } from './readRows';
+import type { StoredData, StoredRow } from './storedData';
 
 async function readRowCount(executor: SqlExecutor): Promise<number> {
   const subqueries = TABLE_NAMES.map((tableName) => `(SELECT count(*) FROM ${tableName})`);

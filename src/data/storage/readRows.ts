@@ -1,11 +1,12 @@
 import { isNonNull, pickBy } from 'remeda';
 
-import { SETTING_NAMES, type StoredRow, type StoredSettings } from './storedData';
 import type { SqlExecutor } from '../../device/DatabaseDriver';
-import { OPEN_STATUSES } from '../../domain/appointmentStatus';
+import { OPEN_STATUSES } from '../../domain/appointments/appointmentStatus';
 import { BATCH_SIZE } from '../../domain/batches';
 import type { LocalDate } from '../../domain/localDate';
 import type { TableName } from '../../domain/schemas/tables';
+
+import { SETTING_NAMES, type StoredRow, type StoredSettings } from './storedData';
 
 export interface RowPage {
   rows: StoredRow[];

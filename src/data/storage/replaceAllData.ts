@@ -1,13 +1,14 @@
 import { isDeepEqual } from 'remeda';
 
+import type { DatabaseDriver } from '../../device/DatabaseDriver';
+import { processInBatches, type ProgressListener } from '../../domain/batches';
+import { TABLE_NAMES } from '../../domain/schemas/tables';
+
 import { createConnectionQueue, type ConnectionQueue } from './connectionQueue';
 import type { DatabaseState } from './databaseState';
 import { readAllData } from './readAllData';
 import type { StoredData } from './storedData';
 import { writeAllData } from './writeAllData';
-import type { DatabaseDriver } from '../../device/DatabaseDriver';
-import { processInBatches, type ProgressListener } from '../../domain/batches';
-import { TABLE_NAMES } from '../../domain/schemas/tables';
 
 interface ReplaceOptions {
   queue: ConnectionQueue;

@@ -1,11 +1,12 @@
 import { chunk, mapValues } from 'remeda';
 import type { Changes, Store } from 'tinybase/store';
 
+import type { DatabaseDriver, SqlExecutor } from '../../device/DatabaseDriver';
+import type { ProgressListener } from '../../domain/batches';
+
 import { runTransaction } from './runTransaction';
 import { createSerialExecutor } from './serialExecutor';
 import type { RowWrite, WriteSet } from './storedData';
-import type { DatabaseDriver, SqlExecutor } from '../../device/DatabaseDriver';
-import type { ProgressListener } from '../../domain/batches';
 
 // The persister builds all the statements of a save before it returns to the event loop.
 const ROWS_PER_SAVE = 250;

@@ -1,10 +1,11 @@
 import { chunk } from 'remeda';
 
-import { runTransaction } from './runTransaction';
-import { countRows, SETTING_NAMES, SETTINGS_ROW_ID, type StoredData } from './storedData';
 import type { SqlExecutor } from '../../device/DatabaseDriver';
 import { BATCH_SIZE, createRowCounter, type ProgressListener } from '../../domain/batches';
 import { TABLE_NAMES } from '../../domain/schemas/tables';
+
+import { runTransaction } from './runTransaction';
+import { countRows, SETTING_NAMES, SETTINGS_ROW_ID, type StoredData } from './storedData';
 
 const INSERT_SETTINGS_SQL = `INSERT INTO settings (_id, ${SETTING_NAMES.join(', ')})
   VALUES (?${', ?'.repeat(SETTING_NAMES.length)})`;

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 
 import type { DeviceAdapters } from '../DeviceAdapters';
+
 import { expoDatabaseDriver } from './expoDatabaseDriver';
 import { expoEncryption } from './expoEncryption';
 import { expoFiles } from './expoFiles';

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseDriver, SqlConnection } from '../DatabaseDriver';
+
 import { createExpoPersister } from './createExpoPersister';
 
 const DATABASE_FILE_NAME = 'dental-desk.db';

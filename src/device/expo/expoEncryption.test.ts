@@ -1,5 +1,6 @@
-import { expoEncryption } from './expoEncryption';
 import { webCryptoEncryption } from '../../../preview/adapters/webCryptoEncryption';
+
+import { expoEncryption } from './expoEncryption';
 
 // expo-crypto's own mock does not encrypt, so this one implements its AES API with Web Crypto.
 jest.mock('expo-crypto', () => {

@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { Files, OutputFile } from '../Files';
+
 import { hasErrorCode } from './hasErrorCode';
 
 const SHARE_DIRECTORY_NAME = 'Shared';

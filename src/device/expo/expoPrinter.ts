@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 
 import type { Printer } from '../Printer';
+
 import { expoFiles } from './expoFiles';
 import { getDeviceLocale } from './getDeviceLocale';
 import { hasErrorCode } from './hasErrorCode';

@@ -1,7 +1,8 @@
 import { getCalendars, getLocales, Weekday, type Calendar, type Locale } from 'expo-localization';
 
-import { getDeviceLocale } from './getDeviceLocale';
 import { DEFAULT_LOCALE } from '../../domain/format/locale';
+
+import { getDeviceLocale } from './getDeviceLocale';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),

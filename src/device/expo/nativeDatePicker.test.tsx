@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { DEFAULT_LOCALE } from '../../domain/format/locale';
 import type { DatePickerProps } from '../DatePicker';
+
 import { nativeDatePicker } from './nativeDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,8 +1,9 @@
+import { buildPatientCsv } from '../../../test/support/csvFixtures';
+
 import { getColumnLetters } from './columns';
 import { decodeCsvBytes } from './decodeCsvBytes';
 import { MAX_BYTE_COUNT, MAX_ROW_COUNT } from './limits';
 import { parseDeskFileCsv } from './parseDeskFileCsv';
-import { buildPatientCsv } from '../../../test/support/csvFixtures';
 
 const HEADER = 'Code,Name,Phone,Notes';
 const BODY = '00042,"Álvarez, José",202 555 0142,"Two\nlines"\n00043,Zoë Ito,,';

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type { LocalDate } from '../localDate';
 import { dateSchema } from '../schemas/fields';
 import { normalizeDigits } from '../text';
+
 import { visitInBatches, type BatchedTask } from './batchedTask';
 import { readCellTexts } from './cellText';
 import type { CsvRow } from './readCsvRows';

@@ -1,3 +1,5 @@
+import type { DeskFileFields } from '../schemas/deskFile';
+
 import {
   findBestColumn,
   findColumns,
@@ -7,7 +9,6 @@ import {
 } from './columns';
 import { getHeaders, isHeaderExpected, type CsvTable } from './csvTable';
 import type { DateOrder } from './dateCells';
-import type { DeskFileFields } from '../schemas/deskFile';
 
 export type DeskFileField = keyof DeskFileFields;
 

@@ -1,6 +1,7 @@
 import { getFileCodeKey } from '../fileCode';
 import type { DeskFileFields } from '../schemas/deskFile';
 import { extractDigits } from '../search';
+
 import { getNameKey } from './rowResults';
 
 interface KnownDeskFile {

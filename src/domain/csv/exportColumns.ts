@@ -1,12 +1,13 @@
-import { resolveChair, type ChairList } from '../chairs';
+import { resolveChair, type ChairList } from '../availability/chairs';
 import { getDatePart, getMinutesBetween, getTimePart } from '../localDate';
-import type { CsvColumn } from './writeCsv';
 import type { Appointment } from '../schemas/appointment';
 import type { DeskFile } from '../schemas/deskFile';
 import type { Payment } from '../schemas/payment';
 import type { CarePlan } from '../schemas/plan';
 import type { Quote } from '../schemas/quote';
 import type { Service } from '../schemas/service';
+
+import type { CsvColumn } from './writeCsv';
 
 interface LinkedRecords {
   deskFiles: ReadonlyMap<string, DeskFile>;

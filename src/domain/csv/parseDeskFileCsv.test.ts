@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import { buildDeskFile } from '../../../test/support/builders';
+import type { DeskFile } from '../schemas/deskFile';
+
 import { runTaskSync } from './batchedTask';
 import { readCsvTable } from './csvTable';
 import { matchDeskFileHeaders, suggestDeskFileMapping } from './deskFileColumns';
 import { planDeskFileImport } from './parseDeskFileCsv';
-import { buildDeskFile } from '../../../test/support/builders';
-import type { DeskFile } from '../schemas/deskFile';
 
 const ANA = buildDeskFile({ fileCode: 'P-099', name: 'Ana O’Neil', phone: '(202) 555-0142' });
 

@@ -1,4 +1,6 @@
 import { createFileCodeGenerator } from '../fileCode';
+import type { DeskFile, DeskFileFields } from '../schemas/deskFile';
+
 import { runTaskSync, visitInBatches, type BatchedTask } from './batchedTask';
 import { getDataRows, readCsvTable, type CsvTable } from './csvTable';
 import { analyzeDateColumn, type DateOrder } from './dateCells';
@@ -12,7 +14,6 @@ import { evaluateRows } from './evaluateRows';
 import type { CsvRow } from './readCsvRows';
 import { readDeskFileRow } from './readDeskFileRow';
 import { buildSkippedResult, getNameKey, type CsvImport, type RowResult } from './rowResults';
-import type { DeskFile, DeskFileFields } from '../schemas/deskFile';
 
 export interface DeskFileImport extends CsvImport<DeskFileFields> {
   /** The mapping's order or, without one, the order that the file's dates require. */

@@ -1,6 +1,7 @@
+import { HEADERLESS_FEES_TSV, PRICE_LIST_CSV } from '../../../test/support/csvFixtures';
+
 import { parseServiceCsv } from './parseServiceCsv';
 import { matchServiceHeaders } from './serviceColumns';
-import { HEADERLESS_FEES_TSV, PRICE_LIST_CSV } from '../../../test/support/csvFixtures';
 
 const HEADER = 'label;amount;min_amount;max_amount;duration;active';
 

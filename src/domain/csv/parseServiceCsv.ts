@@ -1,3 +1,5 @@
+import type { Service } from '../schemas/service';
+
 import { runTaskSync, visitInBatches, type BatchedTask } from './batchedTask';
 import { readCsvTable, type CsvTable } from './csvTable';
 import { evaluateRows } from './evaluateRows';
@@ -8,7 +10,6 @@ import {
   suggestServiceMapping,
   type ServiceColumnMapping,
 } from './serviceColumns';
-import type { Service } from '../schemas/service';
 
 type ServiceImport = CsvImport<ImportedService>;
 

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { BATCH_SIZE } from '../batches';
+
 import type { BatchedTask } from './batchedTask';
 import { CsvFileError } from './CsvFileError';
 import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, ROW_LIMIT_MESSAGE } from './limits';

@@ -10,6 +10,7 @@ import {
   phoneSchema,
 } from '../schemas/fields';
 import { cleanPhone } from '../text';
+
 import { isScientificNotation, readCellTexts } from './cellText';
 import { isAmbiguousDate, parseDateReadings, type DateOrder } from './dateCells';
 import type { DeskFileColumnMapping } from './deskFileColumns';

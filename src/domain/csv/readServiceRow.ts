@@ -1,11 +1,12 @@
 import { isGreaterAmount } from '../money';
+import { DURATION_RANGE, MAX_TITLE_LENGTH } from '../schemas/fields';
+import type { Service } from '../schemas/service';
+
 import { readCellTexts } from './cellText';
 import type { CsvRow } from './readCsvRows';
 import { buildSkippedResult, limitLength, quoteValue, type RowResult } from './rowResults';
 import { parseBoolean, parseDurationMinutes, parseFeeRange, type FeeRange } from './serviceCells';
 import type { ServiceColumnMapping } from './serviceColumns';
-import { DURATION_RANGE, MAX_TITLE_LENGTH } from '../schemas/fields';
-import type { Service } from '../schemas/service';
 
 export type ImportedService = Omit<Service, 'id' | 'isSample'>;
 

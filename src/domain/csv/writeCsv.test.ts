@@ -2,17 +2,18 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import * as v from 'valibot';
 
+import { buildDeskFile, buildService } from '../../../test/support/builders';
+import { DEFAULT_LOCALE, type Locale } from '../format/locale';
+import { toMoney } from '../money';
+import { deskFileFormSchema, type DeskFileFields } from '../schemas/deskFile';
+import { cleanText } from '../text';
+
 import { runTaskSync } from './batchedTask';
 import { decodeCsvBytes } from './decodeCsvBytes';
 import { DESK_FILE_COLUMNS, SERVICE_COLUMNS } from './exportColumns';
 import { parseDeskFileCsv } from './parseDeskFileCsv';
 import { parseServiceCsv } from './parseServiceCsv';
 import { writeCsv, type CsvColumn } from './writeCsv';
-import { buildDeskFile, buildService } from '../../../test/support/builders';
-import { DEFAULT_LOCALE, type Locale } from '../format/locale';
-import { toMoney } from '../money';
-import { deskFileFormSchema, type DeskFileFields } from '../schemas/deskFile';
-import { cleanText } from '../text';
 
 const GERMAN_LOCALE: Locale = { ...DEFAULT_LOCALE, regionCode: 'DE', decimalSeparator: ',' };
 const SWISS_LOCALE: Locale = { ...DEFAULT_LOCALE, regionCode: 'CH' };

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import type { Locale } from '../format/locale';
 import { formatAmountInput, type Money } from '../money';
+
 import { mapInBatches, type BatchedTask } from './batchedTask';
 import { escapeCellText } from './cellText';
 

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { times } from 'remeda';
 
-import { calculateDayLayout, type DaySchedule, type VisitBlock } from './calculateDayLayout';
 import { buildAppointment, buildChair, NOW, TODAY } from '../../../test/support/builders';
-import { DEFAULT_CHAIR } from '../chairs';
-import { toDateTime } from '../minuteRanges';
-import { createTimeRange } from '../timeSlot';
+import { DEFAULT_CHAIR } from '../availability/chairs';
+import { toDateTime } from '../availability/minuteRanges';
+import { createTimeRange } from '../availability/timeSlot';
+
+import { calculateDayLayout, type DaySchedule, type VisitBlock } from './calculateDayLayout';
 
 const DIMENSIONS = {
   pointsPerMinute: 2,

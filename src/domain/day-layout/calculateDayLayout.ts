@@ -1,7 +1,14 @@
 import { groupBy, range, values } from 'remeda';
 
-import { resolveChair, type ChairList } from '../chairs';
-import type { FreeTime } from '../findFreeTimes';
+import { resolveChair, type ChairList } from '../availability/chairs';
+import type { FreeTime } from '../availability/findFreeTimes';
+import {
+  toDateTime,
+  toMinuteOfDate,
+  toMinuteRanges,
+  type MinuteRange,
+} from '../availability/minuteRanges';
+import type { TimeRange } from '../availability/timeSlot';
 import {
   getDatePart,
   getTimePart,
@@ -11,10 +18,9 @@ import {
   type LocalDateTime,
   type LocalTime,
 } from '../localDate';
-import { toDateTime, toMinuteOfDate, toMinuteRanges, type MinuteRange } from '../minuteRanges';
 import type { Appointment } from '../schemas/appointment';
 import type { Chair } from '../schemas/chair';
-import type { TimeRange } from '../timeSlot';
+
 import { assignLanes, type LaneAssignment } from './assignLanes';
 import { buildClosedBands, type ClosedBand } from './closedBands';
 import { buildFreeSlots, type FreeSlot } from './freeSlots';

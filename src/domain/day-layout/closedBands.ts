@@ -1,6 +1,7 @@
 import { firstBy } from 'remeda';
 
-import { subtractRanges, type MinuteRange } from '../minuteRanges';
+import { subtractRanges, type MinuteRange } from '../availability/minuteRanges';
+
 import type { Extent, TimeAxis } from './timeAxis';
 
 export interface ClosedBand extends Extent {

@@ -1,10 +1,11 @@
 import { times } from 'remeda';
 
-import { buildFreeSlots } from './freeSlots';
 import { TODAY } from '../../../test/support/builders';
-import { BOOKING_GRID_MINUTES } from '../findFreeTimes';
+import { BOOKING_GRID_MINUTES } from '../availability/findFreeTimes';
+import { createTimeRange } from '../availability/timeSlot';
 import { addMinutes, getMinutesBetween, getTimePart } from '../localDate';
-import { createTimeRange } from '../timeSlot';
+
+import { buildFreeSlots } from './freeSlots';
 
 /** Returns the grid times of a gap such as `10:00-11:00`. */
 function buildFreeTimes(gap: string) {

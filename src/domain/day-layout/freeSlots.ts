@@ -1,8 +1,8 @@
 import { groupBy, values } from 'remeda';
 
-import type { FreeTime } from '../findFreeTimes';
+import type { FreeTime } from '../availability/findFreeTimes';
+import type { TimeRange } from '../availability/timeSlot';
 import { getMinutesBetween } from '../localDate';
-import type { TimeRange } from '../timeSlot';
 
 const MIN_SPLIT_SLOT_MINUTES = 45;
 

@@ -1,6 +1,6 @@
 import { range } from 'remeda';
 
-import type { MinuteRange } from '../minuteRanges';
+import type { MinuteRange } from '../availability/minuteRanges';
 
 export interface AxisScale {
   pointsPerMinute: number;

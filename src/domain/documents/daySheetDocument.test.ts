@@ -1,4 +1,3 @@
-import { buildDaySheetDocument, type DaySheet } from './daySheetDocument';
 import {
   buildAppointment,
   buildChair,
@@ -12,8 +11,10 @@ import {
   extractText,
   MARKUP_TEXT,
 } from '../../../test/support/documents';
-import { DEFAULT_CHAIR } from '../chairs';
+import { DEFAULT_CHAIR } from '../availability/chairs';
 import { toMoney } from '../money';
+
+import { buildDaySheetDocument, type DaySheet } from './daySheetDocument';
 
 function buildText(overrides: Partial<DaySheet> = {}) {
   const daySheet: DaySheet = {

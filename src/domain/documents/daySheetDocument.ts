@@ -1,15 +1,16 @@
-import { buildDocument, type DocumentContext, type PrintableDocument } from './documentLayout';
-import { renderSection, renderSummary, renderTable, renderTotals } from './documentParts';
-import { html, type SafeHtml } from './html';
-import { getChairLabel, type ChairList } from '../chairs';
+import { getChairLabel, type ChairList } from '../availability/chairs';
+import { sumPayments, sumPaymentsByMethod } from '../billing/takings';
 import { getDeskFileTitle } from '../deskFileLabels';
 import type { Formatters } from '../format/formatters';
 import type { LocalDate } from '../localDate';
 import { APPOINTMENT_STATUSES, type Appointment } from '../schemas/appointment';
 import type { DeskFile } from '../schemas/deskFile';
 import type { Payment } from '../schemas/payment';
-import { sumPayments, sumPaymentsByMethod } from '../takings';
 import { joinDetails } from '../text';
+
+import { buildDocument, type DocumentContext, type PrintableDocument } from './documentLayout';
+import { renderSection, renderSummary, renderTable, renderTotals } from './documentParts';
+import { html, type SafeHtml } from './html';
 
 export interface DaySheet {
   date: LocalDate;

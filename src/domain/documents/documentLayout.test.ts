@@ -1,4 +1,3 @@
-import { buildDocument, type DocumentContext } from './documentLayout';
 import { TODAY } from '../../../test/support/builders';
 import {
   buildDocumentContext,
@@ -6,6 +5,8 @@ import {
   extractText,
   MARKUP_TEXT,
 } from '../../../test/support/documents';
+
+import { buildDocument, type DocumentContext } from './documentLayout';
 
 function buildPage(practice: Partial<DocumentContext['practice']> = {}) {
   const content = { title: 'Receipt', date: TODAY, body: 'Body', footnote: 'Footnote' };

@@ -1,10 +1,11 @@
+import type { Formatters } from '../format/formatters';
+import type { LocalDate } from '../localDate';
+import type { Settings } from '../schemas/settings';
+
 import { buildDocumentFileName } from './documentFileName';
 import { renderMultilineText } from './documentParts';
 import { DOCUMENT_STYLES } from './documentStyles';
 import { html, serializeHtml, type HtmlValue } from './html';
-import type { Formatters } from '../format/formatters';
-import type { LocalDate } from '../localDate';
-import type { Settings } from '../schemas/settings';
 
 export interface DocumentContext {
   practice: Pick<Settings, 'practiceName' | 'practicePhone' | 'practiceAddress'>;

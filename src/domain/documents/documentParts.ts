@@ -1,8 +1,9 @@
-import { html, type HtmlValue, type SafeHtml } from './html';
+import { describeBalance, type QuoteBalance } from '../billing/quoteBalance';
 import type { Formatters } from '../format/formatters';
 import { ZERO_MONEY, type Money } from '../money';
-import { describeBalance, type QuoteBalance } from '../quoteBalance';
 import type { QuoteStatus } from '../schemas/quote';
+
+import { html, type HtmlValue, type SafeHtml } from './html';
 
 interface LabelledAmount {
   label: string;

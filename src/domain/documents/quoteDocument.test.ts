@@ -1,4 +1,3 @@
-import { buildQuoteDocument } from './quoteDocument';
 import {
   buildDeskFile,
   buildPayment,
@@ -11,8 +10,10 @@ import {
   extractText,
   MARKUP_TEXT,
 } from '../../../test/support/documents';
+import { calculateQuoteBalance } from '../billing/quoteBalance';
 import { toMoney, ZERO_MONEY } from '../money';
-import { calculateQuoteBalance } from '../quoteBalance';
+
+import { buildQuoteDocument } from './quoteDocument';
 
 const quote = buildQuote({ status: 'Accepted' });
 const lines = [

@@ -1,3 +1,12 @@
+import { formatLineAmount } from '../billing/lineItemLabels';
+import type { QuoteBalance } from '../billing/quoteBalance';
+import { getDeskFileLabel } from '../deskFileLabels';
+import { getDatePart } from '../localDate';
+import { ZERO_MONEY } from '../money';
+import type { DeskFile } from '../schemas/deskFile';
+import type { LineItem } from '../schemas/lineItem';
+import type { Quote } from '../schemas/quote';
+
 import { buildDocument, type DocumentContext, type PrintableDocument } from './documentLayout';
 import {
   renderMultilineText,
@@ -7,14 +16,6 @@ import {
   renderTable,
 } from './documentParts';
 import { html } from './html';
-import { getDeskFileLabel } from '../deskFileLabels';
-import { formatLineAmount } from '../lineItemLabels';
-import { getDatePart } from '../localDate';
-import { ZERO_MONEY } from '../money';
-import type { QuoteBalance } from '../quoteBalance';
-import type { DeskFile } from '../schemas/deskFile';
-import type { LineItem } from '../schemas/lineItem';
-import type { Quote } from '../schemas/quote';
 
 const ESTIMATE_NOTICE =
   'This is an estimate, not an invoice or a diagnosis. Final fees may differ.';

@@ -1,4 +1,3 @@
-import { buildReceiptDocument, type Receipt } from './receiptDocument';
 import { buildDeskFile, buildPayment, buildQuote } from '../../../test/support/builders';
 import {
   buildDocumentContext,
@@ -7,6 +6,8 @@ import {
   MARKUP_TEXT,
 } from '../../../test/support/documents';
 import { toMoney } from '../money';
+
+import { buildReceiptDocument, type Receipt } from './receiptDocument';
 
 const payment = buildPayment({ amount: toMoney('450'), method: 'Transfer', date: '2026-12-29' });
 const quote = {

@@ -1,3 +1,9 @@
+import type { QuoteBalance } from '../billing/quoteBalance';
+import { getDeskFileLabel } from '../deskFileLabels';
+import type { DeskFile } from '../schemas/deskFile';
+import type { Payment } from '../schemas/payment';
+import type { Quote } from '../schemas/quote';
+
 import { buildDocument, type DocumentContext, type PrintableDocument } from './documentLayout';
 import {
   renderMultilineText,
@@ -7,11 +13,6 @@ import {
   renderTable,
 } from './documentParts';
 import { html } from './html';
-import { getDeskFileLabel } from '../deskFileLabels';
-import type { QuoteBalance } from '../quoteBalance';
-import type { DeskFile } from '../schemas/deskFile';
-import type { Payment } from '../schemas/payment';
-import type { Quote } from '../schemas/quote';
 
 export interface Receipt {
   payment: Payment;

@@ -1,6 +1,7 @@
 import { mapValues, once } from 'remeda';
 
 import { getDaysBetween, type LocalDate } from '../localDate';
+
 import type { Locale } from './locale';
 
 const DATE_STYLES = {

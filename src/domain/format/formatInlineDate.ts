@@ -1,5 +1,6 @@
-import { getRelativeDayName, type DateFormatters } from './dateFormatters';
 import type { LocalDate } from '../localDate';
+
+import { getRelativeDayName, type DateFormatters } from './dateFormatters';
 
 /** `yesterday`, `today` or `Jan 8`, for use after another word. */
 export function formatInlineDate(

@@ -1,4 +1,5 @@
 import { toMoney } from '../money';
+
 import { createFormatters } from './formatters';
 import { DEFAULT_LOCALE } from './locale';
 import { formatDuration } from './timeFormatters';

@@ -1,4 +1,5 @@
 import { getDatePart, getTimePart, type LocalDate, type LocalDateTime } from '../localDate';
+
 import { createDateFormatters, type DateFormatters } from './dateFormatters';
 import type { Locale } from './locale';
 import { createNumberFormatters, type NumberFormatters } from './numberFormatters';

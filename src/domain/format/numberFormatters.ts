@@ -1,6 +1,7 @@
-import type { Locale } from './locale';
 import { formatAmountInput, type Money } from '../money';
 import { cleanText, normalizeDigits } from '../text';
+
+import type { Locale } from './locale';
 
 export interface NumberFormatters {
   /** `$`, `CHF` */

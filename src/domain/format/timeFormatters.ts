@@ -1,4 +1,5 @@
 import { getTimePart, MINUTES_PER_HOUR, type LocalDateTime, type LocalTime } from '../localDate';
+
 import type { Locale } from './locale';
 
 interface TimeParts {

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { appointmentFormSchema } from './appointmentForm';
 import { buildAppointment, TODAY } from '../../../test/support/builders';
+
+import { appointmentFormSchema } from './appointmentForm';
 
 const values = buildAppointment({ start: `${TODAY}T10:00` });
 

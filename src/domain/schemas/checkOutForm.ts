@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
+import type { LocalDate } from '../localDate';
+import type { DecimalSeparator, Money } from '../money';
+
 import { dateSchema, linkSchema, paymentAmountSchema } from './fields';
 import { createAmountInputSchema, createOptionalInputSchema } from './inputs';
 import { PAYMENT_METHODS, type PaymentMethod } from './payment';
-import type { LocalDate } from '../localDate';
-import type { DecimalSeparator, Money } from '../money';
 
 export interface CheckOutFields {
   /** Null records no payment. */

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import type { EstimateInput, EstimateTerms } from '../estimate';
+import type { EstimateInput, EstimateTerms } from '../billing/estimate';
 import { ZERO_MONEY, type DecimalSeparator } from '../money';
+
 import { dateSchema, DURATION_RANGE, PLANNED_VISITS_RANGE, type IntegerRange } from './fields';
 import {
   createAmountInputSchema,

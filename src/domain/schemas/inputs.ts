@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { parseAmount, type DecimalSeparator, type Money } from '../money';
 import { cleanPhone, cleanText, normalizeDigits } from '../text';
+
 import {
   createIntegerSchema,
   feeSchema,

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
-import { feeSchema, QUANTITY_RANGE } from './fields';
-import { createAmountInputSchema, createIntegerInputSchema } from './inputs';
-import { lineItemSchema, type LineItem } from './lineItem';
 import type { Formatters } from '../format/formatters';
 import { calculateTotal, type DecimalSeparator, type Money, type PricedLine } from '../money';
 import { cleanText } from '../text';
+
+import { feeSchema, QUANTITY_RANGE } from './fields';
+import { createAmountInputSchema, createIntegerInputSchema } from './inputs';
+import { lineItemSchema, type LineItem } from './lineItem';
 
 /** A line without its id, which the commit assigns. */
 export type LineItemFields = Omit<LineItem, 'id'>;

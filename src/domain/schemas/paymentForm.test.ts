@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { createPaymentFormSchema, type PaymentFormValues } from './paymentForm';
 import { TODAY } from '../../../test/support/builders';
+
+import { createPaymentFormSchema, type PaymentFormValues } from './paymentForm';
 
 const RANGE_MESSAGE = 'Enter an amount above 0, up to 1,000,000';
 const FORMAT_MESSAGE = 'Enter an amount like 120.50, with up to 2 decimals';

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { LocalDate } from '../localDate';
 import type { DecimalSeparator } from '../money';
+
 import { createAmountInputSchema, notesInputSchema } from './inputs';
 import { paymentSchema, type Payment } from './payment';
 

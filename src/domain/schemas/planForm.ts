@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { DecimalSeparator, Money } from '../money';
+
 import { PLANNED_VISITS_RANGE } from './fields';
 import {
   createAmountInputSchema,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { DecimalSeparator } from '../money';
+
 import { notesInputSchema, titleInputSchema } from './inputs';
 import {
   createLineListInputSchema,

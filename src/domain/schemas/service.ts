@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isGreaterAmount } from '../money';
+
 import { createIntegerSchema, DURATION_RANGE, feeSchema, idSchema, nameSchema } from './fields';
 
 export const serviceSchema = v.pipe(

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
+import { buildService } from '../../../test/support/builders';
+import { formatAmountInput } from '../money';
+
 import {
   createServiceFormSchema,
   toServiceFormValues,
   type ServiceFormValues,
 } from './serviceForm';
-import { buildService } from '../../../test/support/builders';
-import { formatAmountInput } from '../money';
 
 function parseForm(overrides: Partial<ServiceFormValues>) {
   const values = { name: 'Cleaning', durationMin: '45', feeMin: '95', feeMax: '', active: true };

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { isGreaterAmount, type DecimalSeparator, type Money } from '../money';
+
 import { DURATION_RANGE, nameSchema } from './fields';
 import {
   createAmountInputSchema,
@@ -8,7 +10,6 @@ import {
   createTextInputSchema,
 } from './inputs';
 import type { Service } from './service';
-import { isGreaterAmount, type DecimalSeparator, type Money } from '../money';
 
 export type ServiceFields = Omit<Service, 'id' | 'isSample'>;
 

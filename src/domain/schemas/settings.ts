@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { DAYS_PER_WEEK } from '../localDate';
+
 import {
   dateSchema,
   nameSchema,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { countRangeDays } from '../dateRanges';
+import { countRangeDays } from '../availability/dateRanges';
+
 import { dateSchema, nameSchema } from './fields';
 import {
   createOptionalInputSchema,

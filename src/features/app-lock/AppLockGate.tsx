@@ -1,12 +1,13 @@
 import { useState, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRecordsSelector } from '../../data/hooks';
+import { useDevice } from '../../device/DeviceContext';
+
 import { LockContext, useIsAppActive } from './LockContext';
 import { LockedScreen } from './LockedScreen';
 import { createLockStore } from './lockStore';
 import { PrivacyCover } from './PrivacyCover';
-import { useRecordsSelector } from '../../data/hooks';
-import { useDevice } from '../../device/DeviceContext';
 
 /** Covers `children` while the app is locked or inactive. They stay mounted and keep their state. */
 export function AppLockGate({ children }: PropsWithChildren): ReactNode {

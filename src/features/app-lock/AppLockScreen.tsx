@@ -4,8 +4,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
 
-import { useLockStore } from './LockContext';
-import { LOCK_TIMEOUT_MINUTES } from './lockStore';
 import { saveSettings } from '../../data/commands/settingsCommands';
 import { useDatabase, useSettings } from '../../data/hooks';
 import { Banner } from '../../ui/Banner';
@@ -19,6 +17,9 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useRunCommand } from '../../ui/useRunCommand';
 import { useSubmission } from '../../ui/useSubmission';
+
+import { useLockStore } from './LockContext';
+import { LOCK_TIMEOUT_MINUTES } from './lockStore';
 
 const BEHAVIORS = [
   {

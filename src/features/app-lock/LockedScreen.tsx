@@ -2,11 +2,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
-import { useIsAppActive, useLockStore } from './LockContext';
-import { PrivacyCover } from './PrivacyCover';
 import { Button } from '../../ui/Button';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+
+import { useIsAppActive, useLockStore } from './LockContext';
+import { PrivacyCover } from './PrivacyCover';
 
 const TITLE = 'Dental Desk is locked';
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { AppointmentDetails } from './AppointmentDetails';
-import { MissingAppointment } from './MissingAppointment';
 import { useRecord } from '../../data/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
+
+import { AppointmentDetails } from './AppointmentDetails';
+import { MissingAppointment } from './MissingAppointment';
 
 export function AppointmentDetailScreen({
   route,

@@ -1,27 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { AppointmentLinks } from './AppointmentLinks';
-import { EarlyCheckInNotice } from './EarlyCheckInNotice';
-import { FillTimeRow } from './FillTimeRow';
-import { StatusCard } from './StatusCard';
-import { VisitPayments } from './VisitPayments';
-import { CheckOutSheet } from '../../components/CheckOutSheet';
-import { RescheduleSheet } from '../../components/RescheduleSheet';
+import { RescheduleSheet } from '../../components/appointments/RescheduleSheet';
+import { useAppointmentStatusChange } from '../../components/appointments/useAppointmentStatusChange';
+import { useWaitlistSheet } from '../../components/appointments/useWaitlistSheet';
+import { useOverlapWarning } from '../../components/availability/useOverlapWarning';
+import { useTimeSlotLabel } from '../../components/availability/useTimeSlotLabel';
+import { CheckOutSheet } from '../../components/check-out/CheckOutSheet';
 import { StatusBadge } from '../../components/StatusBadge';
-import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
-import { useOverlapWarning } from '../../components/useOverlapWarning';
-import { useTimeSlotLabel } from '../../components/useTimeSlotLabel';
-import { useWaitlistSheet } from '../../components/useWaitlistSheet';
 import { deleteAppointment } from '../../data/commands/appointmentCommands';
 import { useDatabase } from '../../data/hooks';
 import { getCheckOut } from '../../data/queries/checkOutQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
-import { isOpenStatus } from '../../domain/appointmentStatus';
-import { buildNextVisitPrefill } from '../../domain/checkOut';
+import type { AppointmentPrefill } from '../../domain/appointments/AppointmentPrefill';
+import { isOpenStatus } from '../../domain/appointments/appointmentStatus';
+import { buildNextVisitPrefill } from '../../domain/appointments/checkOut';
+import { buildRebookingPrefill } from '../../domain/calls/rebooking';
 import { getDatePart } from '../../domain/localDate';
-import { buildRebookingPrefill } from '../../domain/rebooking';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import type { StackNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
@@ -30,6 +25,12 @@ import { NotesRow } from '../../ui/NotesRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { DetailHeading } from '../../ui/screen/DetailHeading';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
+
+import { AppointmentLinks } from './AppointmentLinks';
+import { EarlyCheckInNotice } from './EarlyCheckInNotice';
+import { FillTimeRow } from './FillTimeRow';
+import { StatusCard } from './StatusCard';
+import { VisitPayments } from './VisitPayments';
 
 export function AppointmentDetails({ appointment }: { appointment: Appointment }): ReactNode {
   const { id, title, deskFileId, start, status, notes } = appointment;

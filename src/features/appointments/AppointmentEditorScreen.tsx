@@ -1,5 +1,22 @@
 import type { ReactNode } from 'react';
 
+import { DeskFileField } from '../../components/desk-files/DeskFileField';
+import { addAppointment, editAppointment } from '../../data/commands/appointmentCommands';
+import { useDatabase, useRecord } from '../../data/hooks';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { useRecordId } from '../../device/useRecordId';
+import type { AppointmentPrefill } from '../../domain/appointments/AppointmentPrefill';
+import { formatVisitTime } from '../../domain/appointments/visitTimeLabels';
+import type { Appointment } from '../../domain/schemas/appointment';
+import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { NotesField } from '../../ui/form/NotesField';
+import { TextField } from '../../ui/form/TextField';
+import { useFormatters } from '../../ui/FormattersContext';
+import { useShowToast } from '../../ui/toast/ToastProvider';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+
 import { EditorBookingWarning } from './EditorBookingWarning';
 import { FreeTimesField } from './FreeTimesField';
 import { MissingAppointment } from './MissingAppointment';
@@ -8,22 +25,6 @@ import { ServiceField } from './ServiceField';
 import { StatusFields } from './StatusFields';
 import { TimeSlotFields } from './TimeSlotFields';
 import { useAppointmentForm } from './useAppointmentForm';
-import { DeskFileField } from '../../components/DeskFileField';
-import { addAppointment, editAppointment } from '../../data/commands/appointmentCommands';
-import { useDatabase, useRecord } from '../../data/hooks';
-import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { useRecordId } from '../../device/useRecordId';
-import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
-import type { Appointment } from '../../domain/schemas/appointment';
-import type { AppointmentFormValues } from '../../domain/schemas/appointmentForm';
-import { formatVisitTime } from '../../domain/visitTimeLabels';
-import type { ScreenProps } from '../../navigation/routes';
-import { FormScreen } from '../../ui/form/FormScreen';
-import { NotesField } from '../../ui/form/NotesField';
-import { TextField } from '../../ui/form/TextField';
-import { useFormatters } from '../../ui/FormattersContext';
-import { useShowToast } from '../../ui/toast/ToastProvider';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 export function AppointmentEditorScreen({ route }: ScreenProps<'AppointmentEditor'>): ReactNode {
   const { appointmentId, ...prefill } = route.params ?? {};

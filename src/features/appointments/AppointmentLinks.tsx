@@ -3,12 +3,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 
-import { LinkedPlanRow } from './LinkedPlanRow';
-import { DeskFileContactRow } from '../../components/DeskFileContactRow';
+import { DeskFileContactRow } from '../../components/desk-files/DeskFileContactRow';
 import { useRecord } from '../../data/hooks';
+import { RESCHEDULABLE_STATUSES } from '../../domain/appointments/rescheduling';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
 import { formatDuration } from '../../domain/format/timeFormatters';
-import { RESCHEDULABLE_STATUSES } from '../../domain/rescheduling';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { formatFeeRange } from '../../domain/serviceLabels';
 import { joinDetails } from '../../domain/text';
@@ -18,6 +17,8 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { MenuRow } from '../../ui/MenuRow';
 import { RowGroup } from '../../ui/RowGroup';
+
+import { LinkedPlanRow } from './LinkedPlanRow';
 
 interface AppointmentLinksProps {
   appointment: Appointment;

@@ -1,11 +1,11 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 
-import { useAppointmentReschedule } from '../../components/useAppointmentReschedule';
+import { useAppointmentReschedule } from '../../components/appointments/useAppointmentReschedule';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
+import { createTimeRange, getDurationMinutes } from '../../domain/availability/timeSlot';
 import { getDatePart } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
-import { createTimeRange, getDurationMinutes } from '../../domain/timeSlot';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { AppointmentControl } from './appointmentForm';
-import { BookingWarning } from '../../components/BookingWarning';
-import { isMissedStatus } from '../../domain/appointmentStatus';
+import { BookingWarning } from '../../components/availability/BookingWarning';
+import { isMissedStatus } from '../../domain/appointments/appointmentStatus';
 import type { Appointment } from '../../domain/schemas/appointment';
+
+import type { AppointmentControl } from './appointmentForm';
 
 interface EditorBookingWarningProps {
   control: AppointmentControl;

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useRecords } from '../../data/hooks';
 import { findFirstFreeTime } from '../../data/queries/freeTimeQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
-import type { FreeTimeCriteria } from '../../domain/findFreeTimes';
+import type { FreeTimeCriteria } from '../../domain/availability/findFreeTimes';
 import { getDatePart, getDaysBetween, listDates, type LocalDate } from '../../domain/localDate';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { useFormatters } from '../../ui/FormattersContext';

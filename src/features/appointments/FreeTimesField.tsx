@@ -2,25 +2,26 @@ import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { AppointmentControl } from './appointmentForm';
-import { FreeDayChips } from './FreeDayChips';
-import type { TimeSelection } from './useTimeSelection';
 import { useRecords } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
 import { listFreeTimes } from '../../data/queries/freeTimeQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
-import { getValidDurationMinutes } from '../../domain/appointmentEdit';
-import { resolveChair } from '../../domain/chairs';
+import { getValidDurationMinutes } from '../../domain/appointments/appointmentEdit';
+import { resolveChair } from '../../domain/availability/chairs';
+import { spreadFreeTimes } from '../../domain/availability/spreadFreeTimes';
+import { pickTimeSlot } from '../../domain/availability/timeSlot';
 import { formatDuration } from '../../domain/format/timeFormatters';
 import { getDatePart, getTimePart } from '../../domain/localDate';
-import { spreadFreeTimes } from '../../domain/spreadFreeTimes';
-import { pickTimeSlot } from '../../domain/timeSlot';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+
+import type { AppointmentControl } from './appointmentForm';
+import { FreeDayChips } from './FreeDayChips';
+import type { TimeSelection } from './useTimeSelection';
 
 interface FreeTimesFieldProps {
   control: AppointmentControl;

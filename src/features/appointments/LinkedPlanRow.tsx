@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useRecords } from '../../data/hooks';
 import { getPlanProgress } from '../../data/queries/planQueries';
 import { hasLoaded } from '../../data/records/Records';
-import { formatPlanProgress } from '../../domain/planProgress';
+import { formatPlanProgress } from '../../domain/plans/planProgress';
 import { MenuRow } from '../../ui/MenuRow';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 

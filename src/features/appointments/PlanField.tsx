@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { unique } from 'remeda';
 
-import type { AppointmentControl } from './appointmentForm';
 import { useRecords } from '../../data/hooks';
 import { listOpenPlans } from '../../data/queries/appointmentFormQueries';
 import { findRecord, hasLoaded } from '../../data/records/Records';
-import { canLinkPlan } from '../../domain/appointmentEdit';
+import { canLinkPlan } from '../../domain/appointments/appointmentEdit';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { Skeleton } from '../../ui/Skeleton';
 import { RADII } from '../../ui/theme/metrics';
+
+import type { AppointmentControl } from './appointmentForm';
 
 const LABEL = 'Plan';
 

@@ -2,8 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { AppointmentControl } from './appointmentForm';
-import { ServicePickerSheet } from '../../components/ServicePickerSheet';
+import { ServicePickerSheet } from '../../components/services/ServicePickerSheet';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { listSuggestedServices } from '../../data/queries/appointmentFormQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
@@ -13,6 +12,8 @@ import { joinDetails } from '../../domain/text';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { FieldFrame } from '../../ui/form/FieldFrame';
+
+import type { AppointmentControl } from './appointmentForm';
 
 interface ServiceFieldProps {
   control: AppointmentControl;

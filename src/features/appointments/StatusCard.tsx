@@ -7,11 +7,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StatusSteps } from './StatusSteps';
 import { undoAppointmentStatus } from '../../data/commands/appointmentStatusCommands';
 import { useDatabase } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { canMoveStatus, isMissedStatus, isOpenStatus } from '../../domain/appointmentStatus';
+import {
+  canMoveStatus,
+  isMissedStatus,
+  isOpenStatus,
+} from '../../domain/appointments/appointmentStatus';
 import { getDatePart } from '../../domain/localDate';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import { Button } from '../../ui/Button';
@@ -21,6 +24,8 @@ import { SPACING } from '../../ui/theme/metrics';
 import { TileRow } from '../../ui/TileRow';
 import { useFontScale } from '../../ui/useFontScale';
 import { useRunCommand } from '../../ui/useRunCommand';
+
+import { StatusSteps } from './StatusSteps';
 
 const MIN_BUTTON_WIDTH = 120;
 

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { AppointmentControl } from './appointmentForm';
-import { listStatusOptions } from '../../domain/appointmentEdit';
-import { applyTimeSlot, RESCHEDULABLE_STATUSES } from '../../domain/rescheduling';
+import { listStatusOptions } from '../../domain/appointments/appointmentEdit';
+import { applyTimeSlot, RESCHEDULABLE_STATUSES } from '../../domain/appointments/rescheduling';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import { Banner } from '../../ui/Banner';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { RowGroup } from '../../ui/RowGroup';
 import { SwitchRow } from '../../ui/SwitchRow';
+
+import type { AppointmentControl } from './appointmentForm';
 
 interface StatusFieldsProps {
   control: AppointmentControl;

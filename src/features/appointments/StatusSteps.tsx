@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { isMissedStatus, OPEN_STATUSES } from '../../domain/appointmentStatus';
+import { isMissedStatus, OPEN_STATUSES } from '../../domain/appointments/appointmentStatus';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { AppointmentControl } from './appointmentForm';
-import type { TimeSelection } from './useTimeSelection';
-import { ChairChoiceRow } from '../../components/ChairChoiceRow';
-import { DateAndTimeButtons } from '../../components/DateAndTimeButtons';
+import { ChairChoiceRow } from '../../components/availability/ChairChoiceRow';
+import { DateAndTimeButtons } from '../../components/availability/DateAndTimeButtons';
 import { useRecords } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
-import { changeEnd, changeStart } from '../../domain/appointmentEdit';
+import { changeEnd, changeStart } from '../../domain/appointments/appointmentEdit';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { RowGroup } from '../../ui/RowGroup';
 import { ValueRow } from '../../ui/ValueRow';
+
+import type { AppointmentControl } from './appointmentForm';
+import type { TimeSelection } from './useTimeSelection';
 
 interface TimeSlotFieldsProps {
   control: AppointmentControl;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { PaymentRow } from '../../components/PaymentRow';
+import { PaymentRow } from '../../components/billing/PaymentRow';
 import { useRecords } from '../../data/hooks';
 import { listDeskFilePayments } from '../../data/queries/listDeskFilePayments';
 import { hasLoaded } from '../../data/records/Records';

@@ -1,14 +1,13 @@
 import { useRef, useState } from 'react';
 import { pick } from 'remeda';
 
-import { setFormValues, type AppointmentForm } from './appointmentForm';
-import { useTimeSelection, type TimeSelection } from './useTimeSelection';
 import { useDatabase } from '../../data/hooks';
 import { buildNewAppointmentValues } from '../../data/queries/appointmentFormQueries';
 import { findRecord } from '../../data/records/Records';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
-import { canLinkPlan } from '../../domain/appointmentEdit';
-import type { AppointmentPrefill } from '../../domain/AppointmentPrefill';
+import { canLinkPlan } from '../../domain/appointments/appointmentEdit';
+import type { AppointmentPrefill } from '../../domain/appointments/AppointmentPrefill';
+import { pickTimeSlot } from '../../domain/availability/timeSlot';
 import { addMinutes } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
 import {
@@ -16,8 +15,10 @@ import {
   type AppointmentFormValues,
 } from '../../domain/schemas/appointmentForm';
 import type { Service } from '../../domain/schemas/service';
-import { pickTimeSlot } from '../../domain/timeSlot';
 import { useAppForm } from '../../ui/form/useAppForm';
+
+import { setFormValues, type AppointmentForm } from './appointmentForm';
+import { useTimeSelection, type TimeSelection } from './useTimeSelection';
 
 interface AppointmentFormState {
   form: AppointmentForm;

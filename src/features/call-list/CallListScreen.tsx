@@ -2,20 +2,14 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { View } from 'react-native';
 import { fromKeys } from 'remeda';
 
-import type { CallListItem } from './callListItems';
-import { CallOptionsSheet } from './CallOptionsSheet';
-import { CallRow } from './CallRow';
-import { ConfirmationDayHeader } from './ConfirmationDayHeader';
-import { NoCallsState } from './NoCallsState';
-import { useCallListItems } from './useCallListItems';
-import { RescheduleSheet } from '../../components/RescheduleSheet';
-import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
-import { useWaitlistSheet } from '../../components/useWaitlistSheet';
+import { RescheduleSheet } from '../../components/appointments/RescheduleSheet';
+import { useAppointmentStatusChange } from '../../components/appointments/useAppointmentStatusChange';
+import { useWaitlistSheet } from '../../components/appointments/useWaitlistSheet';
 import { useRecords } from '../../data/hooks';
 import { countCalls } from '../../data/queries/callListQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
-import { CALL_REASONS, type Call } from '../../domain/call';
-import { buildRebookingPrefill } from '../../domain/rebooking';
+import { CALL_REASONS, type Call } from '../../domain/calls/call';
+import { buildRebookingPrefill } from '../../domain/calls/rebooking';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { ScreenProps } from '../../navigation/routes';
 import { CardSegment } from '../../ui/CardSegment';
@@ -27,6 +21,13 @@ import { Toolbar } from '../../ui/screen/Toolbar';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SPACING } from '../../ui/theme/metrics';
 import { VirtualList } from '../../ui/VirtualList';
+
+import type { CallListItem } from './callListItems';
+import { CallOptionsSheet } from './CallOptionsSheet';
+import { CallRow } from './CallRow';
+import { ConfirmationDayHeader } from './ConfirmationDayHeader';
+import { NoCallsState } from './NoCallsState';
+import { useCallListItems } from './useCallListItems';
 
 export function CallListScreen({ navigation }: ScreenProps<'CallList'>): ReactNode {
   const records = useRecords();

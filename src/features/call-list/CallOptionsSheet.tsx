@@ -9,22 +9,23 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import type { ReactNode } from 'react';
 
-import { useCallOutcomes } from './useCallOutcomes';
 import { useSettings } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { isConfirmedCall, type Call } from '../../domain/call';
-import { formatCallTime, getCallSubject, getCallTitle } from '../../domain/callLabels';
-import { buildCallMessage } from '../../domain/callMessage';
+import { formatVisitTime } from '../../domain/appointments/visitTimeLabels';
+import { isConfirmedCall, type Call } from '../../domain/calls/call';
+import { formatCallTime, getCallSubject, getCallTitle } from '../../domain/calls/callLabels';
+import { buildCallMessage } from '../../domain/calls/callMessage';
 import { formatInlinePhone } from '../../domain/deskFileLabels';
 import type { Appointment } from '../../domain/schemas/appointment';
 import { joinDetails } from '../../domain/text';
-import { formatVisitTime } from '../../domain/visitTimeLabels';
 import type { StackNavigation } from '../../navigation/routes';
 import { useFormatters } from '../../ui/FormattersContext';
 import { MenuRow } from '../../ui/MenuRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useExternalApps } from '../../ui/useExternalApps';
+
+import { useCallOutcomes } from './useCallOutcomes';
 
 interface CallOptionsSheetProps {
   call: Call;

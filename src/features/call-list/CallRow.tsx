@@ -1,16 +1,21 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CallButton } from '../../components/CallButton';
+import { CallButton } from '../../components/desk-files/CallButton';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { getContactRecord, isConfirmedCall, type Call, type CallReason } from '../../domain/call';
+import {
+  getContactRecord,
+  isConfirmedCall,
+  type Call,
+  type CallReason,
+} from '../../domain/calls/call';
 import {
   formatCallTime,
   formatContactAttempt,
   getCallSubject,
   getCallTitle,
-} from '../../domain/callLabels';
+} from '../../domain/calls/callLabels';
 import { joinDetails } from '../../domain/text';
 import { Button } from '../../ui/Button';
 import { useFormatters } from '../../ui/FormattersContext';

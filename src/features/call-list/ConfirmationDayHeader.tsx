@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DayProgress } from './callListItems';
 import { DayHeader } from '../../ui/DayHeader';
 import { SegmentedBar, splitIntoSteps } from '../../ui/SegmentedBar';
 import { SPACING } from '../../ui/theme/metrics';
+
+import type { DayProgress } from './callListItems';
 
 export function ConfirmationDayHeader({
   date,

@@ -6,7 +6,7 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactNode } from 'react';
 
-import type { CallReason } from '../../domain/call';
+import type { CallReason } from '../../domain/calls/call';
 import type { StackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';

@@ -6,7 +6,7 @@ import {
   isConfirmedCall,
   type Call,
   type CallReason,
-} from '../../domain/call';
+} from '../../domain/calls/call';
 import { getDatePart, type LocalDate } from '../../domain/localDate';
 
 export interface DayProgress {

@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
 
-import { buildCallListItems, type CallListItem } from './callListItems';
 import { useRecords } from '../../data/hooks';
 import { listCalls } from '../../data/queries/listCalls';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
-import { getContactRecord, isConfirmedCall, type CallReason } from '../../domain/call';
+import { getContactRecord, isConfirmedCall, type CallReason } from '../../domain/calls/call';
 import { getDatePart } from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
+
+import { buildCallListItems, type CallListItem } from './callListItems';
 
 export function useCallListItems(reason: CallReason): CallListItem[] {
   const records = useRecords();

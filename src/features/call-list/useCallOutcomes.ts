@@ -3,7 +3,7 @@ import { setDeskFileFields } from '../../data/commands/deskFileCommands';
 import { useDatabase } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { useDevice } from '../../device/DeviceContext';
-import { getContactRecord, isAppointmentCall, type Call } from '../../domain/call';
+import { getContactRecord, isAppointmentCall, type Call } from '../../domain/calls/call';
 import {
   addCalendarMonths,
   toLocalTimestamp,

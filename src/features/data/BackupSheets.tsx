@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
+
 import { FailureSheet } from './FailureSheet';
 import { NewKeySheets } from './NewKeySheets';
 import { RecoveryKeySheet } from './RecoveryKeySheet';
 import type { BackupFlow } from './useBackupFlow';
-import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
 
 export function BackupSheets({ flow }: { flow: BackupFlow }): ReactNode {
   const { step, startBackup, closeStep } = flow;

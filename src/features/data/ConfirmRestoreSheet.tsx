@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { mapValues } from 'remeda';
 
-import { formatRecordTotals } from './backupLabels';
-import { MissingBackupBanner } from './MissingBackupBanner';
 import { RecordCounts } from '../../components/RecordCounts';
 import type { Backup } from '../../data/backup/backupCodec';
 import { useDatabase, useRecords } from '../../data/hooks';
@@ -10,6 +8,9 @@ import { getDatePart, getTimePart } from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
 import { ListRow } from '../../ui/ListRow';
 import { ConfirmSheet } from '../../ui/sheet/ConfirmSheet';
+
+import { formatRecordTotals } from './backupLabels';
+import { MissingBackupBanner } from './MissingBackupBanner';
 
 interface ConfirmRestoreSheetProps {
   backup: Backup;

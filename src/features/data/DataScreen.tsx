@@ -1,5 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
+import { useHasLoaded } from '../../data/hooks';
+import { Screen } from '../../ui/screen/Screen';
+import { ScrollContent } from '../../ui/screen/ScrollContent';
+import { StackHeader } from '../../ui/screen/StackHeader';
+import { Skeleton } from '../../ui/Skeleton';
+import { SkeletonRows } from '../../ui/SkeletonRows';
+import { RADII } from '../../ui/theme/metrics';
+
 import { BackupSheets } from './BackupSheets';
 import { DataMenu } from './DataMenu';
 import { EraseAllSheet } from './EraseAllSheet';
@@ -10,13 +18,6 @@ import { RestoreSheets } from './RestoreSheets';
 import { useBackupFlow } from './useBackupFlow';
 import { useResetOtherTabs } from './useResetOtherTabs';
 import { useRestoreFlow } from './useRestoreFlow';
-import { useHasLoaded } from '../../data/hooks';
-import { Screen } from '../../ui/screen/Screen';
-import { ScrollContent } from '../../ui/screen/ScrollContent';
-import { StackHeader } from '../../ui/screen/StackHeader';
-import { Skeleton } from '../../ui/Skeleton';
-import { SkeletonRows } from '../../ui/SkeletonRows';
-import { RADII } from '../../ui/theme/metrics';
 
 export function DataScreen(): ReactNode {
   const hasLoaded = useHasLoaded('history');

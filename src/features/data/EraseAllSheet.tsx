@@ -1,7 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { formatRecordTotals } from './backupLabels';
-import { MissingBackupBanner } from './MissingBackupBanner';
 import { eraseAllData } from '../../data/commands/eraseCommands';
 import { useDatabase } from '../../data/hooks';
 import { useDevice } from '../../device/DeviceContext';
@@ -14,6 +12,9 @@ import { useFormSubmission } from '../../ui/form/useFormSubmission';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useShowToast } from '../../ui/toast/ToastProvider';
+
+import { formatRecordTotals } from './backupLabels';
+import { MissingBackupBanner } from './MissingBackupBanner';
 
 interface EraseAllSheetProps {
   onErased: () => void;

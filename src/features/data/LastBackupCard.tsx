@@ -2,7 +2,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatBackupCoverage, formatLastBackup } from './backupLabels';
 import { useRecords } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { Button } from '../../ui/Button';
@@ -10,6 +9,8 @@ import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { formatBackupCoverage, formatLastBackup } from './backupLabels';
 
 export function LastBackupCard({ onBackUp }: { onBackUp: () => void }): ReactNode {
   const records = useRecords();

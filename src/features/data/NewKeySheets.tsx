@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { KeyEntrySheet } from './KeyEntrySheet';
-import { RecoveryKeySheet } from './RecoveryKeySheet';
 import type { RecoveryKey } from '../../domain/backup/recoveryKey';
 import { FieldError } from '../../domain/FieldError';
 import { Button } from '../../ui/Button';
+
+import { KeyEntrySheet } from './KeyEntrySheet';
+import { RecoveryKeySheet } from './RecoveryKeySheet';
 
 interface NewKeySheetsProps {
   recoveryKey: RecoveryKey;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
+
 import { ConfirmRestoreSheet } from './ConfirmRestoreSheet';
 import { FailureSheet } from './FailureSheet';
 import { KeyEntrySheet } from './KeyEntrySheet';
 import type { RestoreFailureReason, RestoreFlow } from './useRestoreFlow';
-import { ProgressSheet } from '../../ui/sheet/ProgressSheet';
 
 const FAILURE_TEXTS: Record<RestoreFailureReason, { title: string; advice: string }> = {
   foreignFile: {

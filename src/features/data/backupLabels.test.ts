@@ -1,8 +1,9 @@
-import { formatBackupCoverage, formatLastBackup } from './backupLabels';
 import { buildDeskFile, TODAY } from '../../../test/support/builders';
 import { createTestRecords } from '../../../test/support/createTestDatabase';
 import { createFormatters } from '../../domain/format/formatters';
 import { DEFAULT_LOCALE } from '../../domain/format/locale';
+
+import { formatBackupCoverage, formatLastBackup } from './backupLabels';
 
 const formatters = createFormatters(DEFAULT_LOCALE, 'USD');
 

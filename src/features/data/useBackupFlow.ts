@@ -1,7 +1,5 @@
 import { useRef } from 'react';
 
-import { authorizeKeyAccess } from './authorizeKeyAccess';
-import { useSheetStep, type SheetStep } from './useSheetStep';
 import { saveBackup } from '../../data/commands/backupCommands';
 import { useDatabase } from '../../data/hooks';
 import { useDevice } from '../../device/DeviceContext';
@@ -12,6 +10,9 @@ import {
 } from '../../domain/backup/recoveryKey';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 import { useSubmission } from '../../ui/useSubmission';
+
+import { authorizeKeyAccess } from './authorizeKeyAccess';
+import { useSheetStep, type SheetStep } from './useSheetStep';
 
 type BackupStep =
   | { kind: 'newKey'; recoveryKey: RecoveryKey; onConfirm: () => Promise<void> }

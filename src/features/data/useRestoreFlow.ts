@@ -1,5 +1,3 @@
-import { authorizeKeyAccess } from './authorizeKeyAccess';
-import { useSheetStep, type SheetStep } from './useSheetStep';
 import {
   decryptBackup,
   isMatchingKey,
@@ -16,6 +14,9 @@ import type { Progress } from '../../domain/batches';
 import { FieldError } from '../../domain/FieldError';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 import { useSubmission } from '../../ui/useSubmission';
+
+import { authorizeKeyAccess } from './authorizeKeyAccess';
+import { useSheetStep, type SheetStep } from './useSheetStep';
 
 export type RestoreFailureReason = BackupErrorReason | 'tooLarge' | 'readFailed' | 'writeFailed';
 

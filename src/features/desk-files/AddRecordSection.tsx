@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { capitalize, keys } from 'remeda';
 
-import { LINK_ROUTES } from './linkRoutes';
 import { RECORD_KINDS } from '../../components/recordKinds';
 import type { DeskFileLinks } from '../../data/queries/deskFileLinks';
 import type { StackNavigation } from '../../navigation/routes';
@@ -12,6 +11,8 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
+
+import { LINK_ROUTES } from './linkRoutes';
 
 interface AddRecordSectionProps {
   deskFileId: string;

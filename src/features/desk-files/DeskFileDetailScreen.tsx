@@ -1,10 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { DeleteDeskFileButton } from './DeleteDeskFileButton';
-import { DeskFileActions } from './DeskFileActions';
-import { DeskFileSummary } from './DeskFileSummary';
-import { LinkedRecords } from './LinkedRecords';
-import { DeskFileAvatar } from '../../components/DeskFileAvatar';
+import { DeskFileAvatar } from '../../components/desk-files/DeskFileAvatar';
 import { useRecords } from '../../data/hooks';
 import { getDeskFileLinks } from '../../data/queries/deskFileLinks';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
@@ -15,6 +11,11 @@ import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
+
+import { DeleteDeskFileButton } from './DeleteDeskFileButton';
+import { DeskFileActions } from './DeskFileActions';
+import { DeskFileSummary } from './DeskFileSummary';
+import { LinkedRecords } from './LinkedRecords';
 
 export function DeskFileDetailScreen({
   route,

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { LastVisitRow } from './LastVisitRow';
-import { DeskFileIdentityFields } from '../../components/DeskFileIdentityFields';
-import { useDeskFileForm } from '../../components/useDeskFileForm';
+import { DeskFileIdentityFields } from '../../components/desk-files/DeskFileIdentityFields';
+import { useDeskFileForm } from '../../components/desk-files/useDeskFileForm';
 import { useRecord } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { addCalendarMonths, addDays, DAYS_PER_WEEK } from '../../domain/localDate';
@@ -14,6 +13,8 @@ import { FormScreen } from '../../ui/form/FormScreen';
 import { NotesField } from '../../ui/form/NotesField';
 import { TextField } from '../../ui/form/TextField';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
+
+import { LastVisitRow } from './LastVisitRow';
 
 export function DeskFileEditorScreen({ route }: ScreenProps<'DeskFileEditor'>): ReactNode {
   const deskFileId = route.params?.deskFileId;

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DeskFileAvatar } from '../../components/DeskFileAvatar';
+import { DeskFileAvatar } from '../../components/desk-files/DeskFileAvatar';
 import { useHasLoaded, useRecordsSelector } from '../../data/hooks';
 import { getLastVisit, getNextFollowUpDate } from '../../data/queries/deskFileQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';

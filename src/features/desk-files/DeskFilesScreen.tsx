@@ -3,8 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useRef, type ReactNode } from 'react';
 
-import { DeskFileRow } from './DeskFileRow';
-import { NoDeskFilesState } from '../../components/NoDeskFilesState';
+import { NoDeskFilesState } from '../../components/desk-files/NoDeskFilesState';
 import { useRecords } from '../../data/hooks';
 import {
   DESK_FILE_FILTERS,
@@ -30,6 +29,8 @@ import { SearchField } from '../../ui/SearchField';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { useListCriteria } from '../../ui/useListCriteria';
+
+import { DeskFileRow } from './DeskFileRow';
 
 export function DeskFilesScreen({ navigation }: ScreenProps<'DeskFiles'>): ReactNode {
   const { formatCount } = useFormatters();

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { AddRecordSection } from './AddRecordSection';
-import { LinkedSection } from './LinkedSection';
-import { AppointmentRow } from '../../components/AppointmentRow';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
+import { PaymentRow } from '../../components/billing/PaymentRow';
+import { QuoteRow } from '../../components/billing/QuoteRow';
 import { FollowUpRow } from '../../components/FollowUpRow';
-import { PaymentRow } from '../../components/PaymentRow';
 import { PlanCard } from '../../components/PlanCard';
-import { QuoteRow } from '../../components/QuoteRow';
 import type { DeskFileLinks } from '../../data/queries/deskFileLinks';
 import type { StackNavigation } from '../../navigation/routes';
 import { useRecordNavigation } from '../../navigation/useRecordNavigation';
+
+import { AddRecordSection } from './AddRecordSection';
+import { LinkedSection } from './LinkedSection';
 
 interface LinkedRecordsProps {
   deskFileId: string;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { LINK_ROUTES } from './linkRoutes';
 import { RECORD_KINDS } from '../../components/recordKinds';
 import type { DeskFileLinks } from '../../data/queries/deskFileLinks';
 import type { StackNavigation } from '../../navigation/routes';
@@ -9,6 +8,8 @@ import { useFormatters } from '../../ui/FormattersContext';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { TextButton } from '../../ui/TextButton';
+
+import { LINK_ROUTES } from './linkRoutes';
 
 const MAX_PREVIEW_ROW_COUNT = 3;
 

@@ -2,8 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Estimate } from '../../domain/estimate';
-import { formatExactSplit } from '../../domain/estimateLabels';
+import type { Estimate } from '../../domain/billing/estimate';
+import { formatExactSplit } from '../../domain/billing/estimateLabels';
 import type { Formatters } from '../../domain/format/formatters';
 import { ZERO_MONEY } from '../../domain/money';
 import { useFormatters } from '../../ui/FormattersContext';

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 
-import { EstimateFigure } from './EstimateFigure';
-import { EstimateNote } from './EstimateNote';
-import { calculateEstimate } from '../../domain/estimate';
+import { calculateEstimate } from '../../domain/billing/estimate';
 import {
   parseEstimateInput,
   type EstimateFields,
@@ -15,6 +13,9 @@ import { useFormatters } from '../../ui/FormattersContext';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { createStylesHook } from '../../ui/theme/useTheme';
 import { useFontScale } from '../../ui/useFontScale';
+
+import { EstimateFigure } from './EstimateFigure';
+import { EstimateNote } from './EstimateNote';
 
 // On a shorter screen, the full summary and the keyboard leave no room for the focused field. The
 // size must not follow the keyboard: the form scrolls by the position measured before it opens.

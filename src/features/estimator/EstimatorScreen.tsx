@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { clone } from 'remeda';
 
-import { EstimateSummary } from './EstimateSummary';
-import { EstimateTermFields } from './EstimateTermFields';
-import { EstimatorNotice } from './EstimatorNotice';
-import { LineItemEditor } from '../../components/LineItemEditor';
+import { LineItemEditor } from '../../components/line-items/LineItemEditor';
 import { saveQuote } from '../../data/commands/quoteCommands';
 import { useDatabase } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { useRecordId } from '../../device/useRecordId';
-import { formatEstimateNotes, formatEstimateTitle } from '../../domain/estimateLabels';
+import { formatEstimateNotes, formatEstimateTitle } from '../../domain/billing/estimateLabels';
 import { createEstimateFormSchema, type EstimateFields } from '../../domain/schemas/estimateForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -18,6 +15,10 @@ import { useFormatters } from '../../ui/FormattersContext';
 import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { useShowToast } from '../../ui/toast/ToastProvider';
+
+import { EstimateSummary } from './EstimateSummary';
+import { EstimateTermFields } from './EstimateTermFields';
+import { EstimatorNotice } from './EstimatorNotice';
 
 export function EstimatorScreen({ navigation }: ScreenProps<'Estimator'>): ReactNode {
   const database = useDatabase();

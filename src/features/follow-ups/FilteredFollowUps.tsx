@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
-import { FollowUpList } from './FollowUpList';
 import { useRecord } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
@@ -12,6 +11,8 @@ import { ChipRow } from '../../ui/ChipRow';
 import { NoMatchState } from '../../ui/NoMatchState';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { SearchField } from '../../ui/SearchField';
+
+import { FollowUpList } from './FollowUpList';
 
 /** The search field and the route's filter, above the follow-ups that match both. */
 export function FilteredFollowUps({ route, navigation }: ScreenProps<'FollowUps'>): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DeskFileField } from '../../components/DeskFileField';
+import { DeskFileField } from '../../components/desk-files/DeskFileField';
 import { deleteFollowUp, saveFollowUp } from '../../data/commands/followUpCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';

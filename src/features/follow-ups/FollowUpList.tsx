@@ -2,7 +2,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { buildFollowUpListItems, type FollowUpListItem } from './followUpListItems';
 import { FollowUpRow } from '../../components/FollowUpRow';
 import { useRecords } from '../../data/hooks';
 import { getFollowUpSections, type FollowUpCriteria } from '../../data/queries/followUpSections';
@@ -15,6 +14,8 @@ import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SPACING } from '../../ui/theme/metrics';
 import { VirtualList } from '../../ui/VirtualList';
+
+import { buildFollowUpListItems, type FollowUpListItem } from './followUpListItems';
 
 const DONE_PAGE_SIZE = 100;
 

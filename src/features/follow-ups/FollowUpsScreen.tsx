@@ -2,7 +2,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { FilteredFollowUps } from './FilteredFollowUps';
 import { useRecordsSelector } from '../../data/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -11,6 +10,8 @@ import { FloatingAddButton } from '../../ui/FloatingAddButton';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
+
+import { FilteredFollowUps } from './FilteredFollowUps';
 
 export function FollowUpsScreen({ route, navigation }: ScreenProps<'FollowUps'>): ReactNode {
   const hasFollowUps = useRecordsSelector(({ followUps }) => followUps.size > 0);

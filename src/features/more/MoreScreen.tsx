@@ -12,7 +12,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import { useMenuSummaries } from './useMenuSummaries';
 import { useSettings } from '../../data/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
@@ -24,6 +23,8 @@ import { TabHeader } from '../../ui/screen/TabHeader';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { useMenuSummaries } from './useMenuSummaries';
 
 export function MoreScreen({ navigation: { navigate } }: ScreenProps<'More'>): ReactNode {
   const { practiceName } = useSettings();

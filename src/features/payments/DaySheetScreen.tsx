@@ -1,10 +1,8 @@
 import { useCallback, type ReactNode } from 'react';
 
-import { DayNavigationBar } from './DayNavigationBar';
-import { TakingsCard } from './TakingsCard';
-import { AppointmentRow } from '../../components/AppointmentRow';
-import { DocumentActions } from '../../components/DocumentActions';
-import { PaymentRow } from '../../components/PaymentRow';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
+import { DocumentActions } from '../../components/billing/DocumentActions';
+import { PaymentRow } from '../../components/billing/PaymentRow';
 import { useRecords } from '../../data/hooks';
 import { getDaySheet } from '../../data/queries/documentQueries';
 import { buildDaySheetDocument } from '../../domain/documents/daySheetDocument';
@@ -14,6 +12,9 @@ import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
+
+import { DayNavigationBar } from './DayNavigationBar';
+import { TakingsCard } from './TakingsCard';
 
 export function DaySheetScreen({
   route,

@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { DeletePaymentButton } from './DeletePaymentButton';
-import { QuoteField } from './QuoteField';
-import { usePaymentForm, type PaymentControl } from './usePaymentForm';
-import { DeskFileField } from '../../components/DeskFileField';
-import { PaymentAmountField } from '../../components/PaymentAmountField';
+import { PaymentAmountField } from '../../components/billing/PaymentAmountField';
+import { DeskFileField } from '../../components/desk-files/DeskFileField';
 import { savePayment } from '../../data/commands/paymentCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
@@ -22,6 +19,10 @@ import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { useShowToast } from '../../ui/toast/ToastProvider';
+
+import { DeletePaymentButton } from './DeletePaymentButton';
+import { QuoteField } from './QuoteField';
+import { usePaymentForm, type PaymentControl } from './usePaymentForm';
 
 interface PaymentFormProps {
   payment: Payment | undefined;

@@ -1,20 +1,21 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { sumBy } from 'remeda';
 
-import { MonthTotalRow } from './MonthTotalRow';
-import { buildPaymentListItems, type PaymentListItem } from './paymentListItems';
-import { PaymentRow } from '../../components/PaymentRow';
+import { PaymentRow } from '../../components/billing/PaymentRow';
 import { useRecords } from '../../data/hooks';
 import {
   isLimitedScope,
   listPaymentDays,
   type PaymentScope,
 } from '../../data/queries/paymentQueries';
-import { sumPayments } from '../../domain/takings';
+import { sumPayments } from '../../domain/billing/takings';
 import { CardSegment } from '../../ui/CardSegment';
 import { DayHeader } from '../../ui/DayHeader';
 import { useFormatters } from '../../ui/FormattersContext';
 import { VirtualList } from '../../ui/VirtualList';
+
+import { MonthTotalRow } from './MonthTotalRow';
+import { buildPaymentListItems, type PaymentListItem } from './paymentListItems';
 
 const PAYMENTS_PER_PAGE = 100;
 

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TakingsCard } from './TakingsCard';
 import { useRecords } from '../../data/hooks';
 import { isLimitedScope, listPayments, type PaymentScope } from '../../data/queries/paymentQueries';
 import { findRecord } from '../../data/records/Records';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { sumPayments } from '../../domain/billing/takings';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
-import { sumPayments } from '../../domain/takings';
 import type { StackNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -17,6 +16,8 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { TakingsCard } from './TakingsCard';
 
 interface ScopeTotalProps {
   scope: PaymentScope;

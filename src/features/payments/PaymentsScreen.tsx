@@ -3,8 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
-import { PaymentList } from './PaymentList';
-import { PaymentListHeader } from './PaymentListHeader';
 import { useRecord } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,6 +16,9 @@ import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { SearchField } from '../../ui/SearchField';
+
+import { PaymentList } from './PaymentList';
+import { PaymentListHeader } from './PaymentListHeader';
 
 export function PaymentsScreen({ route, navigation }: ScreenProps<'Payments'>): ReactNode {
   const today = useCurrentDate();

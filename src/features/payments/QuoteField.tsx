@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { QuotePickerSheet } from './QuotePickerSheet';
-import { RemainingBalanceNotice } from './RemainingBalanceNotice';
-import type { PaymentControl } from './usePaymentForm';
 import { useRecord } from '../../data/hooks';
 import { Banner } from '../../ui/Banner';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { PickerBox } from '../../ui/form/PickerBox';
+
+import { QuotePickerSheet } from './QuotePickerSheet';
+import { RemainingBalanceNotice } from './RemainingBalanceNotice';
+import type { PaymentControl } from './usePaymentForm';
 
 interface QuoteFieldProps {
   control: PaymentControl;

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { QuoteList } from '../../components/QuoteList';
+import { QuoteList } from '../../components/billing/QuoteList';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/sheet/Sheet';
 

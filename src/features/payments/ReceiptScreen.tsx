@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { AmountHeadline } from '../../components/AmountHeadline';
-import { DocumentActions } from '../../components/DocumentActions';
+import { AmountHeadline } from '../../components/billing/AmountHeadline';
+import { DocumentActions } from '../../components/billing/DocumentActions';
 import { useRecords } from '../../data/hooks';
 import { getReceipt } from '../../data/queries/documentQueries';
+import { describeBalance } from '../../domain/billing/quoteBalance';
 import { getDeskFileLabel } from '../../domain/deskFileLabels';
 import { buildReceiptDocument } from '../../domain/documents/receiptDocument';
-import { describeBalance } from '../../domain/quoteBalance';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';

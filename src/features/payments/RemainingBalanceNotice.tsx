@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { PaymentControl } from './usePaymentForm';
 import { useRecordsSelector } from '../../data/hooks';
 import { getQuoteBalance } from '../../data/queries/quoteQueries';
 import { isGreaterAmount, parseAmount, subtractMoney, ZERO_MONEY } from '../../domain/money';
@@ -9,6 +8,8 @@ import { Banner } from '../../ui/Banner';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+
+import type { PaymentControl } from './usePaymentForm';
 
 interface RemainingBalanceNoticeProps {
   control: PaymentControl;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AmountHeadline } from '../../components/AmountHeadline';
-import { PAYMENT_METHOD_STYLES } from '../../components/paymentMethodStyles';
+import { AmountHeadline } from '../../components/billing/AmountHeadline';
+import { PAYMENT_METHOD_STYLES } from '../../components/billing/paymentMethodStyles';
+import { sumPayments, sumPaymentsByMethod } from '../../domain/billing/takings';
 import type { Payment } from '../../domain/schemas/payment';
-import { sumPayments, sumPaymentsByMethod } from '../../domain/takings';
 import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import { useFormatters } from '../../ui/FormattersContext';

@@ -3,17 +3,18 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { QuoteTotalSheet } from './QuoteTotalSheet';
-import { usePlanQuoteCreation } from './usePlanQuoteCreation';
 import { useDatabase } from '../../data/hooks';
 import { listRemainingVisits } from '../../data/queries/planBookingQueries';
 import { calculateTotal } from '../../domain/money';
-import { buildFlatFeeLines } from '../../domain/planQuote';
+import { buildFlatFeeLines } from '../../domain/plans/planQuote';
 import type { PlanLine } from '../../domain/schemas/lineItem';
 import type { CarePlan } from '../../domain/schemas/plan';
 import type { StackNavigation } from '../../navigation/routes';
 import { ActionTile } from '../../ui/ActionTile';
 import { TileRow } from '../../ui/TileRow';
+
+import { QuoteTotalSheet } from './QuoteTotalSheet';
+import { usePlanQuoteCreation } from './usePlanQuoteCreation';
 
 interface PlanActionsProps {
   plan: CarePlan;

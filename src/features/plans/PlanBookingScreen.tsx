@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { BookingIntervalField } from './BookingIntervalField';
-import { usePlanBookingForm } from './usePlanBookingForm';
-import { VisitProposalList } from './VisitProposalList';
 import { bookPlanVisits, undoPlanBooking } from '../../data/commands/planBookingCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { getDeskFileLabel } from '../../domain/deskFileLabels';
@@ -15,6 +12,10 @@ import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
 import { DetailHeading } from '../../ui/screen/DetailHeading';
 import { useShowToast } from '../../ui/toast/ToastProvider';
 import { useRunCommand } from '../../ui/useRunCommand';
+
+import { BookingIntervalField } from './BookingIntervalField';
+import { usePlanBookingForm } from './usePlanBookingForm';
+import { VisitProposalList } from './VisitProposalList';
 
 export function PlanBookingScreen({ route }: ScreenProps<'PlanBooking'>): ReactNode {
   const plan = useRecord('plans', route.params.planId);

@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { DeletePlanButton } from './DeletePlanButton';
-import { PlanActions } from './PlanActions';
-import { PlanFeeSection } from './PlanFeeSection';
-import { PlanStatusPicker } from './PlanStatusPicker';
-import { PlanSummaryCard } from './PlanSummaryCard';
-import { AppointmentRow } from '../../components/AppointmentRow';
-import { DeskFileSection } from '../../components/DeskFileSection';
-import { QuoteRow } from '../../components/QuoteRow';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
+import { QuoteRow } from '../../components/billing/QuoteRow';
+import { DeskFileSection } from '../../components/desk-files/DeskFileSection';
 import { useRecords } from '../../data/hooks';
 import { listPlanLines } from '../../data/queries/lineItemQueries';
 import { getPlanProgress, listPlanAppointments } from '../../data/queries/planQueries';
@@ -22,6 +17,12 @@ import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
+
+import { DeletePlanButton } from './DeletePlanButton';
+import { PlanActions } from './PlanActions';
+import { PlanFeeSection } from './PlanFeeSection';
+import { PlanStatusPicker } from './PlanStatusPicker';
+import { PlanSummaryCard } from './PlanSummaryCard';
 
 export function PlanDetailScreen({
   route,

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { PlanFeeField } from './PlanFeeField';
-import { DeskFileField } from '../../components/DeskFileField';
-import { LineItemEditor } from '../../components/LineItemEditor';
-import { LineTitleField } from '../../components/LineTitleField';
+import { DeskFileField } from '../../components/desk-files/DeskFileField';
+import { LineItemEditor } from '../../components/line-items/LineItemEditor';
+import { LineTitleField } from '../../components/line-items/LineTitleField';
 import { savePlan } from '../../data/commands/planCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { listPlanLines } from '../../data/queries/lineItemQueries';
@@ -23,6 +22,8 @@ import { useAppForm } from '../../ui/form/useAppForm';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RowGroup } from '../../ui/RowGroup';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
+
+import { PlanFeeField } from './PlanFeeField';
 
 export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactNode {
   const { planId, deskFileId = null } = route.params ?? {};

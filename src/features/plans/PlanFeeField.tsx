@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useLineItemTotal } from '../../components/useLineItemTotal';
+import { useLineItemTotal } from '../../components/line-items/useLineItemTotal';
 import type { PlanFields, PlanFormValues } from '../../domain/schemas/planForm';
 import { FieldFrame } from '../../ui/form/FieldFrame';
 import { useInputField } from '../../ui/form/useInputField';

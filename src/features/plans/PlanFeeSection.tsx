@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { LineItemRow } from '../../components/LineItemRow';
-import { TotalRow } from '../../components/TotalRow';
+import { LineItemRow } from '../../components/line-items/LineItemRow';
+import { TotalRow } from '../../components/line-items/TotalRow';
 import { calculateTotal } from '../../domain/money';
 import type { PlanLine } from '../../domain/schemas/lineItem';
 import type { CarePlan } from '../../domain/schemas/plan';

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { usePlanStatusChange } from './usePlanStatusChange';
 import { StatusPicker } from '../../components/StatusPicker';
 import { PLAN_STATUSES, type CarePlan } from '../../domain/schemas/plan';
+
+import { usePlanStatusChange } from './usePlanStatusChange';
 
 export function PlanStatusPicker({ plan }: { plan: CarePlan }): ReactNode {
   return (

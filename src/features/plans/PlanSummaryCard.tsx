@@ -4,9 +4,12 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlanStatusChange } from './usePlanStatusChange';
 import { PlanProgressBar } from '../../components/PlanProgressBar';
-import { canBookVisits, formatVisitsDone, type PlanProgress } from '../../domain/planProgress';
+import {
+  canBookVisits,
+  formatVisitsDone,
+  type PlanProgress,
+} from '../../domain/plans/planProgress';
 import type { CarePlan } from '../../domain/schemas/plan';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -14,6 +17,8 @@ import { Figure } from '../../ui/Figure';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Text } from '../../ui/Text';
 import { TileRow } from '../../ui/TileRow';
+
+import { usePlanStatusChange } from './usePlanStatusChange';
 
 interface PlanSummaryCardProps {
   plan: CarePlan;

@@ -2,7 +2,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactNode } from 'react';
 
-import { PlanList } from './PlanList';
 import { useRecordsSelector } from '../../data/hooks';
 import { countActivePlans } from '../../data/queries/planQueries';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +12,8 @@ import { useFormatters } from '../../ui/FormattersContext';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { TabHeader } from '../../ui/screen/TabHeader';
+
+import { PlanList } from './PlanList';
 
 export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
   const { formatNumber } = useFormatters();

@@ -3,7 +3,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 
 import { calculateTotal } from '../../domain/money';
-import { buildFlatFeeLines } from '../../domain/planQuote';
+import { buildFlatFeeLines } from '../../domain/plans/planQuote';
 import type { LineItemFields } from '../../domain/schemas/lineItemForm';
 import type { CarePlan } from '../../domain/schemas/plan';
 import { useFormatters } from '../../ui/FormattersContext';

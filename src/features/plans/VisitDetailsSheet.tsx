@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ServicePickerSheet } from '../../components/ServicePickerSheet';
+import { ServicePickerSheet } from '../../components/services/ServicePickerSheet';
 import { useRecord } from '../../data/hooks';
-import { BOOKING_GRID_MINUTES } from '../../domain/findFreeTimes';
+import { BOOKING_GRID_MINUTES } from '../../domain/availability/findFreeTimes';
 import { DURATION_RANGE } from '../../domain/schemas/fields';
 import { visitDetailsFormSchema, type VisitDetails } from '../../domain/schemas/planBookingForm';
 import type { Service } from '../../domain/schemas/service';

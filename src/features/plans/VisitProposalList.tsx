@@ -1,17 +1,18 @@
 import { useState, type ReactNode } from 'react';
 
-import { VisitDetailsSheet } from './VisitDetailsSheet';
-import { VisitProposalRow } from './VisitProposalRow';
-import { FreeTimeSheet } from '../../components/FreeTimeSheet';
+import { FreeTimeSheet } from '../../components/availability/FreeTimeSheet';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
-import type { VisitProposal } from '../../domain/proposeVisitTimes';
+import type { TimeSlot } from '../../domain/availability/timeSlot';
+import type { VisitProposal } from '../../domain/plans/proposeVisitTimes';
 import type { CarePlan } from '../../domain/schemas/plan';
 import type { VisitDraft } from '../../domain/schemas/planBookingForm';
-import type { TimeSlot } from '../../domain/timeSlot';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { VisitDetailsSheet } from './VisitDetailsSheet';
+import { VisitProposalRow } from './VisitProposalRow';
 
 interface VisitProposalListProps {
   plan: CarePlan;

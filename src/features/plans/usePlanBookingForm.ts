@@ -7,7 +7,7 @@ import { listRemainingVisits, listVisitProposals } from '../../data/queries/plan
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { useDevice } from '../../device/DeviceContext';
 import { DAYS_PER_WEEK } from '../../domain/localDate';
-import type { VisitProposal } from '../../domain/proposeVisitTimes';
+import type { VisitProposal } from '../../domain/plans/proposeVisitTimes';
 import { parseInteger } from '../../domain/schemas/inputs';
 import type { CarePlan } from '../../domain/schemas/plan';
 import {

@@ -1,7 +1,7 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState, type ReactNode } from 'react';
 
-import { DeskFilePickerSheet } from '../../components/DeskFilePickerSheet';
+import { DeskFilePickerSheet } from '../../components/desk-files/DeskFilePickerSheet';
 import { saveQuote } from '../../data/commands/quoteCommands';
 import { useDatabase } from '../../data/hooks';
 import { listQuoteLines } from '../../data/queries/lineItemQueries';

@@ -2,9 +2,9 @@ import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountHeadline } from '../../components/AmountHeadline';
+import { AmountHeadline } from '../../components/billing/AmountHeadline';
+import { describeBalance, type QuoteBalance } from '../../domain/billing/quoteBalance';
 import { ZERO_MONEY } from '../../domain/money';
-import { describeBalance, type QuoteBalance } from '../../domain/quoteBalance';
 import type { QuoteStatus } from '../../domain/schemas/quote';
 import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';

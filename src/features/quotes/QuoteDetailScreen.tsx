@@ -1,15 +1,11 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactNode } from 'react';
 
-import { AssignDeskFileRow } from './AssignDeskFileRow';
-import { DeleteQuoteButton } from './DeleteQuoteButton';
-import { QuoteBalanceCard } from './QuoteBalanceCard';
-import { QuoteStatusPicker } from './QuoteStatusPicker';
-import { DeskFileSection } from '../../components/DeskFileSection';
-import { DocumentActions } from '../../components/DocumentActions';
-import { LineItemRow } from '../../components/LineItemRow';
-import { PaymentRow } from '../../components/PaymentRow';
-import { TotalRow } from '../../components/TotalRow';
+import { DocumentActions } from '../../components/billing/DocumentActions';
+import { PaymentRow } from '../../components/billing/PaymentRow';
+import { DeskFileSection } from '../../components/desk-files/DeskFileSection';
+import { LineItemRow } from '../../components/line-items/LineItemRow';
+import { TotalRow } from '../../components/line-items/TotalRow';
 import { useRecords } from '../../data/hooks';
 import { listQuoteLines } from '../../data/queries/lineItemQueries';
 import { listQuotePayments } from '../../data/queries/paymentQueries';
@@ -28,6 +24,11 @@ import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
+
+import { AssignDeskFileRow } from './AssignDeskFileRow';
+import { DeleteQuoteButton } from './DeleteQuoteButton';
+import { QuoteBalanceCard } from './QuoteBalanceCard';
+import { QuoteStatusPicker } from './QuoteStatusPicker';
 
 export function QuoteDetailScreen({
   route,

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { QuoteTotalFooter } from './QuoteTotalFooter';
-import { DeskFileField } from '../../components/DeskFileField';
-import { LineItemEditor } from '../../components/LineItemEditor';
-import { LineTitleField } from '../../components/LineTitleField';
+import { DeskFileField } from '../../components/desk-files/DeskFileField';
+import { LineItemEditor } from '../../components/line-items/LineItemEditor';
+import { LineTitleField } from '../../components/line-items/LineTitleField';
 import { saveQuote } from '../../data/commands/quoteCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { listQuoteLines } from '../../data/queries/lineItemQueries';
@@ -20,6 +19,8 @@ import { NotesField } from '../../ui/form/NotesField';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useFormatters } from '../../ui/FormattersContext';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
+
+import { QuoteTotalFooter } from './QuoteTotalFooter';
 
 export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>): ReactNode {
   const { quoteId, deskFileId } = route.params ?? {};

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { TotalRow } from '../../components/TotalRow';
-import { useLineItemTotal } from '../../components/useLineItemTotal';
+import { TotalRow } from '../../components/line-items/TotalRow';
+import { useLineItemTotal } from '../../components/line-items/useLineItemTotal';
 import type { QuoteFields, QuoteFormValues } from '../../domain/schemas/quoteForm';
 import { SPACING } from '../../ui/theme/metrics';
 

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactNode } from 'react';
 
-import { QuoteList } from '../../components/QuoteList';
+import { QuoteList } from '../../components/billing/QuoteList';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { FloatingAddButton } from '../../ui/FloatingAddButton';

@@ -3,18 +3,19 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { AgendaDayHeader } from './AgendaDayHeader';
-import type { AgendaItem } from './agendaItems';
-import { useAddAppointment } from './useAddAppointment';
-import { AppointmentRow } from '../../components/AppointmentRow';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
 import { useSettings } from '../../data/hooks';
+import { isOpenDay } from '../../domain/availability/openingHours';
 import type { LocalDate } from '../../domain/localDate';
-import { isOpenDay } from '../../domain/openingHours';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { CardSegment } from '../../ui/CardSegment';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+
+import { AgendaDayHeader } from './AgendaDayHeader';
+import type { AgendaItem } from './agendaItems';
+import { useAddAppointment } from './useAddAppointment';
 
 interface AgendaItemViewProps {
   item: AgendaItem;

@@ -2,14 +2,15 @@ import type { ListRenderItem, ViewToken } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { AgendaBoundary } from './AgendaBoundary';
-import { findTrailingHeaderIndex, getAgendaItemKey, type AgendaItem } from './agendaItems';
-import { AgendaItemView } from './AgendaItemView';
-import { useAgendaItems } from './useAgendaItems';
 import type { LocalDate } from '../../domain/localDate';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/FloatingAddButton';
 import { VirtualList } from '../../ui/VirtualList';
+
+import { AgendaBoundary } from './AgendaBoundary';
+import { findTrailingHeaderIndex, getAgendaItemKey, type AgendaItem } from './agendaItems';
+import { AgendaItemView } from './AgendaItemView';
+import { useAgendaItems } from './useAgendaItems';
 
 // Holds the visible rows in position while earlier days are inserted above them.
 const ANCHORED_CONTENT = { disabled: false };

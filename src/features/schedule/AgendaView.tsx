@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AgendaList } from './AgendaList';
 import { useHasLoaded, useRecordsSelector } from '../../data/hooks';
 import { hasAppointments } from '../../data/queries/agendaQueries';
 import { hasLoadedDate } from '../../data/queries/dayLoadQueries';
@@ -17,6 +16,8 @@ import { NoMatchState } from '../../ui/NoMatchState';
 import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { AgendaList } from './AgendaList';
 
 const STATUS_FILTERS = ['All', ...APPOINTMENT_STATUSES] as const;
 

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BLOCK_INSET } from './dayDimensions';
-import { FreeSlotButton } from './FreeSlotButton';
-import { VisitCard } from './VisitCard';
 import { useRecordsSelector } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
-import { getChairLabel } from '../../domain/chairs';
+import { getChairLabel } from '../../domain/availability/chairs';
 import type { DayColumn } from '../../domain/day-layout/calculateDayLayout';
 import type { StackNavigation } from '../../navigation/routes';
 import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { useFontScale } from '../../ui/useFontScale';
+
+import { BLOCK_INSET } from './dayDimensions';
+import { FreeSlotButton } from './FreeSlotButton';
+import { VisitCard } from './VisitCard';
 
 /** The width that fits a start time beside a status. */
 const MIN_REGULAR_CARD_WIDTH = 130;

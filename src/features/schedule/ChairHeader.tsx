@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { range, truncate, unique } from 'remeda';
 
-import { GRID_INSETS } from './dayDimensions';
 import type { DayColumn } from '../../domain/day-layout/calculateDayLayout';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { GRID_INSETS } from './dayDimensions';
 
 const MAX_CHIP_NAME_LENGTH = 12;
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useSettings } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { findNextOpenDay } from '../../domain/availability/openingHours';
 import type { LocalDate } from '../../domain/localDate';
-import { findNextOpenDay } from '../../domain/openingHours';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFormatters } from '../../ui/FormattersContext';

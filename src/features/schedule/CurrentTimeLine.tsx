@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TIME_LABEL_HEIGHT } from './dayDimensions';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
 import { getTimePart } from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -9,6 +8,8 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { createStylesHook } from '../../ui/theme/useTheme';
+
+import { TIME_LABEL_HEIGHT } from './dayDimensions';
 
 export function CurrentTimeLine({ top }: { top: number }): ReactNode {
   const styles = useStyles();

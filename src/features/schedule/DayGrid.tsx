@@ -2,9 +2,6 @@ import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { sumBy } from 'remeda';
 
-import { ChairColumn } from './ChairColumn';
-import { CurrentTimeLine } from './CurrentTimeLine';
-import { BLOCK_INSET, GRID_INSETS, TIME_LABEL_HEIGHT, useDayDimensions } from './dayDimensions';
 import type { DayColumn, DayLayout } from '../../domain/day-layout/calculateDayLayout';
 import type { LocalTime } from '../../domain/localDate';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -12,6 +9,10 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { createStylesHook } from '../../ui/theme/useTheme';
+
+import { ChairColumn } from './ChairColumn';
+import { CurrentTimeLine } from './CurrentTimeLine';
+import { BLOCK_INSET, GRID_INSETS, TIME_LABEL_HEIGHT, useDayDimensions } from './dayDimensions';
 
 interface DayGridProps {
   layout: DayLayout;

@@ -1,11 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ChairHeader } from './ChairHeader';
-import { ClosedDayState } from './ClosedDayState';
-import { useDayDimensions } from './dayDimensions';
-import { DayGrid } from './DayGrid';
-import { DayScrollView } from './DayScrollView';
 import { useRecords } from '../../data/hooks';
 import { hasLoadedDate } from '../../data/queries/dayLoadQueries';
 import { getDaySchedule } from '../../data/queries/dayScheduleQueries';
@@ -16,6 +11,12 @@ import { FLOATING_BUTTON_CLEARANCE } from '../../ui/FloatingAddButton';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { SwipeArea } from '../../ui/SwipeArea';
+
+import { ChairHeader } from './ChairHeader';
+import { ClosedDayState } from './ClosedDayState';
+import { useDayDimensions } from './dayDimensions';
+import { DayGrid } from './DayGrid';
+import { DayScrollView } from './DayScrollView';
 
 /** The height of the grid that stays visible above the current time. */
 const FOCUS_MARGIN = 170;

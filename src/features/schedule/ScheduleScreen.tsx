@@ -1,18 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { WeekStrip } from '../../components/availability/WeekStrip';
+import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { FloatingAddButton } from '../../ui/FloatingAddButton';
+import { Screen } from '../../ui/screen/Screen';
+import { Toolbar } from '../../ui/screen/Toolbar';
+
 import { AgendaView } from './AgendaView';
 import { DayView } from './DayView';
 import { ScheduleHeader, type ScheduleView } from './ScheduleHeader';
 import { TodayButton } from './TodayButton';
 import { useAddAppointment } from './useAddAppointment';
 import { useScheduleDate } from './useScheduleDate';
-import { WeekStrip } from '../../components/WeekStrip';
-import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import type { ScreenProps } from '../../navigation/routes';
-import { FloatingAddButton } from '../../ui/FloatingAddButton';
-import { Screen } from '../../ui/screen/Screen';
-import { Toolbar } from '../../ui/screen/Toolbar';
 
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactNode {
   const today = useCurrentDate();

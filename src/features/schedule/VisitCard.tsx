@@ -8,11 +8,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { STATUS_TONES } from '../../components/StatusBadge';
 import { useRecord } from '../../data/hooks';
+import { getDurationMinutes } from '../../domain/availability/timeSlot';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
 import { getTimePart } from '../../domain/localDate';
 import type { Appointment, AppointmentStatus } from '../../domain/schemas/appointment';
 import { joinDetails } from '../../domain/text';
-import { getDurationMinutes } from '../../domain/timeSlot';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';

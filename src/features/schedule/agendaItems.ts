@@ -1,9 +1,9 @@
 import { findLastIndex } from 'remeda';
 
 import type { AgendaDay } from '../../data/queries/agendaQueries';
+import { isCountedVisit } from '../../domain/appointments/visitMetrics';
 import type { LocalDate } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';
-import { isCountedVisit } from '../../domain/visitMetrics';
 
 export type AgendaItem = { date: LocalDate } & (
   | { kind: 'header'; visitCount: number; cancelledCount: number }

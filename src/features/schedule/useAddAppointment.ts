@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useSettings } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
+import { isOpenDay } from '../../domain/availability/openingHours';
 import { getWeekdayIndex, joinDateTime, type LocalDate } from '../../domain/localDate';
-import { isOpenDay } from '../../domain/openingHours';
 import type { StackNavigation } from '../../navigation/routes';
 
 /** Returns a function that opens the editor for a new appointment on `date`. */

@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
 
-import { buildDayItems, type AgendaItem } from './agendaItems';
 import { useRecords } from '../../data/hooks';
 import { getAgendaWindow } from '../../data/queries/agendaQueries';
 import { hasLoaded } from '../../data/records/Records';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
 import type { LocalDate } from '../../domain/localDate';
 import type { AppointmentStatus } from '../../domain/schemas/appointment';
+
+import { buildDayItems, type AgendaItem } from './agendaItems';
 
 interface AgendaItems {
   items: AgendaItem[];

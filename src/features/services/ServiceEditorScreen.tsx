@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { DeleteServiceButton } from './DeleteServiceButton';
 import { saveService } from '../../data/commands/serviceCommands';
 import { useDatabase, useRecord } from '../../data/hooks';
 import { useRecordId } from '../../device/useRecordId';
@@ -17,6 +16,8 @@ import { useAppForm } from '../../ui/form/useAppForm';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RowGroup } from '../../ui/RowGroup';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
+
+import { DeleteServiceButton } from './DeleteServiceButton';
 
 const DURATION_STEP_MINUTES = 5;
 

@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactNode } from 'react';
 
-import { ServiceList } from '../../components/ServiceList';
+import { ServiceList } from '../../components/services/ServiceList';
 import { useRecordsSelector } from '../../data/hooks';
 import type { Service } from '../../domain/schemas/service';
 import type { ScreenProps } from '../../navigation/routes';

@@ -3,8 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { ChairSheet } from './ChairSheet';
-import { DeleteChairSheet } from './DeleteChairSheet';
 import { useRecords } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
 import type { Chair } from '../../domain/schemas/chair';
@@ -15,6 +13,9 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { TextButton } from '../../ui/TextButton';
+
+import { ChairSheet } from './ChairSheet';
+import { DeleteChairSheet } from './DeleteChairSheet';
 
 type OpenSheet = { kind: 'editor'; chair?: Chair } | { kind: 'deletion'; chair: Chair };
 

@@ -2,11 +2,14 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 
-import { ClosedDatesSheet } from './ClosedDatesSheet';
 import { addClosedDates, removeClosedDates } from '../../data/commands/openingHoursCommands';
 import { useDatabase, useSettings } from '../../data/hooks';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { countRangeDays, mergeDatesIntoRanges, type DateRange } from '../../domain/dateRanges';
+import {
+  countRangeDays,
+  mergeDatesIntoRanges,
+  type DateRange,
+} from '../../domain/availability/dateRanges';
 import { useFormatters } from '../../ui/FormattersContext';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
@@ -15,6 +18,8 @@ import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { TextButton } from '../../ui/TextButton';
 import { useRunCommand } from '../../ui/useRunCommand';
+
+import { ClosedDatesSheet } from './ClosedDatesSheet';
 
 export function ClosedDatesSection(): ReactNode {
   const { closedDates } = useSettings();

@@ -5,7 +5,7 @@ import { addClosedDates } from '../../data/commands/openingHoursCommands';
 import { useDatabase, useRecordsSelector } from '../../data/hooks';
 import { countOpenAppointmentsInRange } from '../../data/queries/openAppointmentCounts';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import type { DateRange } from '../../domain/dateRanges';
+import type { DateRange } from '../../domain/availability/dateRanges';
 import type { LocalDate } from '../../domain/localDate';
 import { closedDatesFormSchema } from '../../domain/schemas/settingsForms';
 import { Banner } from '../../ui/Banner';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { saveSettings } from '../../data/commands/settingsCommands';
 import { useDatabase, useSettings } from '../../data/hooks';
-import { getCurrencyName, searchCurrencyCodes } from '../../domain/currencies';
+import { getCurrencyName, searchCurrencyCodes } from '../../domain/billing/currencies';
 import { CardList } from '../../ui/CardList';
 import { NoMatchState } from '../../ui/NoMatchState';
 import { OptionRow } from '../../ui/OptionRow';

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { TimeRangeField } from './TimeRangeField';
-import type { Weekday } from './weekdays';
 import { saveDayHours } from '../../data/commands/openingHoursCommands';
 import { useDatabase } from '../../data/hooks';
 import { dayHoursFormSchema, type DayHoursFormValues } from '../../domain/schemas/settingsForms';
@@ -11,6 +9,9 @@ import { SwitchField } from '../../ui/form/SwitchField';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { RowGroup } from '../../ui/RowGroup';
 import { useShowToast } from '../../ui/toast/ToastProvider';
+
+import { TimeRangeField } from './TimeRangeField';
+import type { Weekday } from './weekdays';
 
 interface DayHoursSheetProps {
   weekday: Weekday;

@@ -4,7 +4,7 @@ import { deleteChair } from '../../data/commands/chairCommands';
 import { useDatabase, useRecords } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
 import { countOpenAppointmentsInChair } from '../../data/queries/openAppointmentCounts';
-import { DEFAULT_CHAIR } from '../../domain/chairs';
+import { DEFAULT_CHAIR } from '../../domain/availability/chairs';
 import type { Chair } from '../../domain/schemas/chair';
 import { Banner } from '../../ui/Banner';
 import { useFormatters } from '../../ui/FormattersContext';

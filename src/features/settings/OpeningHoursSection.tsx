@@ -2,8 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DayHoursSheet } from './DayHoursSheet';
-import { listWeekdays, type Weekday } from './weekdays';
 import { useSettings } from '../../data/hooks';
 import type { DayHours } from '../../domain/schemas/settings';
 import { useFormatters } from '../../ui/FormattersContext';
@@ -13,6 +11,9 @@ import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+
+import { DayHoursSheet } from './DayHoursSheet';
+import { listWeekdays, type Weekday } from './weekdays';
 
 export function OpeningHoursSection(): ReactNode {
   const { openingHours } = useSettings();

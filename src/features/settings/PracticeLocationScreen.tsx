@@ -4,8 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AddressSheet } from './AddressSheet';
-import { MapIllustration } from './MapIllustration';
 import { useSettings } from '../../data/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -15,6 +13,9 @@ import { StackHeader } from '../../ui/screen/StackHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useExternalApps } from '../../ui/useExternalApps';
+
+import { AddressSheet } from './AddressSheet';
+import { MapIllustration } from './MapIllustration';
 
 export function PracticeLocationScreen(): ReactNode {
   const { practiceName, practiceAddress } = useSettings();

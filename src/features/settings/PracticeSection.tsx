@@ -3,13 +3,14 @@ import Coins from 'lucide-react-native/icons/coins';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 
-import { CurrencySheet } from './CurrencySheet';
-import { PracticeSheet } from './PracticeSheet';
 import { useSettings } from '../../data/hooks';
-import { getCurrencyName } from '../../domain/currencies';
+import { getCurrencyName } from '../../domain/billing/currencies';
 import { joinDetails } from '../../domain/text';
 import { MenuRow } from '../../ui/MenuRow';
 import { RowGroup } from '../../ui/RowGroup';
+
+import { CurrencySheet } from './CurrencySheet';
+import { PracticeSheet } from './PracticeSheet';
 
 type OpenSheet = 'practiceName' | 'practicePhone' | 'currency';
 

@@ -2,12 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ColumnSheet, type ColumnSelectionMode } from './ColumnSheet';
-import type { ColumnSelection } from './useColumnMapping';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
+
+import { ColumnSheet, type ColumnSelectionMode } from './ColumnSheet';
+import type { ColumnSelection } from './useColumnMapping';
 
 interface ColumnRowProps extends ColumnSelection {
   label: string;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { ColumnOptionRow } from './ColumnOptionRow';
-import type { ColumnSelection } from './useColumnMapping';
 import type { ColumnDescription } from '../../domain/csv/csvTable';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/sheet/Sheet';
+
+import { ColumnOptionRow } from './ColumnOptionRow';
+import type { ColumnSelection } from './useColumnMapping';
 
 const MAX_SHORT_LIST_LENGTH = 12;
 

@@ -1,12 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 
-import { ColumnRow } from './ColumnRow';
-import { DateOrderCard } from './DateOrderCard';
-import { HeaderRowSwitch } from './HeaderRowSwitch';
-import { ImportReview, type ImportFileProps } from './ImportReview';
-import { useColumnMapping } from './useColumnMapping';
-import { useTaskResult } from './useTaskResult';
-import { DeskFileAvatar } from '../../components/DeskFileAvatar';
+import { DeskFileAvatar } from '../../components/desk-files/DeskFileAvatar';
 import { importDeskFiles } from '../../data/commands/importCommands';
 import { useDatabase } from '../../data/hooks';
 import { hasDeskFileColumns, suggestDeskFileMapping } from '../../domain/csv/deskFileColumns';
@@ -16,6 +10,13 @@ import type { DeskFileFields } from '../../domain/schemas/deskFile';
 import { joinDetails } from '../../domain/text';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
+
+import { ColumnRow } from './ColumnRow';
+import { DateOrderCard } from './DateOrderCard';
+import { HeaderRowSwitch } from './HeaderRowSwitch';
+import { ImportReview, type ImportFileProps } from './ImportReview';
+import { useColumnMapping } from './useColumnMapping';
+import { useTaskResult } from './useTaskResult';
 
 const MISSING_COLUMNS_MESSAGE =
   'Choose which columns to import. A desk file needs a code, a name, a phone or an email.';

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { ExportFooter } from './ExportFooter';
 import { RECORD_KINDS } from '../../components/recordKinds';
 import { useRecords } from '../../data/hooks';
 import { EXPORT_TABLE_NAMES, type ExportTableName } from '../../data/queries/exportQueries';
@@ -16,6 +15,8 @@ import { StackHeader } from '../../ui/screen/StackHeader';
 import { Text } from '../../ui/Text';
 import type { ToneName } from '../../ui/theme/colors';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { ExportFooter } from './ExportFooter';
 
 const ICON_TONES: Record<ExportTableName, ToneName> = {
   deskFiles: 'teal',

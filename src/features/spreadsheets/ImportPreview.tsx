@@ -1,13 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { IssueRow } from './IssueRow';
-import type { ResultGroupName, ResultGroups } from './resultGroups';
 import type { Progress } from '../../domain/batches';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { TextButton } from '../../ui/TextButton';
+
+import { IssueRow } from './IssueRow';
+import type { ResultGroupName, ResultGroups } from './resultGroups';
 
 const ROWS_PER_GROUP = 3;
 

@@ -1,11 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ImportFooter } from './ImportFooter';
-import { ImportPreview } from './ImportPreview';
-import { ImportRowsSheet } from './ImportRowsSheet';
-import { groupResults, RESULT_GROUP_NAMES, type ResultGroupName } from './resultGroups';
-import type { ImportFile } from './useImportFile';
-import type { TaskState } from './useTaskResult';
 import type { CompletedImport } from '../../data/commands/importCommands';
 import type { ProgressListener } from '../../domain/batches';
 import type { CsvImport } from '../../domain/csv/rowResults';
@@ -18,6 +12,13 @@ import { Section } from '../../ui/Section';
 import { StatTile } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
 import { TileRow } from '../../ui/TileRow';
+
+import { ImportFooter } from './ImportFooter';
+import { ImportPreview } from './ImportPreview';
+import { ImportRowsSheet } from './ImportRowsSheet';
+import { groupResults, RESULT_GROUP_NAMES, type ResultGroupName } from './resultGroups';
+import type { ImportFile } from './useImportFile';
+import type { TaskState } from './useTaskResult';
 
 export interface ImportFileProps {
   file: ImportFile;

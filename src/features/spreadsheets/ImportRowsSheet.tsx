@@ -1,14 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
-import { IssueRow } from './IssueRow';
-import { RESULT_GROUP_NAMES, type ResultGroupName, type ResultGroups } from './resultGroups';
 import { CardList } from '../../ui/CardList';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { Sheet } from '../../ui/sheet/Sheet';
+
+import { IssueRow } from './IssueRow';
+import { RESULT_GROUP_NAMES, type ResultGroupName, type ResultGroups } from './resultGroups';
 
 const GROUP_TEXTS = {
   New: { subtitle: 'These will be added.', emptyMessage: 'This file adds nothing.' },

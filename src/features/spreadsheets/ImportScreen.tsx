@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { Screen } from '../../ui/screen/Screen';
+import { StackHeader } from '../../ui/screen/StackHeader';
+
 import { DeskFileImportReview } from './DeskFileImportReview';
 import { ImportReading } from './ImportReading';
 import { ImportStart } from './ImportStart';
 import { ServiceImportReview } from './ServiceImportReview';
 import { useImportFile } from './useImportFile';
-import { Screen } from '../../ui/screen/Screen';
-import { StackHeader } from '../../ui/screen/StackHeader';
 
 export function ImportScreen(): ReactNode {
   const { state, pickFile, clearFile } = useImportFile();

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ImportTableName } from './useImportFile';
 import { EmptyState } from '../../ui/EmptyState';
 import { MenuRow } from '../../ui/MenuRow';
 import { RowGroup } from '../../ui/RowGroup';
@@ -15,6 +14,8 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+
+import type { ImportTableName } from './useImportFile';
 
 interface ImportStartProps {
   /** Why the last chosen file was refused. */

@@ -3,11 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PreviewIcon } from './PreviewIcon';
 import type { RowResult } from '../../domain/csv/rowResults';
 import { joinDetails } from '../../domain/text';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+
+import { PreviewIcon } from './PreviewIcon';
 
 /** Shows every issue of a row in full, whereas a ListRow truncates after two lines. */
 export function IssueRow({ result }: { result: RowResult<unknown> }): ReactNode {

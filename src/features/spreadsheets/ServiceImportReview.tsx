@@ -1,13 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useCallback, type ReactNode } from 'react';
 
-import { ColumnRow } from './ColumnRow';
-import { DefaultDurationCard } from './DefaultDurationCard';
-import { HeaderRowSwitch } from './HeaderRowSwitch';
-import { ImportReview, type ImportFileProps } from './ImportReview';
-import { PreviewIcon } from './PreviewIcon';
-import { useColumnMapping } from './useColumnMapping';
-import { useTaskResult } from './useTaskResult';
 import { importServices } from '../../data/commands/importCommands';
 import { useDatabase, useSettings } from '../../data/hooks';
 import { planServiceImport } from '../../domain/csv/parseServiceCsv';
@@ -19,6 +12,14 @@ import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../ui/FormattersContext';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
+
+import { ColumnRow } from './ColumnRow';
+import { DefaultDurationCard } from './DefaultDurationCard';
+import { HeaderRowSwitch } from './HeaderRowSwitch';
+import { ImportReview, type ImportFileProps } from './ImportReview';
+import { PreviewIcon } from './PreviewIcon';
+import { useColumnMapping } from './useColumnMapping';
+import { useTaskResult } from './useTaskResult';
 
 const MISSING_COLUMNS_MESSAGE = 'Choose which columns to import. A service needs a name and a fee.';
 

@@ -1,10 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActivitySkeleton } from './ActivitySkeleton';
-import { StatusMixCard } from './StatusMixCard';
-import { TotalsCard } from './TotalsCard';
-import { VisitVolumeCard } from './VisitVolumeCard';
 import { saveSettings } from '../../data/commands/settingsCommands';
 import { useDatabase, useHasLoaded, useRecords, useSettings } from '../../data/hooks';
 import { calculateTodayMetrics } from '../../data/queries/todayMetrics';
@@ -15,6 +11,11 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { useRunCommand } from '../../ui/useRunCommand';
+
+import { ActivitySkeleton } from './ActivitySkeleton';
+import { StatusMixCard } from './StatusMixCard';
+import { TotalsCard } from './TotalsCard';
+import { VisitVolumeCard } from './VisitVolumeCard';
 
 export function ActivitySection(): ReactNode {
   const database = useDatabase();

@@ -1,19 +1,20 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { AppointmentListLayout } from './AppointmentListLayout';
-import { OpenVisitRow } from './OpenVisitRow';
-import { useCheckOutSheet } from './useCheckOutSheet';
-import { AppointmentRow } from '../../components/AppointmentRow';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
 import { useRecord, useRecords } from '../../data/hooks';
 import { getDeskFileLinks } from '../../data/queries/deskFileLinks';
 import { listRangeAppointments } from '../../data/queries/todayMetrics';
 import { getDayOverview } from '../../data/queries/todayQueries';
 import { useCurrentDate, useCurrentTime } from '../../device/CurrentTimeProvider';
+import type { VisitFilter } from '../../domain/appointments/visitMetrics';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
-import type { VisitFilter } from '../../domain/visitMetrics';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { DeletedRecordScreen } from '../../ui/screen/DeletedRecordScreen';
+
+import { AppointmentListLayout } from './AppointmentListLayout';
+import { OpenVisitRow } from './OpenVisitRow';
+import { useCheckOutSheet } from './useCheckOutSheet';
 
 const GROUP_TEXTS = {
   checkedIn: {

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NextAppointmentCard } from './NextAppointmentCard';
-import { OpenVisits } from './OpenVisits';
 import { useRecords } from '../../data/hooks';
 import { countPendingCalls } from '../../data/queries/callListQueries';
 import { getDayOverview } from '../../data/queries/todayQueries';
@@ -15,6 +13,9 @@ import { StatTile } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { TileRow } from '../../ui/TileRow';
+
+import { NextAppointmentCard } from './NextAppointmentCard';
+import { OpenVisits } from './OpenVisits';
 
 /** The next appointment, the day's counts, and the visits that need an action. */
 export function DaySection(): ReactNode {

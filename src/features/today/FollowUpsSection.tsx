@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { PreviewSection } from './PreviewSection';
 import { FollowUpRow } from '../../components/FollowUpRow';
 import { useRecords } from '../../data/hooks';
 import { listOpenFollowUps } from '../../data/queries/followUpQueries';
 import type { StackNavigation } from '../../navigation/routes';
 import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { RowGroup } from '../../ui/RowGroup';
+
+import { PreviewSection } from './PreviewSection';
 
 const MAX_ROW_COUNT = 5;
 

@@ -4,10 +4,10 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CallButton } from '../../components/CallButton';
-import { useAppointmentStatusChange } from '../../components/useAppointmentStatusChange';
+import { useAppointmentStatusChange } from '../../components/appointments/useAppointmentStatusChange';
+import { CallButton } from '../../components/desk-files/CallButton';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { canMoveStatus } from '../../domain/appointmentStatus';
+import { canMoveStatus } from '../../domain/appointments/appointmentStatus';
 import { getVisitSubject } from '../../domain/deskFileLabels';
 import { getDatePart } from '../../domain/localDate';
 import type { Appointment } from '../../domain/schemas/appointment';

@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { NextAppointmentActions } from './NextAppointmentActions';
 import { useRecord, useRecordsSelector } from '../../data/hooks';
 import { listChairs } from '../../data/queries/chairQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';
-import { getChairLabel } from '../../domain/chairs';
+import { getChairLabel } from '../../domain/availability/chairs';
 import { getDeskFileTitle } from '../../domain/deskFileLabels';
 import { getRelativeDayName } from '../../domain/format/dateFormatters';
 import { formatDuration } from '../../domain/format/timeFormatters';
@@ -20,6 +19,8 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { createStylesHook } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
+
+import { NextAppointmentActions } from './NextAppointmentActions';
 
 export const NextAppointmentCard = memo(function NextAppointmentCard({
   appointment,

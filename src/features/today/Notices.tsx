@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useRecordsSelector, useSettings } from '../../data/hooks';
 import { hasSampleData } from '../../data/queries/sampleDataQueries';
 import { useCurrentDate } from '../../device/CurrentTimeProvider';
-import { getOverdueBackupDate } from '../../domain/backupReminder';
+import { getOverdueBackupDate } from '../../domain/backup/backupReminder';
 import type { StackNavigation } from '../../navigation/routes';
 import { useFormatters } from '../../ui/FormattersContext';
 import { MenuRow } from '../../ui/MenuRow';

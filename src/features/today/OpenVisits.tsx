@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { OpenVisitRow } from './OpenVisitRow';
-import { PreviewSection } from './PreviewSection';
-import { useCheckOutSheet } from './useCheckOutSheet';
 import type { DayOverview } from '../../data/queries/todayQueries';
 import type { Appointment } from '../../domain/schemas/appointment';
 import type { StackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { useFormatters } from '../../ui/FormattersContext';
 import { RowGroup } from '../../ui/RowGroup';
+
+import { OpenVisitRow } from './OpenVisitRow';
+import { PreviewSection } from './PreviewSection';
+import { useCheckOutSheet } from './useCheckOutSheet';
 
 const MAX_CURRENT_ROW_COUNT = 6;
 const MAX_UNRESOLVED_ROW_COUNT = 3;

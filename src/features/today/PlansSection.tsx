@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { PreviewSection } from './PreviewSection';
 import { PlanCard } from '../../components/PlanCard';
 import { useRecords } from '../../data/hooks';
 import { listPlans } from '../../data/queries/planQueries';
 import type { StackNavigation } from '../../navigation/routes';
 import { useRecordNavigation } from '../../navigation/useRecordNavigation';
+
+import { PreviewSection } from './PreviewSection';
 
 const MAX_CARD_COUNT = 3;
 

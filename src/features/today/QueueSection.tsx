@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { AppointmentRow } from '../../components/AppointmentRow';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
 import { useRecords } from '../../data/hooks';
 import { listUpcomingAppointments } from '../../data/queries/todayQueries';
 import { useCurrentTime } from '../../device/CurrentTimeProvider';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { AppointmentRow } from '../../components/AppointmentRow';
-import { DeskFileContactRow } from '../../components/DeskFileContactRow';
-import { QuoteRow } from '../../components/QuoteRow';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
+import { QuoteRow } from '../../components/billing/QuoteRow';
+import { DeskFileContactRow } from '../../components/desk-files/DeskFileContactRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useRecord } from '../../data/hooks';
 import type { SearchMatch } from '../../data/queries/searchRecords';

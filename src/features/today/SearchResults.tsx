@@ -2,8 +2,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchGroupHeader } from './SearchGroupHeader';
-import { SearchMatchRow } from './SearchMatchRow';
 import { useRecords } from '../../data/hooks';
 import {
   SEARCHED_TABLES,
@@ -21,6 +19,9 @@ import { SkeletonRows } from '../../ui/SkeletonRows';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { VirtualList } from '../../ui/VirtualList';
+
+import { SearchGroupHeader } from './SearchGroupHeader';
+import { SearchMatchRow } from './SearchMatchRow';
 
 export type SearchScope = SearchedTable | 'all';
 

@@ -1,8 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
-import { SCOPE_LABELS, SearchResults, type SearchScope } from './SearchResults';
-import { NewDeskFileSheet } from '../../components/NewDeskFileSheet';
+import { NewDeskFileSheet } from '../../components/desk-files/NewDeskFileSheet';
 import { SEARCHED_TABLES } from '../../data/queries/searchRecords';
 import { useRecordNavigation } from '../../navigation/useRecordNavigation';
 import { ChoiceChips } from '../../ui/ChoiceChips';
@@ -12,6 +11,8 @@ import { ScrollContent } from '../../ui/screen/ScrollContent';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Toolbar } from '../../ui/screen/Toolbar';
 import { SearchField } from '../../ui/SearchField';
+
+import { SCOPE_LABELS, SearchResults, type SearchScope } from './SearchResults';
 
 const SCOPES: readonly SearchScope[] = ['all', ...SEARCHED_TABLES];
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
 import { STATUS_TONES } from '../../components/StatusBadge';
+import type { StatusCounts } from '../../domain/appointments/visitMetrics';
 import { APPOINTMENT_STATUSES } from '../../domain/schemas/appointment';
-import type { StatusCounts } from '../../domain/visitMetrics';
 import { Text } from '../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { useTheme } from '../../ui/theme/useTheme';

@@ -3,18 +3,19 @@ import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDeepEqual, sum, values } from 'remeda';
 
-import { EmptyChartCard } from './EmptyChartCard';
-import { StatusDonut } from './StatusDonut';
-import { StatusLegendItem } from './StatusLegendItem';
+import type { StatusCounts, VisitFilter } from '../../domain/appointments/visitMetrics';
 import { APPOINTMENT_STATUSES } from '../../domain/schemas/appointment';
 import type { DashboardRange } from '../../domain/schemas/settings';
-import type { StatusCounts, VisitFilter } from '../../domain/visitMetrics';
 import type { StackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useFontScale } from '../../ui/useFontScale';
+
+import { EmptyChartCard } from './EmptyChartCard';
+import { StatusDonut } from './StatusDonut';
+import { StatusLegendItem } from './StatusLegendItem';
 
 const MIN_LEGEND_ITEM_WIDTH = 72;
 

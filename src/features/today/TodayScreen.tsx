@@ -3,13 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActivitySection } from './ActivitySection';
-import { DaySection } from './DaySection';
-import { FollowUpsSection } from './FollowUpsSection';
-import { Notices } from './Notices';
-import { PlansSection } from './PlansSection';
-import { QueueSection } from './QueueSection';
-import { TodayLayout } from './TodayLayout';
 import { useHasLoaded, useRecordsSelector } from '../../data/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -18,6 +11,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Skeleton } from '../../ui/Skeleton';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { RADII } from '../../ui/theme/metrics';
+
+import { ActivitySection } from './ActivitySection';
+import { DaySection } from './DaySection';
+import { FollowUpsSection } from './FollowUpsSection';
+import { Notices } from './Notices';
+import { PlansSection } from './PlansSection';
+import { QueueSection } from './QueueSection';
+import { TodayLayout } from './TodayLayout';
 
 const HERO_HEIGHT = 218;
 

@@ -3,16 +3,17 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { firstBy, isDeepEqual, sumBy } from 'remeda';
 
-import { EmptyChartCard } from './EmptyChartCard';
-import { VisitBars } from './VisitBars';
+import { getBucketDayCount, type VisitBucket } from '../../domain/appointments/visitMetrics';
 import type { DashboardRange } from '../../domain/schemas/settings';
-import { getBucketDayCount, type VisitBucket } from '../../domain/visitMetrics';
 import type { StackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { useFormatters } from '../../ui/FormattersContext';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
+
+import { EmptyChartCard } from './EmptyChartCard';
+import { VisitBars } from './VisitBars';
 
 /** The number of bars from one axis label to the next. */
 const LABEL_INTERVALS: Record<DashboardRange, number> = { 7: 1, 30: 9, 90: 4 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { CheckOutSheet } from '../../components/CheckOutSheet';
+import { CheckOutSheet } from '../../components/check-out/CheckOutSheet';
 import type { StackNavigation } from '../../navigation/routes';
 
 interface CheckOutSheetState {

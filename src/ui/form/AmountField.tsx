@@ -4,6 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { ZERO_MONEY } from '../../domain/money';
 import { useFormatters } from '../FormattersContext';
 import { Text } from '../Text';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Holds typed text, which `createAmountInputSchema` parses. */

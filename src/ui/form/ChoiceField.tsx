@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { ChoiceChips } from '../ChoiceChips';
+
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 

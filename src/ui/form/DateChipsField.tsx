@@ -4,6 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { LocalDate } from '../../domain/localDate';
 import { DateChips } from '../DateChips';
 import { useFormatters } from '../FormattersContext';
+
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { FieldFrame } from './FieldFrame';
-import type { FieldProps } from './FieldProps';
 import type { LocalDate } from '../../domain/localDate';
 import { DateTimeButton } from '../DateTimeButton';
+
+import { FieldFrame } from './FieldFrame';
+import type { FieldProps } from './FieldProps';
 
 /** A row of a RowGroup. Holds a LocalDate. */
 export function DateField<Values extends FieldValues, Output>({

@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { ValueRow } from '../ValueRow';
+
 import { FieldErrorText } from './FieldErrorText';
 import { useFieldFocus } from './useFieldFocus';
 

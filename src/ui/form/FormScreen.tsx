@@ -10,6 +10,7 @@ import { ScreenFooter } from '../screen/ScreenFooter';
 import { StackHeader } from '../screen/StackHeader';
 import { useToastControls } from '../toast/ToastProvider';
 import { SAVE_ERROR_MESSAGE } from '../useSubmission';
+
 import { FormScrollView } from './FormScrollView';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useFormSubmission } from './useFormSubmission';

@@ -6,8 +6,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { doNothing } from 'remeda';
 
-import { useFieldScroll, type ScrollToField } from './useFieldScroll';
 import { SPACING } from '../theme/metrics';
+
+import { useFieldScroll, type ScrollToField } from './useFieldScroll';
 
 export const ScrollToFieldContext = createContext<ScrollToField>(doNothing());
 

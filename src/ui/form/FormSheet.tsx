@@ -6,6 +6,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Sheet } from '../sheet/Sheet';
 import { SAVE_ERROR_MESSAGE } from '../useSubmission';
+
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { useFormSubmission } from './useFormSubmission';
 

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import type { IntegerRange } from '../../domain/schemas/fields';
 import { Stepper } from '../Stepper';
+
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 import { useInputField } from './useInputField';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { SwitchRow } from '../SwitchRow';
+
 import type { FieldProps } from './FieldProps';
 
 /** A row of a RowGroup. */

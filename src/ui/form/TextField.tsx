@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { InputBox, type InputBoxProps } from '../InputBox';
+
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 import { useInputField } from './useInputField';

@@ -6,6 +6,7 @@ import { capitalize } from 'remeda';
 
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { StackHeader } from './StackHeader';

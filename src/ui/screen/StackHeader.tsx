@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { HeaderButton } from './HeaderButton';
 import { SPACING } from '../theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
+
+import { HeaderButton } from './HeaderButton';
 
 interface StackHeaderProps {
   title: string;

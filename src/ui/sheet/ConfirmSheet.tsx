@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { SAVE_ERROR_MESSAGE, useSubmission } from '../useSubmission';
+
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {

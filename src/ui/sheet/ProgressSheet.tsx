@@ -7,9 +7,10 @@ import { Card } from '../Card';
 import { useFormatters } from '../FormattersContext';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
-import { Sheet } from './Sheet';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+
+import { Sheet } from './Sheet';
 
 interface ProgressSheetProps {
   title: string;

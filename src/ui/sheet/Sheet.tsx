@@ -2,11 +2,12 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, useId, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useToastControls } from '../toast/ToastProvider';
+import { useAnnouncement } from '../useAnnouncement';
+
 import type { SheetProps } from './SheetContent';
 import { SheetOverlay } from './SheetOverlay';
 import { useSheetRegistration } from './SheetProvider';
-import { useToastControls } from '../toast/ToastProvider';
-import { useAnnouncement } from '../useAnnouncement';
 
 /**
  * A bottom sheet that is open while it is mounted.

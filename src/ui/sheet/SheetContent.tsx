@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { SheetScrollView } from './SheetScrollView';
 import { SPACING } from '../theme/metrics';
+
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetProps {
   title: string;

@@ -5,11 +5,12 @@ import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-cont
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SheetContent, type SheetProps } from './SheetContent';
-import { useOpenSheetIds } from './SheetProvider';
 import { ANIMATION_DURATION_MS, RADII, SPACING } from '../theme/metrics';
 import { FADE_TRANSITIONS } from '../theme/transitions';
 import { createStylesHook } from '../theme/useTheme';
+
+import { SheetContent, type SheetProps } from './SheetContent';
+import { useOpenSheetIds } from './SheetProvider';
 
 const HANDLE_HEIGHT = 24;
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };

@@ -1,8 +1,9 @@
 import { usePortal } from '@gorhom/portal';
 import { useId } from 'react';
 
-import { ProgressSheet } from './ProgressSheet';
 import type { Progress, ProgressListener } from '../../domain/batches';
+
+import { ProgressSheet } from './ProgressSheet';
 
 type RunWithProgress = <Result>(
   title: string,

@@ -12,6 +12,7 @@ import { RADII, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { FADE_TRANSITIONS } from '../theme/transitions';
 import { createStylesHook } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
+
 import { useToastControls, useToastState } from './ToastProvider';
 
 /** Renders the current toast. Touches pass through it, except on its action. */
