@@ -75,6 +75,15 @@ test('new appointment while the history loads', async ({ app }) => {
   await captureScreen(app, 'DeskFilePickerSheet', 'loading');
 });
 
+test('plan field while the history loads', async ({ app, page }) => {
+  await app.launchAppWithoutHistory(adaptToVariant(PRACTICE), 'deskFiles');
+  await app.tapRow('Add appointment');
+  await app.tapButton('Choose a desk file');
+  await app.tapRow('Daniel Okafor');
+  await page.getByRole('textbox', { name: 'Desk notes' }).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'AppointmentEditorScreen', 'loading');
+});
+
 test('new appointment on the first launch', async ({ app }) => {
   await app.launchApp();
   await app.tapRow('Add appointment');

@@ -60,3 +60,9 @@ test('More while the history loads', async ({ app }) => {
   await app.openTab('More');
   await captureScreen(app, 'MoreScreen', 'loading');
 });
+
+test('desk files while the history loads', async ({ app }) => {
+  await app.launchAppWithoutHistory(adaptToVariant(PRACTICE), 'deskFiles');
+  await app.openTab('Desk Files');
+  await captureScreen(app, 'DeskFilesScreen', 'loading');
+});

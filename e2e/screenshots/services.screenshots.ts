@@ -45,3 +45,11 @@ test('services on the first launch', async ({ app }) => {
   await app.openMoreItem('Service Catalog');
   await captureScreen(app, 'ServicesScreen', 'first-launch');
 });
+
+test('service deletion while the history loads', async ({ app }) => {
+  await app.launchAppWithoutHistory(adaptToVariant(PRACTICE));
+  await app.openMoreItem('Service Catalog');
+  await app.tapRow('Cleaning');
+  await app.tapButton('Delete service');
+  await captureScreen(app, 'ServiceEditorScreen', 'loading');
+});

@@ -4,7 +4,7 @@ import { times } from 'remeda';
 
 import { BATCH_SIZE } from '../../src/domain/batches';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/theme/metrics';
-import { buildDeskFile, NOW, type SeedData } from '../../test/support/builders';
+import { buildDeskFile, buildPayment, NOW, type SeedData } from '../../test/support/builders';
 import { readStoredRecords, seedDatabase } from '../../test/support/testDatabase';
 
 import { createPageDriver } from './previewDatabase';
@@ -68,20 +68,24 @@ export class AppPage {
     await this.launchApp(now);
   }
 
-  /** Like `openApp`, but loading stops after the `schedule` stage. */
-  async launchAppWithoutHistory(seedData: SeedData = {}, now = NOW) {
-    // A full page of desk files makes the loader call yieldToEventLoop in the next stage.
-    const paddingDeskFiles = times(BATCH_SIZE, (index) =>
-      buildDeskFile({ id: `padding-${index}`, fileCode: `PAD-${index}` }),
+  /** Like `openApp`, but loading stops after `lastStage`. */
+  async launchAppWithoutHistory(
+    seedData: SeedData = {},
+    lastStage: 'schedule' | 'deskFiles' = 'schedule',
+  ) {
+    // A full page of rows makes the loader call yieldToEventLoop in the next stage.
+    const tableName = lastStage === 'schedule' ? 'deskFiles' : 'payments';
+    const paddingRecords = times(BATCH_SIZE, () =>
+      tableName === 'deskFiles' ? buildDeskFile() : buildPayment(),
     );
     await this.storeSeedData({
       ...seedData,
-      deskFiles: [...(seedData.deskFiles ?? []), ...paddingDeskFiles],
+      [tableName]: [...(seedData[tableName] ?? []), ...paddingRecords],
     });
     // The clock replaces setTimeout, so it is installed before the script below wraps it.
     await this.page.clock.install();
     await this.page.addInitScript(dropEventLoopYields);
-    await this.openPreview(now);
+    await this.openPreview(NOW);
     await expect(this.getVisibleText('Opening your records…')).toHaveCount(0);
   }
 
